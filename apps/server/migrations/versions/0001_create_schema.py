@@ -1,0 +1,452 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "terms_accepted_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+    )
+    op.create_table(
+        "audit_events",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signed_in",
+                "password_changed",
+                "data_exported",
+                "deletion_requested",
+                "account_purged",
+                "staff_created",
+                "licence_viewed",
+                "verification_approved",
+                "verification_rejected",
+                "verification_revoked",
+                "report_viewed",
+                "report_dismissed",
+                "content_hidden",
+                "user_suspended",
+                "user_restored",
+                "ticket_answered",
+                "ticket_closed",
+                "organization_created",
+                "organization_updated",
+                "organization_admin_added",
+                "organization_admin_removed",
+                "group_owner_assigned",
+                "legal_hold_set",
+                "legal_hold_released",
+                "cases_listed",
+                "case_viewed",
+                "case_file_viewed",
+                "case_created",
+                "case_updated",
+                "case_deleted",
+                "cases_exported",
+                "cases_imported",
+                "case_import_undone",
+                "case_review_requested",
+                "case_review_withdrawn",
+                "case_signed_off",
+                "case_returned",
+                name="auditaction",
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_index(
+        op.f("ix_audit_events_action_created_at_id"),
+        "audit_events",
+        ["action", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_actor_id_created_at_id"),
+        "audit_events",
+        ["actor_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_audit_events_created_at_id"), "audit_events", ["created_at", "id"], unique=False)
+    op.create_table(
+        "email_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("registration", "password_reset", "staff_login", name="codepurpose"),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("hospital", "university", "society", "other", name="organizationtype"),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column("logo_key", sa.Uuid(), nullable=True),
+        sa.Column("member_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
+    )
+    op.create_table(
+        "search_tokens",
+        sa.Column(
+            "target_type", sa.Enum("user", "group", "organization", name="searchtargettype"), nullable=False
+        ),
+        sa.Column("token", sa.Text(collation="C"), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("target_type", "token", "target_id", name=op.f("pk_search_tokens")),
+    )
+    op.create_index(
+        op.f("ix_search_tokens_target_id_token"), "search_tokens", ["target_id", "token"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("auth_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("supporter", "provider", name="userrole"), nullable=True),
+        sa.Column(
+            "verification",
+            sa.Enum("none", "pending", "verified", "rejected", name="verificationstatus"),
+            server_default="none",
+            nullable=False,
+        ),
+        sa.Column("is_staff", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("display_name", sa.Text(), server_default="", nullable=False),
+        sa.Column("headline", sa.Text(), server_default="", nullable=False),
+        sa.Column("specialty", sa.Text(), server_default="", nullable=False),
+        sa.Column("bio", sa.Text(), server_default="", nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("timezone", sa.Text(), server_default="UTC", nullable=False),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column("languages", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("is_open_to_mentoring", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "theme",
+            sa.Enum("system", "light", "dark", name="themepreference"),
+            server_default="system",
+            nullable=False,
+        ),
+        sa.Column("is_message_push_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("is_reminder_push_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("is_session_email_enabled", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("follower_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("following_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "verification = 'none' OR role = 'provider'", name=op.f("ck_users_verification_role")
+        ),
+        sa.ForeignKeyConstraint(
+            ["auth_id"], ["accounts.id"], name=op.f("fk_users_auth_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_kind", sa.Enum("phone", "browser", name="clientkind"), nullable=False),
+        sa.Column("device_name", sa.Text(), server_default="", nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column(
+            "last_refreshed_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_followee_id_created_at_follower_id"),
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_followee_id"),
+        "follows",
+        ["follower_id", "created_at", "followee_id"],
+        unique=False,
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column("visibility", sa.Enum("public", "private", name="groupvisibility"), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("member_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_groups_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_index(op.f("ix_groups_owner_id"), "groups", ["owner_id"], unique=False)
+    op.create_table(
+        "media_files",
+        sa.Column("key", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Enum("image", "pdf", name="mediakind"), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "user",
+                "post",
+                "organization",
+                "verification_request",
+                "support_ticket",
+                "message",
+                "case_log",
+                name="mediarecordtype",
+            ),
+            nullable=True,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(record_type IS NULL) = (record_id IS NULL)", name=op.f("ck_media_files_complete_record")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_media_files_uploader_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media_files")),
+    )
+    op.create_index(
+        op.f("ix_media_files_purge_at"),
+        "media_files",
+        ["purge_at"],
+        unique=False,
+        postgresql_where=sa.text("purge_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_media_files_record_id"), "media_files", ["record_id"], unique=False)
+    op.create_index(op.f("ix_media_files_uploader_id"), "media_files", ["uploader_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "user_followed",
+                "post_commented",
+                "group_join_requested",
+                "group_join_approved",
+                "verification_approved",
+                "verification_rejected",
+                "verification_revoked",
+                "ticket_answered",
+                "session_invited",
+                "session_changed",
+                "session_cancelled",
+                "case_review_requested",
+                "case_commented",
+                "case_signed_off",
+                "case_returned",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "organization_memberships",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("member", "admin", name="organizationrole"),
+            server_default="member",
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_organization_memberships_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_organization_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "organization_id", name=op.f("pk_organization_memberships")),
+    )
+    op.create_index(
+        op.f("ix_organization_memberships_organization_id_role"),
+        "organization_memberships",
+        ["organization_id", "role"],
+        unique=False,
+    )
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type", sa.Enum("profile", "group", "organization", name="posttargettype"), nullable=False
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("media", postgresql.JSONB(), server_default="[]", nullable=False),
+        sa.Column("is_clinical", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("like_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("comment_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "author_id IS NOT NULL OR target_type = 'organization'", name=op.f("ck_posts_author_present")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_posts_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_posts_target_id_created_at_id"),
+        "posts",
+        ["target_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["author_id", "target_type", "is_clinical"],
+        postgresql_where=sa.text("NOT hidden"),
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_comments_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"), "comments", ["post_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "group_memberships",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role", sa.Enum("member", "manager", name="grouprole"), server_default="member", nullable=False
+        ),
+        sa.Column("status", sa.Enum("active", "requested", name="membershipstatus"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_memberships_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_group_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "group_id", name=op.f("pk_group_memberships")),
+    )
+    op.create_index(
+        op.f("ix_group_memberships_group_id_status_created_at_user_id"),
+        "group_memberships",
+        ["group_id", "status", "created_at", "user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "likes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_likes_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)

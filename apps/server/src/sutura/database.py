@@ -1,0 +1,77 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from sqlalchemy import (
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    NullPool,
+    SQLColumnExpression,
+    Text,
+    exists,
+    func,
+    make_url,
+    select,
+)
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+
+from sutura.clock import get_current_time
+from sutura.config import DatabaseSettings
+
+UuidPrimaryKey = Annotated[
+    UUID, mapped_column(primary_key=True, default=uuid4, server_default=func.gen_random_uuid())
+]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time, server_default=func.now())]
+
+# A literal id, a column, or the bindparam of a statement that is built once at module level.
+IdExpression = UUID | SQLColumnExpression[UUID]
+
+
+def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(StrEnum, values_callable=list_enum_values),
+        },
+    )
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings, *, is_pooled: bool) -> AsyncEngine:
+    pool_options = (
+        {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_pre_ping": True}
+        if is_pooled
+        else {"poolclass": NullPool}
+    )
+    return create_async_engine(
+        build_driver_url(settings.database_url),
+        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        hide_parameters=True,
+        **pool_options,
+    )
+
+
+async def has_row(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> bool:
+    return bool(await db_session.scalar(select(exists().where(*conditions))))

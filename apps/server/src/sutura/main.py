@@ -1,0 +1,26 @@
+"""Production entry of the API: `python -m sutura.main`."""
+
+import uvicorn
+from starlette.types import ASGIApp
+
+from sutura.app import create_app
+from sutura.config import EnvironmentSettings, Settings
+from sutura.integrations.production import build_production_integrations
+from sutura.logs import configure_logging
+from sutura.uvicorn_options import UVICORN_OPTIONS
+
+
+class ListenerSettings(EnvironmentSettings):
+    api_host: str = "127.0.0.1"
+    api_port: int = 8000
+
+
+def create_production_app() -> ASGIApp:
+    configure_logging()
+    settings = Settings()
+    return create_app(settings, build_production_integrations(settings))
+
+
+if __name__ == "__main__":
+    listener = ListenerSettings()
+    uvicorn.run(create_production_app(), host=listener.api_host, port=listener.api_port, **UVICORN_OPTIONS)

@@ -1,0 +1,49 @@
+import time
+
+import structlog
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from sutura.error_handlers import build_error_response
+from sutura.errors import ApiError, ErrorCode
+
+logger = structlog.get_logger()
+
+
+class RequestLogMiddleware:
+    """Logs each request by route name, since paths and query strings can hold users' text.
+
+    It also answers unhandled exceptions, which Uvicorn would otherwise log with their message.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        start_time = time.perf_counter()
+        status_code: int | None = None
+
+        async def record_status(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+            await send(message)
+
+        try:
+            await self.app(scope, receive, record_status)
+        except Exception:
+            logger.exception("request_failed")
+            if status_code is None:
+                response = build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "unhandled exception"))
+                await response(scope, receive, record_status)
+
+        logger.info(
+            "request_completed",
+            method=scope["method"],
+            route=getattr(scope.get("route"), "name", None),
+            status_code=status_code,
+            duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+        )

@@ -1,0 +1,102 @@
+from uuid import UUID
+
+from sqlalchemy import and_, delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sutura.errors import ErrorCode, ForbiddenError, NotFoundError
+from sutura.notifications.models import NotificationKind
+from sutura.notifications.service import notify_users
+from sutura.pagination import Page, PageRequest, fetch_page
+from sutura.patient_identifiers.service import require_no_identifiers
+from sutura.posts.models import Comment, Post
+from sutura.posts.queries import get_visible_post
+from sutura.posts.schemas import CommentCreateRequest, CommentResponse, PostResponse
+from sutura.posts.visibility import lock_visible_post
+from sutura.users.models import User
+from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.visibility import build_user_visibility
+
+
+def can_delete_comment(comment: Comment, post: PostResponse, viewer_id: UUID) -> bool:
+    return comment.author_id == viewer_id or post.can_delete
+
+
+def build_comment_response(comment: Comment, author: User | None, *, can_delete: bool) -> CommentResponse:
+    return CommentResponse(
+        id=comment.id,
+        post_id=comment.post_id,
+        author=build_user_summary(author),
+        text=comment.text,
+        can_delete=can_delete,
+        created_at=comment.created_at,
+    )
+
+
+async def list_comments(
+    db_session: AsyncSession, page_request: PageRequest, *, post_id: UUID, viewer_id: UUID
+) -> Page[CommentResponse]:
+    post = await get_visible_post(db_session, post_id=post_id, viewer_id=viewer_id)
+
+    def build_item(comment: Comment, author: User | None) -> CommentResponse:
+        return build_comment_response(
+            comment, author, can_delete=can_delete_comment(comment, post, viewer_id)
+        )
+
+    return await fetch_page(
+        db_session,
+        select(Comment, User)
+        .outerjoin(User, and_(User.id == Comment.author_id, build_user_visibility(viewer_id)))
+        .where(Comment.post_id == post_id, ~Comment.hidden)
+        .options(LOAD_USER_SUMMARY),
+        page_request,
+        sort_columns=[Comment.created_at, Comment.id],
+        is_descending=False,
+        build_item=build_item,
+    )
+
+
+async def create_comment(
+    db_session: AsyncSession, request: CommentCreateRequest, *, post_id: UUID, author_id: UUID
+) -> Comment:
+    """Create the comment, or return the one that an earlier request with the same client_id created."""
+    post = await lock_visible_post(db_session, post_id=post_id, viewer_id=author_id)
+    require_no_identifiers({"text": request.text}, is_confirmed=request.confirm_no_identifiers)
+    comment = await db_session.scalar(
+        insert(Comment)
+        .values(client_id=request.client_id, post_id=post_id, author_id=author_id, text=request.text)
+        .on_conflict_do_nothing()
+        .returning(Comment)
+    )
+    if comment is None:
+        existing_comments = await db_session.scalars(
+            select(Comment).where(Comment.author_id == author_id, Comment.client_id == request.client_id)
+        )
+        return existing_comments.one()
+
+    post.comment_count = Post.comment_count + 1
+    if post.author_id:
+        await notify_users(
+            db_session,
+            [post.author_id],
+            NotificationKind.POST_COMMENTED,
+            actor_id=author_id,
+            target_id=post_id,
+        )
+    return comment
+
+
+async def delete_comment(db_session: AsyncSession, *, comment_id: UUID, user_id: UUID) -> None:
+    comment = await db_session.get(Comment, comment_id)
+    if comment is None or comment.hidden:
+        raise NotFoundError("comment", comment_id)
+    visible_post = await get_visible_post(db_session, post_id=comment.post_id, viewer_id=user_id)
+    if not can_delete_comment(comment, visible_post, user_id):
+        raise ForbiddenError(ErrorCode.FORBIDDEN, f"user {user_id} cannot delete comment {comment_id}")
+
+    post = await lock_visible_post(db_session, post_id=comment.post_id, viewer_id=user_id)
+    deleted_id = await db_session.scalar(
+        delete(Comment).where(Comment.id == comment_id, ~Comment.hidden).returning(Comment.id)
+    )
+    if deleted_id:
+        post.comment_count = Post.comment_count - 1

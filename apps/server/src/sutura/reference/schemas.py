@@ -1,0 +1,6 @@
+from sutura.schemas import ApiModel
+
+
+class OptionResponse(ApiModel):
+    value: str
+    label: str

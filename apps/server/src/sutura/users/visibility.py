@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, and_, exists, select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sutura.database import IdExpression
+from sutura.errors import NotFoundError
+from sutura.users.models import Block, User, VerificationStatus
+
+IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deletion_requested_at.is_(None))
+
+
+def select_blocked_user_ids(viewer_id: IdExpression) -> CompoundSelect[UUID]:
+    """Select the users whom the viewer has blocked, and those who have blocked the viewer."""
+    return union_all(
+        select(Block.blocked_id).where(Block.blocker_id == viewer_id),
+        select(Block.blocker_id).where(Block.blocked_id == viewer_id),
+    )
+
+
+def build_verified_condition(user_id: IdExpression) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(User.id == user_id, User.verification == VerificationStatus.VERIFIED)
+        .correlate_except(User)
+    )
+
+
+def build_user_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """In an outer join, a user who fails this predicate is null, which the apps show as "Former member"."""
+    return and_(IS_ACTIVE_USER, User.id.not_in(select_blocked_user_ids(viewer_id)))
+
+
+async def get_visible_user(db_session: AsyncSession, *, user_id: UUID, viewer_id: UUID) -> User:
+    user = await db_session.scalar(select(User).where(User.id == user_id, build_user_visibility(viewer_id)))
+    if user is None:
+        raise NotFoundError("user", user_id)
+    return user

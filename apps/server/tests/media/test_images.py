@@ -1,0 +1,73 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+from tests.helpers.files import create_jpeg, encode_image
+from tests.helpers.http import build_auth_headers
+
+RED = (200, 30, 30)
+
+
+@pytest.fixture
+def round_trip_image(client, factory):
+    async def upload_and_download(content, variant="original"):
+        user = await factory.create_user()
+        key = await factory.upload_media(user, content, "a.jpg")
+        response = await client.get(
+            f"/media/{key}", params={"variant": variant}, headers=build_auth_headers(user)
+        )
+        return Image.open(BytesIO(response.content))
+
+    return upload_and_download
+
+
+@pytest.mark.parametrize("variant", ["original", "thumbnail"])
+async def test_sideways_jpeg_becomes_upright(round_trip_image, variant):
+    sideways_image = Image.new("RGB", (120, 80), "white")
+    sideways_image.paste(RED, (0, 0, 60, 80))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    image = await round_trip_image(encode_image(sideways_image, exif=exif), variant)
+
+    assert image.size == (80, 120)
+    assert image.getpixel((70, 10)) == pytest.approx(RED, abs=8)
+
+
+@pytest.mark.parametrize("variant", ["original", "thumbnail"])
+async def test_download_has_no_metadata(round_trip_image, variant):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "S"}
+    icc_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    content = encode_image(
+        Image.new("RGB", (8, 8)), exif=exif, xmp=b"<x/>", comment="Ward 4", icc_profile=icc_profile
+    )
+
+    image = await round_trip_image(content, variant)
+
+    assert not {"exif", "xmp", "comment", "icc_profile"} & image.info.keys()
+
+
+@pytest.mark.parametrize(
+    ("source_image", "image_format", "expected_color"),
+    [
+        pytest.param(Image.new("RGB", (64, 64), RED), "HEIF", RED, id="heic"),
+        pytest.param(Image.new("RGBA", (64, 64), (0, 0, 0, 0)), "PNG", (255, 255, 255), id="transparent"),
+        pytest.param(Image.new("RGB", (64, 64), RED).convert("CMYK"), "JPEG", RED, id="cmyk"),
+        pytest.param(Image.new("I;16", (64, 64), 32896), "PNG", (128, 128, 128), id="16-bit"),
+        pytest.param(Image.new("RGB", (64, 64), RED).quantize(), "GIF", RED, id="palette"),
+    ],
+)
+async def test_conversion_keeps_the_visible_color(
+    round_trip_image, source_image, image_format, expected_color
+):
+    image = await round_trip_image(encode_image(source_image, image_format))
+
+    assert image.getpixel((32, 32)) == pytest.approx(expected_color, abs=8)
+
+
+async def test_longest_side_is_limited_to_2048_px(round_trip_image):
+    image = await round_trip_image(create_jpeg(size=(4096, 1024)))
+
+    assert image.size == (2048, 512)
