@@ -1,0 +1,52 @@
+import { afterEach, describe, expect, it, vi } from "vitest";
+import { createApiClient } from "./client";
+
+const OPTIONS = { origin: "https://sutura.example", timeoutMs: 1000 };
+
+afterEach(() => {
+  vi.unstubAllGlobals();
+});
+
+describe("createApiClient", () => {
+  it.each([
+    [
+      "not_found",
+      Response.json({ code: "not_found", message: "missing" }, { status: 404 }),
+    ],
+    ["request_too_large", new Response("Content Too Large", { status: 413 })],
+    ["network_error", new Response("<h1>Bad Gateway</h1>", { status: 502 })],
+  ])("rejects with %s", async (code, response) => {
+    vi.stubGlobal("fetch", () => Promise.resolve(response));
+
+    await expect(createApiClient(OPTIONS).GET("/me")).rejects.toMatchObject({
+      code,
+    });
+  });
+
+  it("reports an unreachable server", async () => {
+    vi.stubGlobal("fetch", () => Promise.reject(new TypeError("fetch failed")));
+    const onReachabilityChange = vi.fn();
+
+    await expect(
+      createApiClient({ ...OPTIONS, onReachabilityChange }).GET("/me")
+    ).rejects.toThrow();
+
+    expect(onReachabilityChange).toHaveBeenCalledWith(false);
+  });
+
+  it("sends the body again when the authorizer retries", async () => {
+    const requests: Request[] = [];
+    vi.stubGlobal("fetch", (request: Request) => {
+      requests.push(request);
+      return Promise.resolve(Response.json({}));
+    });
+    const client = createApiClient({
+      ...OPTIONS,
+      authorize: (send) => send("old").then(() => send("new")),
+    });
+
+    await client.PATCH("/me", { body: { bio: "Surgeon" } });
+
+    expect(await requests[1]?.json()).toEqual({ bio: "Surgeon" });
+  });
+});
