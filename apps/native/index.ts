@@ -1,0 +1,7 @@
+import "./global.css";
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { App } from "@/app";
+import { deviceServices } from "@/services/device/device-services";
+
+registerRootComponent(() => createElement(App, { services: deviceServices }));

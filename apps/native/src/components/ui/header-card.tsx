@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StitchedRing } from "./stitch";
+import { Text } from "./text";
+
+interface HeaderCardProps {
+  children?: ReactNode;
+  description?: string;
+  overline?: string;
+  tag?: ReactNode;
+  title: string;
+}
+
+export function HeaderCard({
+  title,
+  description,
+  overline,
+  tag,
+  children,
+}: HeaderCardProps) {
+  return (
+    <View className="gap-1.5 overflow-hidden rounded-header bg-primary p-5">
+      <View className="absolute -top-14 -right-12 items-center justify-center">
+        <StitchedRing size={126} />
+        <View className="absolute h-[98px] w-[98px] rounded-full bg-accent" />
+      </View>
+      {tag ? <View className="flex-row">{tag}</View> : null}
+      {overline ? (
+        <Text className="pr-16" color="primary-foreground" variant="overline">
+          {overline}
+        </Text>
+      ) : null}
+      <Text className="pr-12" color="primary-foreground" variant="title">
+        {title}
+      </Text>
+      {description ? (
+        <Text color="primary-foreground" variant="caption">
+          {description}
+        </Text>
+      ) : null}
+      {children ? (
+        <View className="mt-2 flex-row flex-wrap gap-2">{children}</View>
+      ) : null}
+    </View>
+  );
+}

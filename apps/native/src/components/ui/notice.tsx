@@ -1,0 +1,54 @@
+import { getErrorMessage } from "@sutura/domain/error-messages";
+import { TONES, type Tone } from "@sutura/theme/tones";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { ToneView } from "./tone-view";
+
+interface NoticeProps {
+  icon: IconName;
+  message: string;
+  tone?: Tone;
+}
+
+export function Notice({ icon, message, tone = "primary" }: NoticeProps) {
+  const isAlert = tone === "warning" || tone === "destructive";
+  return (
+    <ToneView
+      className="flex-row items-center gap-2.5 rounded-tile px-3.5 py-2.5"
+      role={isAlert ? "alert" : undefined}
+      tone={tone}
+    >
+      <Icon color={TONES[tone].content} name={icon} size={18} />
+      <Text className="flex-1" color={TONES[tone].content} variant="caption">
+        {message}
+      </Text>
+    </ToneView>
+  );
+}
+
+/** Shows a failed request in the user's words, and nothing when error is null. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  return error ? (
+    <Notice
+      icon="alert-circle"
+      message={getErrorMessage(error)}
+      tone="destructive"
+    />
+  ) : null;
+}
+
+/** Shows only while offline. consequence says what that means on this screen. */
+export function OfflineNotice({
+  consequence = "Showing what’s saved.",
+}: {
+  consequence?: string;
+}) {
+  return useIsOnline() ? null : (
+    <Notice
+      icon="wifi-off"
+      message={`You’re offline. ${consequence}`}
+      tone="warning"
+    />
+  );
+}

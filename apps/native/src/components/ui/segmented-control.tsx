@@ -1,0 +1,59 @@
+import { View } from "react-native";
+import { PressableScale } from "./pressable-scale";
+import { RAISED_SHADOW } from "./shadows";
+import { Text } from "./text";
+
+export interface Option<Value extends string = string> {
+  label: string;
+  value: Value;
+}
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  onChange: (value: Value) => void;
+  options: readonly Option<Value>[];
+  value: Value | null;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View
+      aria-label={label}
+      className="flex-row rounded-field bg-muted"
+      role="radiogroup"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            aria-checked={isSelected}
+            className="min-h-11 items-center justify-center px-2.5 py-2"
+            containerClassName="shrink grow"
+            key={option.value}
+            onPress={() => onChange(option.value)}
+            role="radio"
+          >
+            {isSelected ? (
+              <View
+                className="absolute inset-[3px] rounded-xl border border-border bg-card"
+                style={RAISED_SHADOW}
+              />
+            ) : null}
+            <Text
+              className="text-center"
+              color={isSelected ? "foreground" : "muted-foreground"}
+              variant={isSelected ? "label" : "caption"}
+            >
+              {option.label}
+            </Text>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Schemas } from "@sutura/api/types";
+import { FORMER_MEMBER_NAME } from "@sutura/domain/text";
+import { View } from "react-native";
+import { Icon } from "./icon";
+import { Text, type TextVariant } from "./text";
+
+interface UserNameProps {
+  /** Null for a former member. */
+  user: Pick<Schemas["UserSummary"], "displayName" | "isVerified"> | null;
+  variant?: TextVariant;
+}
+
+/** A name with its verified badge. Use it wherever a name shows. */
+export function UserName({ user, variant = "bodyStrong" }: UserNameProps) {
+  return (
+    <View className="shrink flex-row items-center gap-1">
+      <Text
+        className="shrink"
+        color={user ? "foreground" : "muted-foreground"}
+        numberOfLines={1}
+        variant={variant}
+      >
+        {user?.displayName ?? FORMER_MEMBER_NAME}
+      </Text>
+      {user?.isVerified ? (
+        <View
+          accessible
+          aria-label="Verified provider"
+          className="h-4 w-4 items-center justify-center rounded-full bg-primary"
+          role="img"
+        >
+          <Icon color="primary-foreground" name="check" size={11} />
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
+import { ScrollView, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { DiscBackdrop } from "@/components/ui/step-screen";
+import { Stitch } from "@/components/ui/stitch";
+import { Text } from "@/components/ui/text";
+import { LegalLinks } from "@/features/legal/legal-links";
+import { useBottomClearance } from "@/navigation/use-bottom-clearance";
+
+const STITCH_PATH = "M4 20C60-24 72 70 108 108S186 112 222 112S262 170 330 215";
+
+export function WelcomeScreen() {
+  const navigation = useNavigation();
+  const paddingBottom = useBottomClearance();
+
+  return (
+    <Screen backdrop={<DiscBackdrop />}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+      >
+        <View className="min-h-28 grow-[2] overflow-hidden px-7 pt-10">
+          <Image
+            accessibilityLabel=""
+            source={require("../../../assets/logo.png")}
+            style={{ width: 60, height: 60 }}
+          />
+          <View className="absolute top-14 left-[108px]">
+            <Stitch height={220} path={STITCH_PATH} width={334} />
+          </View>
+        </View>
+        <View className="grow px-7 pb-6">
+          <Text color="primary" maxFontSizeMultiplier={1} variant="wordmark">
+            Sutura
+          </Text>
+          <Text maxFontSizeMultiplier={1.3} variant="tagline">
+            No surgeon should{"\n"}work{" "}
+            <Text color="accent-text" variant="taglineEmphasis">
+              alone.
+            </Text>
+          </Text>
+          <Text className="mt-4 max-w-72" color="muted-foreground">
+            Ask, teach and operate with verified colleagues around the world.
+          </Text>
+        </View>
+        <View className="gap-3 px-7">
+          <Button
+            label="Create account"
+            onPress={() => navigation.navigate("Register")}
+            trailingIcon="arrow-right"
+          />
+          <Button
+            label="Sign in"
+            onPress={() => navigation.navigate("SignIn")}
+            variant="secondary"
+          />
+        </View>
+        <LegalLinks />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { formatAge } from "@sutura/domain/time";
+import { View } from "react-native";
+import { showActionSheet } from "@/components/ui/action-sheet";
+import { confirmAction } from "@/components/ui/dialog";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { UserRow } from "@/components/ui/user-row";
+import { api } from "@/lib/api/client";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { copyText } from "@/lib/copy-text";
+import { applyCommentChange, type Comment } from "./comment-queries";
+
+export function CommentRow({ comment }: { comment: Comment }) {
+  const currentUser = useCurrentUser();
+  const deletion = api.useMutation("delete", "/comments/{comment_id}", {
+    onSuccess: () => applyCommentChange(comment.postId, -1),
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      icon: "trash-2",
+      title: "Delete this comment?",
+      message: "It will be removed for everyone.",
+      confirmLabel: "Delete comment",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate({ params: { path: { comment_id: comment.id } } });
+    }
+  }
+
+  function openMenu() {
+    showActionSheet("Comment options", [
+      {
+        icon: "copy",
+        label: "Copy text",
+        onPress: () => copyText(comment.text),
+      },
+      comment.canDelete && {
+        icon: "trash-2",
+        label: "Delete",
+        isDestructive: true,
+        onPress: confirmDeletion,
+      },
+    ]);
+  }
+
+  return (
+    <View>
+      <UserRow
+        action={
+          <IconButton
+            icon="more-horizontal"
+            label="Comment options"
+            onPress={openMenu}
+            variant="plain"
+          />
+        }
+        subtitle={formatAge(comment.createdAt, currentUser.timezone)}
+        user={comment.author}
+      />
+      <Text className="-mt-1 pr-2 pl-14">{comment.text}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Button } from "@/components/ui/button";
+import { confirmAction } from "@/components/ui/dialog";
+import { IconButton } from "@/components/ui/icon-button";
+import { ErrorNotice, OfflineNotice } from "@/components/ui/notice";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { TextField } from "@/components/ui/text-field";
+import { showToast } from "@/components/ui/toast";
+import { useDraft } from "@/features/drafts/use-draft";
+import { AttachmentList } from "@/features/media/attachment-list";
+import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
+import { POST_TEXT_LIMITS, postTextSchema } from "@/features/posts/post-text";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { AttachButtons } from "./attach-buttons";
+import { usePublishPost } from "./use-publish-post";
+
+export function ComposerScreen() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { draft, setText, addAttachments, removeAttachment, discardDraft } =
+    useDraft("post");
+  const { publication, progressByPath } = usePublishPost(finishPost);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const textError = postTextSchema.safeParse(draft.text).error?.issues[0]
+    ?.message;
+  const hasContent = draft.text !== "" || draft.attachments.length > 0;
+
+  function submitPost() {
+    setWasSubmitted(true);
+    if (!textError) {
+      publication.mutate(draft);
+    }
+  }
+
+  function finishPost() {
+    discardDraft();
+    showToast("Posted.");
+    // A slow upload can finish after the user has left the screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirmAction({
+      icon: "trash-2",
+      title: "Discard this draft?",
+      message: "Its text and attachments will be deleted.",
+      confirmLabel: "Discard",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      discardDraft();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ScrollScreen
+      action={
+        hasContent && !publication.isPending ? (
+          <IconButton
+            icon="trash-2"
+            label="Discard draft"
+            onPress={confirmDiscard}
+          />
+        ) : null
+      }
+      footer={
+        <>
+          {isOnline ? (
+            <ErrorNotice error={publication.error} />
+          ) : (
+            <OfflineNotice consequence="Your draft is saved to post later." />
+          )}
+          <Button
+            isDisabled={!isOnline}
+            isLoading={publication.isPending}
+            label={publication.isError ? "Retry" : "Post"}
+            onPress={submitPost}
+          />
+        </>
+      }
+      title="New post"
+    >
+      <IdentifierReminder />
+      <TextField
+        autoFocus
+        characterLimit={POST_TEXT_LIMITS.maxLength}
+        className="min-h-40"
+        error={wasSubmitted ? textError : undefined}
+        hint={hasContent ? "Draft saved on this phone." : undefined}
+        label="Your post"
+        multiline
+        onChangeText={setText}
+        placeholder="Ask a question, or share what you’ve learned"
+        readOnly={publication.isPending}
+        value={draft.text}
+      />
+      <AttachmentList
+        attachments={draft.attachments}
+        onRemove={removeAttachment}
+        progressByPath={progressByPath}
+      />
+      <AttachButtons
+        attachments={draft.attachments}
+        isDisabled={publication.isPending}
+        onAttach={addAttachments}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from "expo-crypto";
+import { type Attachment, deleteAttachment } from "@/features/media/attachment";
+import { createUserStore } from "@/lib/storage/user-stores";
+import { useServices } from "@/services/app-services";
+
+export interface Draft {
+  attachments: Attachment[];
+  /** Changes with the content, so that a retry is deduplicated and an edited draft is not. */
+  clientId: string;
+  text: string;
+}
+
+const EMPTY_DRAFT: Draft = { clientId: "", text: "", attachments: [] };
+
+const useDraftStore = createUserStore<Record<string, Draft | undefined>>({
+  name: "drafts",
+  initialState: {},
+  countUnsentItems: (drafts) => Object.values(drafts).filter(Boolean).length,
+});
+
+export function updateDraft(
+  draftKey: string,
+  change: Partial<Omit<Draft, "clientId">>
+): void {
+  useDraftStore.setState((drafts) => {
+    const draft = {
+      ...EMPTY_DRAFT,
+      ...drafts[draftKey],
+      ...change,
+      clientId: randomUUID(),
+    };
+    return {
+      [draftKey]:
+        draft.text || draft.attachments.length > 0 ? draft : undefined,
+    };
+  });
+}
+
+/** Text and files that are saved on each change, so that they outlive the screen and the process. */
+export function useDraft(draftKey: string) {
+  const { files } = useServices();
+  const draft = useDraftStore((drafts) => drafts[draftKey]) ?? EMPTY_DRAFT;
+
+  return {
+    draft,
+    setText: (text: string) => updateDraft(draftKey, { text }),
+    addAttachments: (attachments: Attachment[]) =>
+      updateDraft(draftKey, {
+        attachments: [...draft.attachments, ...attachments],
+      }),
+    removeAttachment(attachment: Attachment) {
+      updateDraft(draftKey, {
+        attachments: draft.attachments.filter(
+          ({ path }) => path !== attachment.path
+        ),
+      });
+      deleteAttachment(files, attachment);
+    },
+    discardDraft() {
+      updateDraft(draftKey, EMPTY_DRAFT);
+      for (const attachment of draft.attachments) {
+        deleteAttachment(files, attachment);
+      }
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { getFirstName } from "@sutura/domain/text";
+import { formatTime } from "@sutura/domain/time";
+import { TabHeader } from "@/components/ui/tab-header";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { useCurrentTime } from "@/lib/hooks/use-current-time";
+
+function getGreeting(localTime: string): string {
+  if (localTime < "12:00") {
+    return "Good morning";
+  }
+  return localTime < "18:00" ? "Good afternoon" : "Good evening";
+}
+
+export function FeedHeader() {
+  const { displayName, timezone } = useCurrentUser();
+  const greeting = getGreeting(formatTime(useCurrentTime(), timezone));
+  return (
+    <TabHeader
+      overline={`${greeting}, ${getFirstName(displayName)}`}
+      title="Feed"
+    />
+  );
+}

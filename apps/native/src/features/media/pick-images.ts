@@ -1,0 +1,92 @@
+import { ApiError } from "@sutura/api/api-error";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import type { PickedFile } from "./attachment";
+import { explainDeniedPermission } from "./explain-denied-permission";
+
+const MAX_PHOTO_SIDE_PX = 2048;
+const MAX_AVATAR_SIDE_PX = 384;
+const COMPRESSION_QUALITY = 0.82;
+const TRANSPARENT_MIME_TYPES = ["image/png", "image/webp", "image/gif"];
+
+export interface ImagePickOptions {
+  /** Crops to a square and compresses further. */
+  isAvatar?: boolean;
+  maxImageCount?: number;
+}
+
+async function compressImage(
+  asset: ImagePickerAsset,
+  maxSidePx: number
+): Promise<PickedFile> {
+  const context = ImageManipulator.manipulate(asset.uri);
+  // The rendered image is upright, whereas a picker can report the size before rotation.
+  let image = await context.renderAsync();
+  if (Math.max(image.width, image.height) > maxSidePx) {
+    image = await context
+      .resize(
+        image.width > image.height
+          ? { width: maxSidePx }
+          : { height: maxSidePx }
+      )
+      .renderAsync();
+  }
+  // JPEG would turn transparent pixels black. WebP keeps them, and the server makes them white.
+  const format = TRANSPARENT_MIME_TYPES.includes(asset.mimeType ?? "")
+    ? SaveFormat.WEBP
+    : SaveFormat.JPEG;
+  const { uri, width, height } = await image.saveAsync({
+    format,
+    compress: COMPRESSION_QUALITY,
+  });
+  return { kind: "image", fileName: `Photo.${format}`, uri, width, height };
+}
+
+/** The system's gallery picker needs no permission. A camera photo is not written to the gallery. */
+export async function pickImages(
+  source: "camera" | "gallery",
+  { isAvatar = false, maxImageCount = 1 }: ImagePickOptions
+): Promise<PickedFile[]> {
+  if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) {
+    await explainDeniedPermission({
+      icon: "camera",
+      title: "Allow the camera",
+      message:
+        "Sutura needs the camera to take a photo. It isn’t saved to your gallery.",
+    });
+    return [];
+  }
+  const launchPicker =
+    source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
+  const { assets } = await launchPicker({
+    mediaTypes: "images",
+    allowsEditing: isAvatar,
+    aspect: [1, 1],
+    allowsMultipleSelection: maxImageCount > 1,
+    selectionLimit: maxImageCount,
+  });
+
+  const images: PickedFile[] = [];
+  // One at a time: a decoded 48-megapixel photo takes 190 MB.
+  for (const asset of assets?.slice(0, maxImageCount) ?? []) {
+    try {
+      images.push(
+        await compressImage(
+          asset,
+          isAvatar ? MAX_AVATAR_SIDE_PX : MAX_PHOTO_SIDE_PX
+        )
+      );
+    } catch {
+      throw new ApiError(
+        "unreadable_image",
+        `decoding an image with mimeType ${asset.mimeType} failed`
+      );
+    }
+  }
+  return images;
+}

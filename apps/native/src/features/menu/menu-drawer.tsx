@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Avatar } from "@/components/ui/avatar";
+import { Stitch } from "@/components/ui/stitch";
+import { Text } from "@/components/ui/text";
+import { UserName } from "@/components/ui/user-name";
+import { useSignOut } from "@/features/auth/use-sign-out";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { useBottomClearance } from "@/navigation/use-bottom-clearance";
+import { MenuRow } from "./menu-row";
+import { ThemeControl } from "./theme-control";
+
+export function MenuDrawer() {
+  const navigation = useNavigation();
+  const currentUser = useCurrentUser();
+  const signOut = useSignOut();
+  const paddingTop = useSafeAreaInsets().top + 24;
+  const paddingBottom = useBottomClearance();
+
+  return (
+    <View className="flex-1 overflow-hidden rounded-l-sheet bg-background">
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingHorizontal: 20,
+          paddingTop,
+          paddingBottom,
+        }}
+      >
+        <View className="mb-2 gap-3">
+          <Avatar size={64} user={currentUser} />
+          <View>
+            <UserName user={currentUser} variant="section" />
+            <Text color="muted-foreground" numberOfLines={2} variant="caption">
+              {[currentUser.headline, currentUser.countryName]
+                .filter(Boolean)
+                .join(" · ")}
+            </Text>
+          </View>
+          <Stitch />
+        </View>
+        <MenuRow
+          icon="user"
+          label="Profile"
+          onPress={() =>
+            navigation.navigate("UserProfile", { userId: currentUser.id })
+          }
+          tone="primary"
+        />
+        <View className="mt-2 mb-4 grow">
+          <ThemeControl />
+        </View>
+        <MenuRow
+          icon="log-out"
+          label="Sign out"
+          onPress={signOut}
+          tone="muted"
+          trailing={null}
+        />
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { type UserProfile, useFollowMutation } from "./profile-queries";
+
+export function ProfileActions({ profile }: { profile: UserProfile }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const follow = useFollowMutation(profile.id);
+
+  if (profile.id === useCurrentUser().id) {
+    return (
+      <Button
+        icon="edit-3"
+        label="Edit profile"
+        onPress={() => navigation.navigate("EditProfile")}
+        variant="secondary"
+      />
+    );
+  }
+  return (
+    <View className="flex-row gap-3">
+      <Button
+        className="flex-1"
+        isDisabled={!isOnline}
+        label={profile.isFollowed ? "Unfollow" : "Follow"}
+        onPress={() => follow.mutate(!profile.isFollowed)}
+        variant={profile.isFollowed ? "soft" : "primary"}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { FormTextField } from "@/components/ui/text-field";
+import { ReferenceField } from "@/features/reference/reference-field";
+import { ProfilePhotoField } from "./profile-photo-field";
+import { PROFILE_LIMITS, type ProfileForm } from "./use-profile-form";
+
+export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
+  const { control, setFocus } = profileForm.form;
+  return (
+    <>
+      <ProfilePhotoField profileForm={profileForm} />
+      <FormTextField
+        autoCapitalize="words"
+        autoComplete="name"
+        characterLimit={PROFILE_LIMITS.displayName.maxLength}
+        control={control}
+        enterKeyHint="next"
+        label="Name"
+        name="displayName"
+        onSubmitEditing={() => setFocus("headline")}
+      />
+      <FormTextField
+        characterLimit={PROFILE_LIMITS.headline.maxLength}
+        control={control}
+        enterKeyHint="done"
+        label="Headline"
+        name="headline"
+        placeholder="What you do, in one line"
+      />
+      <ReferenceField
+        control={control}
+        label="Specialty"
+        listName="specialties"
+        name="specialty"
+      />
+      <ReferenceField
+        control={control}
+        label="Country"
+        listName="countries"
+        name="country"
+      />
+      <ReferenceField
+        control={control}
+        hint="Sutura shows every time in this zone."
+        label="Time zone"
+        listName="timezones"
+        name="timezone"
+      />
+      <FormTextField
+        characterLimit={PROFILE_LIMITS.bio.maxLength}
+        control={control}
+        label="About you"
+        multiline
+        name="bio"
+        placeholder="Where you work, and what you’d like to learn or teach"
+      />
+    </>
+  );
+}

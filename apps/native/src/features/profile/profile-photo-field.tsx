@@ -1,0 +1,68 @@
+import { View } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { AttachmentImage } from "@/features/media/attachment-image";
+import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import type { ProfileForm } from "./use-profile-form";
+
+export function ProfilePhotoField({
+  profileForm,
+}: {
+  profileForm: ProfileForm;
+}) {
+  const { newPhoto, setNewPhoto, removePhoto, savedPhotoUrl, photoProgress } =
+    profileForm;
+  const currentUser = useCurrentUser();
+  const { chooseAttachments, isPreparing } = useAttachmentPicker();
+  const hasPhoto = Boolean(newPhoto ?? savedPhotoUrl);
+
+  async function choosePhoto() {
+    const [photo] = await chooseAttachments({
+      title: "Profile photo",
+      allowsPdf: false,
+      isAvatar: true,
+    });
+    if (photo) {
+      setNewPhoto(photo);
+    }
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        {newPhoto ? (
+          <View className="h-[72px] w-[72px] overflow-hidden rounded-full">
+            <AttachmentImage attachment={newPhoto} />
+          </View>
+        ) : (
+          <Avatar
+            size={72}
+            user={{ ...currentUser, photoUrl: savedPhotoUrl }}
+          />
+        )}
+        <Button
+          icon="camera"
+          isCompact
+          isLoading={isPreparing}
+          label={hasPhoto ? "Change photo" : "Add a photo"}
+          onPress={choosePhoto}
+          variant="secondary"
+        />
+        {hasPhoto ? (
+          <Button
+            accessibilityLabel="Remove photo"
+            isCompact
+            label="Remove"
+            onPress={removePhoto}
+            variant="link"
+          />
+        ) : null}
+      </View>
+      {photoProgress === undefined ? null : (
+        <ProgressBar fraction={photoProgress} label="Uploading photo" />
+      )}
+    </View>
+  );
+}

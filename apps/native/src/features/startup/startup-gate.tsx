@@ -1,0 +1,62 @@
+import Feather from "@expo/vector-icons/Feather";
+import { PlayfairDisplay_500Medium } from "@expo-google-fonts/playfair-display/500Medium";
+import { PlayfairDisplay_500Medium_Italic } from "@expo-google-fonts/playfair-display/500Medium_Italic";
+import { Poppins_400Regular } from "@expo-google-fonts/poppins/400Regular";
+import { Poppins_500Medium } from "@expo-google-fonts/poppins/500Medium";
+import { useMutation } from "@tanstack/react-query";
+import { loadAsync as loadFonts } from "expo-font";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { useConnectivityMonitor } from "@/lib/api/connectivity";
+import { persistSessionChanges, restoreSession } from "@/lib/auth/auth-session";
+import { loadEncryptionKey } from "@/lib/storage/encrypted-storage";
+import { useThemeStore } from "@/lib/theme/theme-store";
+import { useServices } from "@/services/app-services";
+import type { SecureStorage } from "@/services/secure-storage";
+
+const FONTS = {
+  ...Feather.font,
+  PlayfairDisplay_500Medium,
+  PlayfairDisplay_500Medium_Italic,
+  Poppins_400Regular,
+  Poppins_500Medium,
+};
+
+async function loadDeviceState(secureStorage: SecureStorage): Promise<void> {
+  await Promise.all([loadFonts(FONTS), useThemeStore.persist.rehydrate()]);
+  await loadEncryptionKey(secureStorage);
+  await restoreSession(secureStorage);
+}
+
+/** Keeps the splash screen until the fonts, the theme and the stored sign-in are loaded. It needs no network. */
+export function StartupGate({ children }: { children: ReactNode }) {
+  const { secureStorage } = useServices();
+  const { mutate: startUp, status } = useMutation({
+    mutationFn: loadDeviceState,
+    onSettled: () => hideSplashScreen(),
+    meta: { hasInlineError: true },
+  });
+
+  useConnectivityMonitor();
+  useEffect(() => persistSessionChanges(secureStorage), [secureStorage]);
+  useEffect(() => startUp(secureStorage), [startUp, secureStorage]);
+
+  if (status === "error") {
+    return (
+      <View className="flex-1 justify-center p-4">
+        <EmptyState
+          icon="lock"
+          message="Sutura couldn’t open this phone’s secure storage. Nothing has been lost."
+          title="Unlock and try again"
+          tone="warning"
+        >
+          <Button label="Try again" onPress={() => startUp(secureStorage)} />
+        </EmptyState>
+      </View>
+    );
+  }
+  return status === "success" ? children : null;
+}

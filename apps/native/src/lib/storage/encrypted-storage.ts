@@ -1,0 +1,66 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { toByteArray } from "base64-js";
+import {
+  AESEncryptionKey,
+  AESSealedData,
+  aesDecryptAsync,
+  aesEncryptAsync,
+} from "expo-crypto";
+import type { SecureStorage } from "@/services/secure-storage";
+
+const ENCRYPTION_KEY_NAME = "storage_encryption_key";
+const ITEM_KEY_PREFIX = "encrypted/";
+
+/** Loads the device's key. Without one, as after a device restore, earlier items are unreadable and are deleted. */
+export async function loadEncryptionKey(
+  secureStorage: SecureStorage
+): Promise<AESEncryptionKey> {
+  const storedKey = await secureStorage.getItem(ENCRYPTION_KEY_NAME);
+  if (storedKey) {
+    return AESEncryptionKey.import(storedKey, "hex");
+  }
+  const itemKeys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    itemKeys.filter((itemKey) => itemKey.startsWith(ITEM_KEY_PREFIX))
+  );
+  const encryptionKey = await AESEncryptionKey.generate();
+  await secureStorage.setItem(
+    ENCRYPTION_KEY_NAME,
+    await encryptionKey.encoded("hex")
+  );
+  return encryptionKey;
+}
+
+/** Returns one user's part of AsyncStorage, encrypted with AES-256-GCM. */
+export async function openEncryptedStorage(
+  secureStorage: SecureStorage,
+  userId: string
+): Promise<SecureStorage> {
+  const encryptionKey = await loadEncryptionKey(secureStorage);
+  const getItemKey = (name: string) => `${ITEM_KEY_PREFIX}${userId}/${name}`;
+
+  return {
+    async getItem(name) {
+      const ciphertext = await AsyncStorage.getItem(getItemKey(name));
+      if (ciphertext === null) {
+        return null;
+      }
+      // On Android, fromCombined accepts only bytes.
+      const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+      return new TextDecoder().decode(
+        await aesDecryptAsync(sealedData, encryptionKey)
+      );
+    },
+    async setItem(name, value) {
+      const sealedData = await aesEncryptAsync(
+        new TextEncoder().encode(value),
+        encryptionKey
+      );
+      await AsyncStorage.setItem(
+        getItemKey(name),
+        await sealedData.combined("base64")
+      );
+    },
+    deleteItem: (name) => AsyncStorage.removeItem(getItemKey(name)),
+  };
+}

@@ -1,0 +1,72 @@
+import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { startActivityAsync } from "expo-intent-launcher";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import type { FileService } from "../file-service";
+
+const KEPT_DIRECTORY_NAME = "attachments";
+const DOWNLOAD_DIRECTORY_NAME = "downloads";
+const PICKER_DIRECTORY_NAMES = [
+  "ImagePicker",
+  "ImageManipulator",
+  "DocumentPicker",
+];
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+function getKeptFile(path: string): File {
+  return new File(Paths.document, KEPT_DIRECTORY_NAME, path);
+}
+
+function deleteIfPresent(directory: Directory): void {
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
+export const deviceFileService: FileService = {
+  getFileUri: (path) => getKeptFile(path).uri,
+  deleteDirectory: (path) =>
+    deleteIfPresent(new Directory(Paths.document, KEPT_DIRECTORY_NAME, path)),
+  deleteDownloads: () =>
+    deleteIfPresent(new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME)),
+
+  deletePickerCache() {
+    for (const directoryName of PICKER_DIRECTORY_NAMES) {
+      deleteIfPresent(new Directory(Paths.cache, directoryName));
+    }
+  },
+
+  async keepFile(sourceUri, path) {
+    const keptFile = getKeptFile(path);
+    keptFile.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).move(keptFile);
+    return keptFile.size;
+  },
+
+  uploadFile({ path, url, headers, onProgress }) {
+    return getKeptFile(path).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: "file",
+      headers,
+      // An iOS background session waits for a connection instead of failing, so Retry would never show.
+      sessionType: "foreground",
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress(bytesSent / totalBytes),
+    });
+  },
+
+  async openFile({ bytes, fileName, mime }) {
+    const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    if (Platform.OS === "android") {
+      await startActivityAsync("android.intent.action.VIEW", {
+        data: file.contentUri,
+        type: mime,
+        flags: FLAG_GRANT_READ_URI_PERMISSION,
+      });
+    } else {
+      await shareAsync(file.uri, { mimeType: mime });
+    }
+  },
+};

@@ -1,0 +1,23 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
+import { deviceSecureStorage } from "./device-secure-storage";
+
+jest.mock("expo-secure-store", () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after-first-unlock",
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+
+describe("deviceSecureStorage", () => {
+  it.each([
+    ["getItem", getItemAsync, ["token"]],
+    ["setItem", setItemAsync, ["token", "secret"]],
+    ["deleteItem", deleteItemAsync, ["token"]],
+  ])("%s uses the keychain class that works on a locked phone", async (methodName, nativeFunction, parameters) => {
+    await deviceSecureStorage[methodName](...parameters);
+
+    expect(nativeFunction).toHaveBeenCalledWith(...parameters, {
+      keychainAccessible: "after-first-unlock",
+    });
+  });
+});

@@ -1,0 +1,29 @@
+export interface FileUpload {
+  headers: Record<string, string>;
+  onProgress(fraction: number): void;
+  path: string;
+  url: string;
+}
+
+export interface DownloadedFile {
+  bytes: Uint8Array<ArrayBuffer>;
+  fileName: string;
+  mime: string;
+}
+
+/** A path is relative to the app's own directory, whose absolute location changes with each iOS update. */
+export interface FileService {
+  /** Deletes a directory of kept files, if it exists. */
+  deleteDirectory(path: string): void;
+  /** Deletes the files that openFile wrote. */
+  deleteDownloads(): void;
+  /** Deletes the pickers' copies, which hold the original pixels and metadata. */
+  deletePickerCache(): void;
+  getFileUri(path: string): string;
+  /** Moves a picker's temporary file to where the system does not evict it, and returns its size in bytes. */
+  keepFile(sourceUri: string, path: string): Promise<number>;
+  /** Shows the file in the system's viewer. */
+  openFile(file: DownloadedFile): Promise<void>;
+  /** Posts a kept file as the multipart field "file". Rejects only when no response arrives. */
+  uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
+}

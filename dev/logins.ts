@@ -1,0 +1,3 @@
+export function getSeededCredentials(login: string) {
+  return { email: `${login}@example.com`, password: "sutura-dev-password" };
+}
