@@ -1,0 +1,46 @@
+import { fileURLToPath } from "node:url";
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+import { PHONE_VIEWPORT } from "./fixtures";
+
+const OUTPUT_DIRECTORY = fileURLToPath(
+  new URL("../screenshots", import.meta.url)
+);
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+// Images and sheets fade in over 220 ms, and no event marks the end.
+const FADE_DURATION_MS = 350;
+
+async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+  await page.waitForTimeout(FADE_DURATION_MS);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
+}
+
+/** Saves the current screen in light and dark, and a phone screen also at 320 px. It also checks accessibility. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const isPhone = page.viewportSize()?.width === PHONE_VIEWPORT.width;
+  const filePrefix = `${isPhone ? "phone" : "web"}/${name}`;
+
+  for (const colorScheme of ["dark", "light"] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, `${filePrefix}-${colorScheme}`);
+  }
+  expect
+    .soft(await listSeriousViolations(page), `accessibility of ${name}`)
+    .toEqual([]);
+
+  if (isPhone) {
+    await page.setViewportSize(NARROW_VIEWPORT);
+    await saveScreenshot(page, `${filePrefix}-narrow`);
+    await page.setViewportSize(PHONE_VIEWPORT);
+  }
+}

@@ -1,0 +1,79 @@
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  test as baseTest,
+  expect,
+  type Page,
+} from "@playwright/test";
+import type { Account } from "./accounts";
+import { PREVIEW_ORIGIN } from "./servers";
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+// Chromium logs these for requests that a test refuses or cuts off on purpose.
+const NETWORK_FAILURE_PATTERN =
+  /^(Failed to load resource|WebSocket connection to)/;
+
+interface Fixtures {
+  /** Opens a page in a browser context of its own. The test fails if the page logs an error. */
+  openPage: (url: string, options: BrowserContextOptions) => Promise<Page>;
+  /** Opens the phone app, signed in as account unless that is null. */
+  openPhone: (
+    account: Account | null,
+    path?: string,
+    options?: BrowserContextOptions
+  ) => Promise<Page>;
+}
+
+function buildSignedInState({ userId, accessToken, refreshToken }: Account) {
+  const session = {
+    name: "secure/auth_session",
+    value: JSON.stringify({ userId, accessToken, refreshToken }),
+  };
+  return {
+    cookies: [],
+    origins: [{ origin: PREVIEW_ORIGIN, localStorage: [session] }],
+  };
+}
+
+export const test = baseTest.extend<Fixtures>({
+  async openPage({ browser }, use) {
+    const contexts: BrowserContext[] = [];
+    const errorMessages: string[] = [];
+
+    await use(async (url, options) => {
+      const context = await browser.newContext({
+        locale: "en-GB",
+        reducedMotion: "reduce",
+        ...options,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on("pageerror", (error) => errorMessages.push(error.message));
+      page.on("console", (message) => {
+        if (
+          message.type() === "error" &&
+          !NETWORK_FAILURE_PATTERN.test(message.text())
+        ) {
+          errorMessages.push(message.text());
+        }
+      });
+      await page.goto(url);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errorMessages).toEqual([]);
+  },
+
+  async openPhone({ openPage }, use) {
+    await use((account, path = "/", options = {}) =>
+      openPage(path, {
+        baseURL: PREVIEW_ORIGIN,
+        viewport: PHONE_VIEWPORT,
+        storageState: account ? buildSignedInState(account) : undefined,
+        ...options,
+      })
+    );
+  },
+});
