@@ -6,7 +6,7 @@ import uvicorn
 from starlette.types import ASGIApp
 
 from dev import accounts
-from dev.fakes import mail
+from dev.fakes import mail, push
 from dev.integrations import build_dev_integrations
 from dev.settings import build_dev_settings
 from sutura.app import create_app
@@ -18,7 +18,7 @@ def create_dev_app() -> ASGIApp:
     configure_logging()
     settings = build_dev_settings()
     return create_app(
-        settings, build_dev_integrations(settings), extra_routers=[accounts.router, mail.router]
+        settings, build_dev_integrations(settings), extra_routers=[accounts.router, mail.router, push.router]
     )
 
 

@@ -1,7 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createDrawerNavigator } from "@react-navigation/drawer";
+import { CalendarScreen } from "@/features/calendar/calendar-screen";
+import { CasesScreen } from "@/features/cases/cases-screen";
+import { ChatsScreen } from "@/features/chat/chats-screen";
 import { FeedScreen } from "@/features/feed/feed-screen";
 import { MenuDrawer } from "@/features/menu/menu-drawer";
+import { SearchScreen } from "@/features/search/search-screen";
+import { useIsVerifiedProvider } from "./conditions";
+import { MemberEffects } from "./member-effects";
 import { TabBar } from "./tab-bar";
 
 const TabNavigator = createBottomTabNavigator({
@@ -9,10 +15,24 @@ const TabNavigator = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Feed: { screen: FeedScreen, linking: "feed" },
+    Search: { screen: SearchScreen, linking: "search" },
+    Chats: { screen: ChatsScreen, linking: "chats" },
+    Calendar: {
+      if: useIsVerifiedProvider,
+      screen: CalendarScreen,
+      linking: "calendar",
+    },
+    Cases: { if: useIsVerifiedProvider, screen: CasesScreen, linking: "cases" },
   },
 });
 
 export const HomeNavigator = createDrawerNavigator({
+  layout: ({ children }) => (
+    <>
+      <MemberEffects />
+      {children}
+    </>
+  ),
   drawerContent: () => <MenuDrawer />,
   screenOptions: {
     headerShown: false,

@@ -1,11 +1,29 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { SheetHost } from "@/components/ui/sheet";
 import { AUTH_SCREENS } from "@/features/auth/screens";
+import { CALENDAR_SCREENS } from "@/features/calendar/screens";
+import { CASE_REVIEW_SCREENS } from "@/features/case-reviews/screens";
+import { CASE_SCREENS } from "@/features/cases/screens";
+import { CHAT_SCREENS } from "@/features/chat/screens";
+import {
+  GROUP_PROVIDER_SCREENS,
+  GROUP_SCREENS,
+} from "@/features/groups/screens";
 import { LEGAL_SCREENS } from "@/features/legal/screens";
+import { LIVE_SESSION_SCREENS } from "@/features/live-session/screens";
 import { MEDIA_SCREENS } from "@/features/media/screens";
+import { MENTOR_SCREENS } from "@/features/mentors/screens";
+import { MODERATION_SCREENS } from "@/features/moderation/screens";
+import { NOTIFICATION_SCREENS } from "@/features/notifications/screens";
 import { ONBOARDING_SCREENS } from "@/features/onboarding/screens";
+import { ORGANIZATION_SCREENS } from "@/features/organizations/screens";
 import { POST_SCREENS } from "@/features/posts/screens";
 import { PROFILE_SCREENS } from "@/features/profile/screens";
+import { SUPPORT_SCREENS } from "@/features/support/screens";
+import {
+  SURGICAL_SESSION_PROVIDER_SCREENS,
+  SURGICAL_SESSION_SCREENS,
+} from "@/features/surgical-sessions/screens";
 import { useIsMember, useIsOnboarding, useIsSignedOut } from "./conditions";
 import { HomeNavigator } from "./home-navigator";
 
@@ -23,6 +41,25 @@ export const RootStack = createNativeStackNavigator({
         ...POST_SCREENS,
         ...PROFILE_SCREENS,
         ...MEDIA_SCREENS,
+        ...GROUP_SCREENS,
+        ...ORGANIZATION_SCREENS,
+        ...MENTOR_SCREENS,
+        ...SUPPORT_SCREENS,
+        ...MODERATION_SCREENS,
+        ...NOTIFICATION_SCREENS,
+        ...CHAT_SCREENS,
+        ...SURGICAL_SESSION_SCREENS,
+        ...LIVE_SESSION_SCREENS,
+      },
+    },
+    VerifiedProvider: {
+      if: useIsMember,
+      screens: {
+        ...GROUP_PROVIDER_SCREENS,
+        ...SURGICAL_SESSION_PROVIDER_SCREENS,
+        ...CALENDAR_SCREENS,
+        ...CASE_SCREENS,
+        ...CASE_REVIEW_SCREENS,
       },
     },
     Everyone: { screens: LEGAL_SCREENS },

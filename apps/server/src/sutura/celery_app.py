@@ -7,10 +7,19 @@ from sutura.auth import tasks as auth_tasks
 from sutura.config import Settings
 from sutura.context import open_context
 from sutura.integrations.container import Integrations
+from sutura.live_sessions import tasks as live_session_tasks
 from sutura.media import tasks as media_tasks
+from sutura.push import tasks as push_tasks
+from sutura.surgical_sessions import tasks as surgical_session_tasks
 from sutura.sweeps import Sweep
 
-SWEEPS = [*auth_tasks.SWEEPS, *media_tasks.SWEEPS]
+SWEEPS = [
+    *auth_tasks.SWEEPS,
+    *media_tasks.SWEEPS,
+    *push_tasks.SWEEPS,
+    *surgical_session_tasks.SWEEPS,
+    *live_session_tasks.SWEEPS,
+]
 
 logger = structlog.get_logger()
 

@@ -5,19 +5,30 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sutura.cases.media_access import can_view_case_media
+from sutura.chat.media_access import can_view_message_media
 from sutura.clock import get_current_time
 from sutura.errors import NotFoundError
 from sutura.media.models import MediaFile, MediaRecordType
+from sutura.moderation.media_access import can_view_reported_media
+from sutura.organizations.media_access import can_view_organization_logo
 from sutura.posts.media_access import can_view_post_media
+from sutura.support.media_access import can_view_ticket_screenshot
 from sutura.users.media_access import can_view_user_photo
 from sutura.users.models import User
+from sutura.verification.media_access import can_view_licence_document
 
 AccessRule = Callable[[AsyncSession, User, UUID], Awaitable[bool]]
 
 # Each rule receives the viewer and the record's id. One rule that passes grants access.
 ACCESS_RULES: dict[MediaRecordType, list[AccessRule]] = {
     MediaRecordType.USER: [can_view_user_photo],
-    MediaRecordType.POST: [can_view_post_media],
+    MediaRecordType.POST: [can_view_post_media, can_view_reported_media],
+    MediaRecordType.ORGANIZATION: [can_view_organization_logo],
+    MediaRecordType.VERIFICATION_REQUEST: [can_view_licence_document],
+    MediaRecordType.SUPPORT_TICKET: [can_view_ticket_screenshot],
+    MediaRecordType.MESSAGE: [can_view_message_media, can_view_reported_media],
+    MediaRecordType.CASE_LOG: [can_view_case_media],
 }
 
 

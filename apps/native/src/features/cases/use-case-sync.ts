@@ -1,0 +1,3 @@
+export function useCaseSync(): void {
+  return;
+}

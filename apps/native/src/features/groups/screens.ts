@@ -1,0 +1,2 @@
+export const GROUP_SCREENS = {};
+export const GROUP_PROVIDER_SCREENS = {};

@@ -1,0 +1,3 @@
+export function useNotificationUpdates(): void {
+  return;
+}

@@ -1,0 +1,2 @@
+export const SURGICAL_SESSION_SCREENS = {};
+export const SURGICAL_SESSION_PROVIDER_SCREENS = {};

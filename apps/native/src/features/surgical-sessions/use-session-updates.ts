@@ -1,0 +1,3 @@
+export function useSessionUpdates(): void {
+  return;
+}

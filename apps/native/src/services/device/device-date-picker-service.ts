@@ -1,0 +1,3 @@
+import type { DatePickerService } from "../date-picker-service";
+
+export const deviceDatePickerService: DatePickerService = {};

@@ -1,0 +1,3 @@
+import type { PushService } from "../push-service";
+
+export const devicePushService: PushService = {};

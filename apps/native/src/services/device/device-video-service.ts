@@ -1,0 +1,3 @@
+import type { VideoService } from "../video-service";
+
+export const deviceVideoService: VideoService = {};

@@ -1,0 +1,4 @@
+from dev.seed.seeder import Seeder
+
+
+async def seed_reports(seeder: Seeder) -> None: ...

@@ -1,0 +1,3 @@
+from fastapi import APIRouter
+
+staff_router = APIRouter(tags=["audit"])

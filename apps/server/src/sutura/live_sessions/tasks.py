@@ -1,0 +1,3 @@
+from sutura.sweeps import Sweep
+
+SWEEPS: list[Sweep] = []

@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter(tags=["organizations"])
+staff_router = APIRouter(tags=["organizations"])

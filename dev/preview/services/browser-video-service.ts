@@ -1,0 +1,3 @@
+import type { VideoService } from "@/services/video-service";
+
+export const browserVideoService: VideoService = {};

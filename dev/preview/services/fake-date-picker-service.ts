@@ -1,0 +1,3 @@
+import type { DatePickerService } from "@/services/date-picker-service";
+
+export const fakeDatePickerService: DatePickerService = {};

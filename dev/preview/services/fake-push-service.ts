@@ -1,0 +1,3 @@
+import type { PushService } from "@/services/push-service";
+
+export const fakePushService: PushService = {};
