@@ -450,3 +450,100 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_likes")),
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
+    op.create_table(
+        "surgical_sessions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("host_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("procedure", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("scheduled", "live", "ended", "cancelled", name="sessionstatus"),
+            server_default="scheduled",
+            nullable=False,
+        ),
+        sa.Column("channel_name", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.CheckConstraint("duration_min BETWEEN 15 AND 480", name=op.f("ck_surgical_sessions_duration")),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_surgical_sessions_group_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["host_id"], ["users.id"], name=op.f("fk_surgical_sessions_host_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_surgical_sessions")),
+        sa.UniqueConstraint("channel_name", name=op.f("uq_surgical_sessions_channel_name")),
+    )
+    op.create_index(
+        op.f("ix_surgical_sessions_group_id_start_at"),
+        "surgical_sessions",
+        ["group_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_surgical_sessions_host_id_start_at"),
+        "surgical_sessions",
+        ["host_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_surgical_sessions_start_at"),
+        "surgical_sessions",
+        ["start_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('scheduled', 'live')"),
+    )
+    op.create_table(
+        "session_invites",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "response",
+            sa.Enum("pending", "accepted", "declined", name="inviteresponse"),
+            server_default="pending",
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["surgical_sessions.id"],
+            name=op.f("fk_session_invites_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_session_invites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_session_invites")),
+    )
+    op.create_index(op.f("ix_session_invites_user_id"), "session_invites", ["user_id"], unique=False)
+    op.create_table(
+        "session_mails",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("invited", "rescheduled", "cancelled", name="sessionmailkind"), nullable=False
+        ),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_session_mails_recipient_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["surgical_sessions.id"],
+            name=op.f("fk_session_mails_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_mails")),
+    )
+    op.create_index(
+        op.f("ix_session_mails_next_attempt_at"), "session_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_session_mails_recipient_id"), "session_mails", ["recipient_id"], unique=False)
+    op.create_index(op.f("ix_session_mails_session_id"), "session_mails", ["session_id"], unique=False)

@@ -1,0 +1,63 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sutura.database import IdExpression
+from sutura.errors import NotFoundError
+from sutura.groups.visibility import select_joined_group_ids
+from sutura.surgical_sessions.models import InviteResponse, SessionInvite, SurgicalSession
+from sutura.users.visibility import build_verified_condition, select_blocked_user_ids
+
+IS_ATTENDING = SessionInvite.response != InviteResponse.DECLINED
+
+
+def build_invited_condition(user_id: IdExpression, *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(SessionInvite.session_id == SurgicalSession.id, SessionInvite.user_id == user_id, *conditions)
+        .correlate(SurgicalSession)
+    )
+
+
+def build_group_access_condition(user_id: IdExpression) -> ColumnElement[bool]:
+    return and_(
+        SurgicalSession.group_id.in_(select_joined_group_ids(user_id)), build_verified_condition(user_id)
+    )
+
+
+def build_participant_condition(user_id: IdExpression) -> ColumnElement[bool]:
+    """Whether the user may join the call: the host, or an invitee who has not declined."""
+    return and_(
+        or_(SurgicalSession.host_id == user_id, build_invited_condition(user_id, IS_ATTENDING)),
+        SurgicalSession.host_id.not_in(select_blocked_user_ids(user_id)),
+    )
+
+
+def build_session_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
+    return and_(
+        or_(
+            SurgicalSession.host_id == viewer_id,
+            build_invited_condition(viewer_id),
+            build_group_access_condition(viewer_id),
+        ),
+        SurgicalSession.host_id.not_in(select_blocked_user_ids(viewer_id)),
+    )
+
+
+def select_visible_session(*, session_id: UUID, viewer_id: UUID) -> Select[SurgicalSession]:
+    return select(SurgicalSession).where(
+        SurgicalSession.id == session_id, build_session_visibility(viewer_id)
+    )
+
+
+async def lock_visible_session(
+    db_session: AsyncSession, *, session_id: UUID, viewer_id: UUID
+) -> SurgicalSession:
+    """Every change of a session's status, time or participants happens under this row lock."""
+    session = await db_session.scalar(
+        select_visible_session(session_id=session_id, viewer_id=viewer_id).with_for_update(key_share=True)
+    )
+    if session is None:
+        raise NotFoundError("session", session_id)
+    return session
