@@ -1,3 +1,0 @@
-import type { DatePickerService } from "../date-picker-service";
-
-export const deviceDatePickerService: DatePickerService = {};

@@ -1,3 +1,0 @@
-import type { DatePickerService } from "@/services/date-picker-service";
-
-export const fakeDatePickerService: DatePickerService = {};
