@@ -419,6 +419,28 @@ def upgrade() -> None:
         op.f("ix_comments_post_id_created_at_id"), "comments", ["post_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
+        sa.Column("endpoint_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_device_tokens_auth_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_device_tokens_token")),
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
         "group_memberships",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
@@ -498,6 +520,36 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status IN ('scheduled', 'live')"),
     )
+    op.create_table(
+        "pending_pushes",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("device_token_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("message", "session_reminder", name="pushkind"), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "next_attempt_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_token_id"],
+            ["device_tokens.id"],
+            name=op.f("fk_pending_pushes_device_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_pending_pushes_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_pushes")),
+    )
+    op.create_index(
+        op.f("ix_pending_pushes_device_token_id"), "pending_pushes", ["device_token_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pending_pushes_next_attempt_at"), "pending_pushes", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_pending_pushes_sender_id"), "pending_pushes", ["sender_id"], unique=False)
     op.create_table(
         "session_invites",
         sa.Column("session_id", sa.Uuid(), nullable=False),
