@@ -4,6 +4,7 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.search.models import SearchTargetType, SearchToken
+from sutura.search.normalization import build_name_tokens
 
 
 async def remove_indexed_name(db_session: AsyncSession, target_id: UUID) -> None:
@@ -16,5 +17,5 @@ async def index_name(
     await remove_indexed_name(db_session, target_id)
     db_session.add_all(
         SearchToken(target_type=target_type, token=token, target_id=target_id)
-        for token in set(name.casefold().split())
+        for token in build_name_tokens(name)
     )

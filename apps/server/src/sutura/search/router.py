@@ -1,3 +1,25 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["search"])
+from fastapi import APIRouter, Query
+
+from sutura.auth.dependencies import CurrentUser
+from sutura.context import DatabaseSession
+from sutura.pagination import Page, PageQuery
+from sutura.search import service
+from sutura.search.schemas import SearchText
+from sutura.users.schemas import UserSummary
+
+router = APIRouter(prefix="/search", tags=["search"])
+
+
+@router.get("/users")
+async def search_users(
+    query: SearchText,
+    page_request: PageQuery,
+    current_user: CurrentUser,
+    db_session: DatabaseSession,
+    is_verified_only: Annotated[bool, Query(alias="isVerifiedOnly")] = False,
+) -> Page[UserSummary]:
+    return await service.search_users(
+        db_session, page_request, query=query, is_verified_only=is_verified_only, viewer_id=current_user.id
+    )
