@@ -204,6 +204,58 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "case_logs",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("procedure", sa.Text(), nullable=False),
+        sa.Column("diagnosis_code", sa.Text(), nullable=True),
+        sa.Column("role", sa.Enum("primary", "assistant", "observer", name="caserole"), nullable=False),
+        sa.Column(
+            "outcome", sa.Enum("uncomplicated", "complication", "other", name="caseoutcome"), nullable=True
+        ),
+        sa.Column(
+            "supervision_level",
+            sa.Enum(
+                "supervisor_scrubbed",
+                "supervisor_unscrubbed",
+                "independent",
+                "teaching",
+                name="supervisionlevel",
+            ),
+            nullable=True,
+        ),
+        sa.Column("supervisor", sa.Text(), server_default="", nullable=False),
+        sa.Column("hospital", sa.Text(), server_default="", nullable=False),
+        sa.Column("encrypted_notes", sa.LargeBinary(), nullable=False),
+        sa.Column("media", postgresql.JSONB(), server_default="[]", nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_case_logs_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_case_logs")),
+        sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_case_logs_owner_id_client_id")),
+        sa.UniqueConstraint("owner_id", "import_key", name=op.f("uq_case_logs_owner_id_import_key")),
+    )
+    op.create_index(
+        op.f("ix_case_logs_import_id"),
+        "case_logs",
+        ["import_id"],
+        unique=False,
+        postgresql_where=sa.text("import_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_case_logs_owner_id_date_created_at_id"),
+        "case_logs",
+        ["owner_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
         sa.Column("followee_id", sa.Uuid(), nullable=False),
@@ -396,6 +448,64 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["author_id", "target_type", "is_clinical"],
         postgresql_where=sa.text("NOT hidden"),
+    )
+    op.create_table(
+        "case_comments",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_text", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_case_comments_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["case_logs.id"], name=op.f("fk_case_comments_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_case_comments_reviewer_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_case_comments")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_case_comments_author_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_case_comments_case_id_created_at_id"),
+        "case_comments",
+        ["case_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_case_comments_reviewer_id"), "case_comments", ["reviewer_id"], unique=False)
+    op.create_table(
+        "case_reviews",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status", sa.Enum("requested", "signed_off", "returned", name="casereviewstatus"), nullable=False
+        ),
+        sa.Column("has_access", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column(
+            "requested_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'requested') = (decided_at IS NULL)", name=op.f("ck_case_reviews_decision_time")
+        ),
+        sa.CheckConstraint("has_access OR status = 'signed_off'", name=op.f("ck_case_reviews_access_status")),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["case_logs.id"], name=op.f("fk_case_reviews_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_case_reviews_reviewer_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("case_id", name=op.f("pk_case_reviews")),
+    )
+    op.create_index(
+        op.f("ix_case_reviews_reviewer_id_status_requested_at_case_id"),
+        "case_reviews",
+        ["reviewer_id", "status", "requested_at", "case_id"],
+        unique=False,
     )
     op.create_table(
         "comments",

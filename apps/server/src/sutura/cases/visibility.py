@@ -1,0 +1,43 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sutura.case_reviews.models import CaseReview
+from sutura.cases.models import CaseLog
+from sutura.database import IdExpression
+from sutura.errors import NotFoundError
+from sutura.users.models import User
+from sutura.users.permissions import require_verification
+from sutura.users.visibility import build_user_visibility
+
+
+def build_reviewer_access(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """The viewer is the case's reviewer, and can still see its owner."""
+    is_reviewer = exists().where(
+        CaseReview.case_id == CaseLog.id, CaseReview.reviewer_id == viewer_id, CaseReview.has_access
+    )
+    is_owner_visible = exists().where(User.id == CaseLog.owner_id, build_user_visibility(viewer_id))
+    return is_reviewer.correlate(CaseLog) & is_owner_visible.correlate(CaseLog)
+
+
+def build_case_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
+    return or_(CaseLog.owner_id == viewer_id, build_reviewer_access(viewer_id))
+
+
+async def lock_case(
+    db_session: AsyncSession, user: User, case_id: UUID, access_condition: ColumnElement[bool]
+) -> CaseLog:
+    """Lock the case, which orders its edits, review requests, comments and decisions."""
+    statement = select(CaseLog).where(CaseLog.id == case_id, access_condition)
+    await db_session.execute(statement.with_for_update(of=CaseLog))
+    # Only a new statement sees a withdrawal that committed while this transaction waited for the lock.
+    case_log = await db_session.scalar(statement)
+    if case_log is None:
+        raise NotFoundError("case", case_id)
+    require_verification(user)
+    return case_log
+
+
+async def lock_own_case(db_session: AsyncSession, owner: User, case_id: UUID) -> CaseLog:
+    return await lock_case(db_session, owner, case_id, CaseLog.owner_id == owner.id)

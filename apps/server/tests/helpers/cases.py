@@ -1,0 +1,33 @@
+from uuid import uuid4
+
+from tests.helpers.http import build_auth_headers
+
+CASE_FIELDS = {
+    "date": "2026-01-08",
+    "procedure": "Open appendicectomy",
+    "role": "primary",
+    "outcome": "uncomplicated",
+}
+
+
+async def post_case(client, owner, **fields):
+    body = {"clientId": str(uuid4()), **CASE_FIELDS, **fields}
+    return await client.post("/cases", json=body, headers=build_auth_headers(owner))
+
+
+async def create_case(client, owner, **fields):
+    """Create a case through the API and return its JSON."""
+    return (await post_case(client, owner, **fields)).raise_for_status().json()
+
+
+async def get_case(client, viewer, case):
+    return await client.get(f"/cases/{case['id']}", headers=build_auth_headers(viewer))
+
+
+async def put_case(client, user, case, **changes):
+    body = {**case, "mediaKeys": [media_ref["key"] for media_ref in case["media"]], **changes}
+    return await client.put(f"/cases/{case['id']}", json=body, headers=build_auth_headers(user))
+
+
+async def list_cases(client, owner, **params):
+    return await client.get("/cases", params=params, headers=build_auth_headers(owner))
