@@ -661,6 +661,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_pending_pushes_sender_id"), "pending_pushes", ["sender_id"], unique=False)
     op.create_table(
+        "rooms",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("last_occupied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["surgical_sessions.id"], name=op.f("fk_rooms_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_rooms")),
+    )
+    op.create_table(
         "session_invites",
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -709,3 +719,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_session_mails_recipient_id"), "session_mails", ["recipient_id"], unique=False)
     op.create_index(op.f("ix_session_mails_session_id"), "session_mails", ["session_id"], unique=False)
+    op.create_table(
+        "room_participants",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("join_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["rooms.session_id"],
+            name=op.f("fk_room_participants_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_room_participants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", "user_id", name=op.f("pk_room_participants")),
+    )
+    op.create_index(op.f("ix_room_participants_user_id"), "room_participants", ["user_id"], unique=False)
