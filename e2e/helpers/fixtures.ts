@@ -6,9 +6,11 @@ import {
   type Page,
 } from "@playwright/test";
 import type { Account } from "./accounts";
-import { PREVIEW_ORIGIN } from "./servers";
+import { PREVIEW_ORIGIN, WEB_ORIGIN } from "./servers";
+import { type Credentials, createWebStorageState } from "./web-sign-in";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const WEB_VIEWPORT = { width: 1360, height: 860 };
 
 // Chromium logs these for requests that a test refuses or cuts off on purpose.
 const NETWORK_FAILURE_PATTERN =
@@ -20,6 +22,12 @@ interface Fixtures {
   /** Opens the phone app, signed in as account unless that is null. */
   openPhone: (
     account: Account | null,
+    path?: string,
+    options?: BrowserContextOptions
+  ) => Promise<Page>;
+  /** Opens the web app with a sign-in of its own, unless account is null. */
+  openWeb: (
+    account: Credentials | null,
     path?: string,
     options?: BrowserContextOptions
   ) => Promise<Page>;
@@ -72,6 +80,19 @@ export const test = baseTest.extend<Fixtures>({
         baseURL: PREVIEW_ORIGIN,
         viewport: PHONE_VIEWPORT,
         storageState: account ? buildSignedInState(account) : undefined,
+        ...options,
+      })
+    );
+  },
+
+  async openWeb({ openPage }, use) {
+    await use(async (account, path = "/", options = {}) =>
+      openPage(path, {
+        baseURL: WEB_ORIGIN,
+        viewport: WEB_VIEWPORT,
+        storageState: account
+          ? await createWebStorageState(account)
+          : undefined,
         ...options,
       })
     );

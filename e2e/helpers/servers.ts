@@ -33,4 +33,10 @@ export const WEB_SERVERS = [
     command: `npm run build -w @sutura/preview && npx sirv dev/preview/dist --single --quiet --port ${PREVIEW_PORT}`,
     url: PREVIEW_ORIGIN,
   },
+  {
+    ...SERVER_OPTIONS,
+    command:
+      "npm run build -w @sutura/web -- --logLevel error && npm run preview -w @sutura/web",
+    url: WEB_ORIGIN,
+  },
 ] satisfies PlaywrightTestConfig["webServer"];

@@ -1,0 +1,6 @@
+import { createFileRoute } from "@tanstack/react-router";
+import { PageHeader } from "@/components/ui/page-header";
+
+export const Route = createFileRoute("/_app/_shell/_provider/reports")({
+  component: () => <PageHeader overline="Your logbook" title="Reports" />,
+});

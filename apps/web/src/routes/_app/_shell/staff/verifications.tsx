@@ -1,0 +1,8 @@
+import { createFileRoute } from "@tanstack/react-router";
+import { PageHeader } from "@/components/ui/page-header";
+
+export const Route = createFileRoute("/_app/_shell/staff/verifications")({
+  component: () => (
+    <PageHeader overline="Staff console" title="Verifications" />
+  ),
+});

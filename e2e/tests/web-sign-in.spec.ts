@@ -1,0 +1,98 @@
+import { expect, type Page } from "@playwright/test";
+import { createAccount, readMailedCode } from "../helpers/accounts";
+import { fillField, getButton } from "../helpers/actions";
+import { test } from "../helpers/fixtures";
+import type { Credentials } from "../helpers/web-sign-in";
+
+const PROVIDER = {
+  displayName: "Amara Phiri",
+  verification: "verified",
+} as const;
+
+function getHeading(page: Page, name: string) {
+  return page.getByRole("heading", { name, exact: true });
+}
+
+async function submitCredentials(page: Page, { email, password }: Credentials) {
+  await fillField(page, "Email", email);
+  await fillField(page, "Password", password);
+  await getButton(page, "Sign in").click();
+}
+
+async function signOut(page: Page) {
+  await page.getByRole("button", { name: "Account:" }).click();
+  await page.getByRole("menuitem", { name: "Sign out" }).click();
+}
+
+async function openOverviewTab(page: Page) {
+  const tab = await page.context().newPage();
+  await tab.goto("/");
+  await expect(getHeading(tab, "Overview")).toBeVisible();
+  return tab;
+}
+
+test("staff reach the requested page after the emailed code", async ({
+  openWeb,
+}) => {
+  const staff = await createAccount({
+    displayName: "Ruth Mensah",
+    isStaff: true,
+  });
+  const page = await openWeb(null, "/staff/members");
+
+  await submitCredentials(page, staff);
+  await expect(getHeading(page, "Check your email")).toBeVisible();
+  await fillField(page, "6-digit code", await readMailedCode(staff.email));
+  await getButton(page, "Confirm").click();
+
+  await expect(getHeading(page, "Members")).toBeVisible();
+});
+
+test("a Supporter gets an explanation instead of the logbook", async ({
+  openWeb,
+}) => {
+  const page = await openWeb(
+    await createAccount({ displayName: "Ruth Mwale" }),
+    "/cases"
+  );
+
+  await expect(
+    getHeading(page, "The logbook is for verified Providers")
+  ).toBeVisible();
+});
+
+test("signing out ends the session in every tab", async ({ openWeb }) => {
+  const page = await openWeb(await createAccount(PROVIDER));
+  const otherTab = await openOverviewTab(page);
+
+  await signOut(page);
+
+  await expect(getHeading(otherTab, "Welcome back")).toBeVisible();
+});
+
+test("a sign-out holds after a reload when the logout request fails", async ({
+  openWeb,
+}) => {
+  const page = await openWeb(await createAccount(PROVIDER));
+  await page.route("**/auth/browser/logout", (route) => route.abort());
+
+  await signOut(page);
+  await page.goto("/");
+
+  await expect(getHeading(page, "Welcome back")).toBeVisible();
+});
+
+test("the web app signs out after 15 idle minutes", async ({ openWeb }) => {
+  const page = await openWeb(null, "/reports");
+  await page.clock.install();
+  await page.reload();
+  await submitCredentials(page, await createAccount(PROVIDER));
+  await expect(getHeading(page, "Reports")).toBeVisible();
+
+  await page.clock.fastForward("14:00");
+  await expect(getHeading(page, "Reports")).toBeVisible();
+  await page.clock.fastForward("01:01");
+
+  await expect(page.getByText("You were away for 15 minutes")).toBeVisible();
+  await expect(page).toHaveURL("/sign-in?redirect=%2Freports");
+});
