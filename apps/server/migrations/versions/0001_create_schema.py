@@ -450,6 +450,131 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT hidden"),
     )
     op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Enum("issue", "suggestion", "help", name="tickettype"), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("media", postgresql.JSONB(), server_default="[]", nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "answered", "closed", name="ticketstatus"),
+            server_default="open",
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+        sa.UniqueConstraint("user_id", "client_id", name=op.f("uq_support_tickets_user_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_status_status_changed_at_id"),
+        "support_tickets",
+        ["status", "status_changed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_tickets_user_id_status_changed_at_id"),
+        "support_tickets",
+        ["user_id", "status_changed_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "verification_requests",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("legal_name", sa.Text(), nullable=False),
+        sa.Column(
+            "profession",
+            sa.Enum(
+                "surgeon",
+                "anaesthetist",
+                "physician",
+                "clinical_officer",
+                "nurse",
+                "midwife",
+                "trainee",
+                "other",
+                name="profession",
+            ),
+            nullable=False,
+        ),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("specialty", sa.Text(), nullable=False),
+        sa.Column("npi", sa.Text(), nullable=True),
+        sa.Column("licence_number", sa.Text(), nullable=True),
+        sa.Column("normalized_licence_number", sa.Text(), nullable=True),
+        sa.Column("media", postgresql.JSONB(), nullable=False),
+        sa.Column("registry_match", sa.Boolean(), nullable=True),
+        sa.Column(
+            "registry_status",
+            sa.Enum("active", "organization", "deactivated", "not_found", name="npistatus"),
+            nullable=True,
+        ),
+        sa.Column("registry_name", sa.Text(), nullable=True),
+        sa.Column("registry_specialty", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "verified", "rejected", name="verificationrequeststatus"),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("is_revoked", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'pending') = (reviewed_at IS NULL)", name=op.f("ck_verification_requests_review_time")
+        ),
+        sa.CheckConstraint(
+            "(status = 'rejected') = (reason IS NOT NULL)",
+            name=op.f("ck_verification_requests_rejection_reason"),
+        ),
+        sa.CheckConstraint(
+            "npi IS NOT NULL OR licence_number IS NOT NULL",
+            name=op.f("ck_verification_requests_number_present"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_verification_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_requests")),
+    )
+    op.create_index(
+        op.f("ix_verification_requests_normalized_licence_number"),
+        "verification_requests",
+        ["normalized_licence_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_verification_requests_npi"), "verification_requests", ["npi"], unique=False)
+    op.create_index(
+        op.f("ix_verification_requests_status_created_at_id"),
+        "verification_requests",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_verification_requests_status_reviewed_at_id"),
+        "verification_requests",
+        ["status", "reviewed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_verification_requests_user_id"),
+        "verification_requests",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'rejected'"),
+    )
+    op.create_index(
+        op.f("ix_verification_requests_user_id_created_at"),
+        "verification_requests",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "case_comments",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
@@ -629,6 +754,23 @@ def upgrade() -> None:
         ["start_at"],
         unique=False,
         postgresql_where=sa.text("status IN ('scheduled', 'live')"),
+    )
+    op.create_table(
+        "ticket_replies",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("author_role", sa.Enum("user", "staff", name="ticketauthorrole"), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_tickets.id"],
+            name=op.f("fk_ticket_replies_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_replies")),
+        sa.UniqueConstraint("ticket_id", "client_id", name=op.f("uq_ticket_replies_ticket_id_client_id")),
     )
     op.create_table(
         "pending_pushes",
