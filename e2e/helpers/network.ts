@@ -1,19 +1,18 @@
 import type { Page } from "@playwright/test";
-import { API_ORIGIN } from "./servers";
 
 /** Leaves matching API requests unanswered, which shows loading states. pathPattern is a glob. */
 export async function stallRequests(
   page: Page,
   pathPattern: string
 ): Promise<void> {
-  await page.route(`${API_ORIGIN}/api/v1${pathPattern}`, () => undefined);
+  await page.route(`**/api/v1${pathPattern}`, () => undefined);
 }
 
 export async function failRequests(
   page: Page,
   pathPattern: string
 ): Promise<void> {
-  await page.route(`${API_ORIGIN}/api/v1${pathPattern}`, (route) =>
+  await page.route(`**/api/v1${pathPattern}`, (route) =>
     route.fulfill({
       status: 500,
       json: { code: "internal_error", message: "failed by the test" },
@@ -26,9 +25,7 @@ export async function abortRequests(
   page: Page,
   pathPattern = "/**"
 ): Promise<void> {
-  await page.route(`${API_ORIGIN}/api/v1${pathPattern}`, (route) =>
-    route.abort()
-  );
+  await page.route(`**/api/v1${pathPattern}`, (route) => route.abort());
 }
 
 export async function restoreRequests(page: Page): Promise<void> {

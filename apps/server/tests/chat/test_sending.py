@@ -1,0 +1,166 @@
+import asyncio
+from uuid import UUID, uuid4
+
+import pytest
+from sqlalchemy import text
+
+from sutura.chat import members
+from sutura.chat.models import Message
+from sutura.clock import get_current_time
+from sutura.context import open_transaction
+from sutura.users.models import User
+from tests.helpers.chat import build_send_frame, send_message, submit_message
+from tests.helpers.clock import advance_clock
+from tests.helpers.queries import record_queries
+from tests.helpers.sockets import open_socket, receive_event
+from tests.helpers.waiting import wait_until
+
+
+async def test_message_reaches_every_device_of_both_members(client, api_url, sender, recipient, direct_chat):
+    async with (
+        open_socket(api_url, recipient) as first_socket,
+        open_socket(api_url, recipient) as second_socket,
+        open_socket(api_url, sender) as own_socket,
+    ):
+        message = await send_message(client, sender, direct_chat)
+
+        for socket in (first_socket, second_socket, own_socket):
+            assert (await receive_event(socket, "message.new"))["message"] == message
+
+
+async def test_message_text_is_encrypted_at_rest(client, factory, sender, direct_chat):
+    await send_message(client, sender, direct_chat, text="Rotation flap")
+
+    [row] = await factory.list_rows(Message)
+    assert b"Rotation" not in row.text_ciphertext
+
+
+async def test_text_message_runs_one_statement(api_url, sender, direct_chat):
+    async with open_socket(api_url, sender) as socket:
+        with record_queries() as statements:
+            await socket.send(build_send_frame(direct_chat))
+            await receive_event(socket, "message.status")
+
+    assert len(statements) == 1
+
+
+async def test_repeated_client_id_returns_the_stored_message(client, factory, sender, direct_chat):
+    client_id = str(uuid4())
+
+    messages = await asyncio.gather(
+        *(send_message(client, sender, direct_chat, clientId=client_id) for _ in range(5))
+    )
+
+    [row] = await factory.list_rows(Message)
+    assert {message["id"] for message in messages} == {str(row.id)}
+
+
+async def test_repeated_message_with_attachment_is_acknowledged(client, factory, sender, direct_chat):
+    fields = {"clientId": str(uuid4()), "mediaKey": await factory.upload_media(sender), "text": None}
+    message = await send_message(client, sender, direct_chat, **fields)
+
+    assert await send_message(client, sender, direct_chat, **fields) == message
+
+
+async def test_concurrent_messages_get_distinct_timestamps(client, sender, recipient, direct_chat):
+    messages = await asyncio.gather(
+        *(send_message(client, user, direct_chat) for user in [sender, recipient] * 10)
+    )
+
+    assert len({message["sentAt"] for message in messages}) == 20
+
+
+async def test_sent_at_increases_when_the_server_clock_steps_back(client, sender, direct_chat):
+    with advance_clock(minutes=5):
+        first_message = await send_message(client, sender, direct_chat)
+
+    second_message = await send_message(client, sender, direct_chat)
+
+    assert second_message["sentAt"] > first_message["sentAt"]
+
+
+async def test_message_of_5000_emoji_is_accepted(client, sender, direct_chat):
+    message = await send_message(client, sender, direct_chat, text="🩺" * 5000)
+
+    assert message["text"] == "🩺" * 5000
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_code"),
+    [
+        ({"text": "a" * 5001}, "invalid_request"),
+        ({"text": "a\x00"}, "invalid_request"),
+        ({"text": "a\ud800"}, "invalid_request"),
+        ({"text": "   "}, "invalid_request"),
+        ({"conversationId": "1"}, "invalid_request"),
+        ({"conversationId": str(UUID(int=1))}, "not_found"),
+        ({"mediaKey": str(UUID(int=1))}, "media_not_attachable"),
+        ({"text": "MRN 4471902"}, "patient_identifier_detected"),
+    ],
+)
+async def test_invalid_message_is_refused(client, factory, sender, direct_chat, fields, expected_code):
+    status = await submit_message(client, sender, direct_chat, **fields)
+
+    assert (status["status"], status["error"]["code"]) == ("failed", expected_code)
+    assert await factory.list_rows(Message) == []
+
+
+async def test_confirmed_identifier_match_is_sent(client, sender, direct_chat):
+    status = await submit_message(client, sender, direct_chat, text="MRN 4471902", confirmNoIdentifiers=True)
+
+    assert status["status"] == "sent"
+
+
+async def test_non_member_cannot_send(client, factory, direct_chat):
+    status = await submit_message(client, await factory.create_user(), direct_chat)
+
+    assert status["error"]["code"] == "not_found"
+
+
+async def test_block_refuses_direct_messages_both_ways(client, factory, sender, recipient, direct_chat):
+    await factory.create_block(recipient, sender)
+
+    statuses = [await submit_message(client, user, direct_chat) for user in (sender, recipient)]
+
+    assert [status["error"]["code"] for status in statuses] == ["user_unavailable"] * 2
+
+
+async def test_group_event_hides_blocked_sender(client, api_url, factory, sender, recipient, group_chat):
+    await factory.create_block(recipient, sender)
+
+    async with open_socket(api_url, recipient) as socket:
+        await send_message(client, sender, group_chat)
+
+        assert (await receive_event(socket, "message.new"))["message"]["sender"] is None
+
+
+async def test_suspension_is_read_for_each_message(api_url, factory, sender, direct_chat):
+    async with open_socket(api_url, sender) as socket:
+        await factory.update_row(User, sender.id, suspended_at=get_current_time())
+
+        await socket.send(build_send_frame(direct_chat))
+
+        assert (await receive_event(socket, "message.status"))["error"]["code"] == "account_suspended"
+
+
+async def has_blocked_statement(context):
+    async with open_transaction(context) as db_session:
+        return await db_session.scalar(
+            text(
+                "SELECT count(*) FROM pg_stat_activity"
+                " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+            )
+        )
+
+
+async def test_send_that_waits_for_the_senders_removal_is_refused(
+    client, context, sender, recipient, group_chat
+):
+    async with open_transaction(context) as db_session:
+        await members.remove_member(
+            db_session, recipient.id, conversation_id=UUID(group_chat["id"]), actor_id=sender.id
+        )
+        submission = asyncio.create_task(submit_message(client, recipient, group_chat))
+        await wait_until(lambda: has_blocked_statement(context))
+
+    assert (await submission)["error"]["code"] == "not_found"
