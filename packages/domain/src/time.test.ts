@@ -1,5 +1,13 @@
 import { afterEach, describe, expect, it, vi } from "vitest";
-import { formatAge, formatTime, getWallClock } from "./time";
+import {
+  formatAge,
+  formatLocalTime,
+  formatTime,
+  formatZone,
+  getInstant,
+  getWallClock,
+  isInDstGap,
+} from "./time";
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -35,5 +43,66 @@ describe("formatAge", () => {
     expect(
       formatAge(instant, "Asia/Tokyo", new Date("2027-01-08T12:00:00Z"))
     ).toBe(expectedText);
+  });
+});
+
+describe("getInstant", () => {
+  it("is right for a time that falls in the device's DST gap", () => {
+    vi.stubEnv("TZ", "America/New_York");
+
+    expect(
+      getInstant({ date: "2027-03-14", time: "02:30" }, "Africa/Blantyre")
+    ).toEqual(new Date("2027-03-14T00:30:00Z"));
+  });
+
+  it.each([
+    ["America/New_York", "2027-03-14", "01:30", "2027-03-14T06:30:00Z"],
+    ["America/New_York", "2027-03-14", "03:00", "2027-03-14T07:00:00Z"],
+    ["America/New_York", "2027-11-07", "02:30", "2027-11-07T07:30:00Z"],
+    ["Australia/Sydney", "2027-10-03", "01:30", "2027-10-02T15:30:00Z"],
+    ["Australia/Sydney", "2027-04-04", "01:30", "2027-04-03T14:30:00Z"],
+  ])("is right beside a transition: %s %s %s", (timeZone, date, time, expectedInstant) => {
+    expect(getInstant({ date, time }, timeZone)).toEqual(
+      new Date(expectedInstant)
+    );
+  });
+
+  it("uses UTC for a zone that the runtime lacks", () => {
+    expect(
+      getInstant({ date: "2027-01-08", time: "09:00" }, "Mars/Olympus")
+    ).toEqual(new Date("2027-01-08T09:00:00Z"));
+  });
+});
+
+describe("isInDstGap", () => {
+  it.each([
+    ["2027-03-14", "02:30", true],
+    ["2027-03-14", "03:00", false],
+    ["2027-11-07", "01:30", false],
+  ])("for %s %s in New York is %s", (date, time, isExpected) => {
+    expect(isInDstGap({ date, time }, "America/New_York")).toBe(isExpected);
+  });
+});
+
+describe("formatZone", () => {
+  it.each([
+    ["Africa/Blantyre", "Blantyre, UTC+2"],
+    ["Asia/Kathmandu", "Kathmandu, UTC+5:45"],
+    ["America/St_Johns", "St Johns, UTC−3:30"],
+    ["Europe/London", "London, UTC"],
+    ["UTC", "UTC"],
+  ])("formats %s as %s", (timeZone, expectedText) => {
+    expect(formatZone("2027-01-08T12:00:42Z", timeZone)).toBe(expectedText);
+  });
+});
+
+describe("formatLocalTime", () => {
+  it.each([
+    ["2027-01-12T13:30:00Z", "22:30 in Tokyo"],
+    ["2027-01-12T16:00:00Z", "Wed 01:00 in Tokyo"],
+  ])("formats %s as %s", (instant, expectedText) => {
+    expect(formatLocalTime(instant, "Asia/Tokyo", "Africa/Blantyre")).toBe(
+      expectedText
+    );
   });
 });

@@ -1,5 +1,6 @@
 import { differenceInMinutes, format, parseISO } from "date-fns";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { fromZonedTime } from "date-fns-tz";
 
 /** A Date, or an ISO 8601 timestamp from the API. */
 export type Instant = Date | string;
@@ -59,6 +60,19 @@ export function getWallClock(instant: Instant, timeZone: string): WallClock {
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
+/** The inverse of getWallClock. A time in a DST gap gives an instant beside the gap. */
+export function getInstant({ date, time }: WallClock, timeZone: string): Date {
+  const supportedZone = getFormatter(timeZone).resolvedOptions().timeZone;
+  return fromZonedTime(`${date}T${time}:00`, supportedZone);
+}
+
+/** Whether the clocks in timeZone skip this time when daylight saving time begins. */
+export function isInDstGap(wallClock: WallClock, timeZone: string): boolean {
+  return (
+    formatTime(getInstant(wallClock, timeZone), timeZone) !== wallClock.time
+  );
+}
+
 /** Formats a yyyy-MM-dd date with a date-fns pattern that has no time fields. */
 export function formatCalendarDate(
   date: string,
@@ -107,4 +121,42 @@ export function formatAge(
 
 export function getZoneCity(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
+
+/** Returns "UTC+2", "UTC+5:45" or "UTC". It is computed, because iOS formats many offsets as a bare "GMT". */
+export function formatUtcOffset(instant: Instant, timeZone: string): string {
+  const { date, time } = getWallClock(instant, timeZone);
+  const offsetMin = differenceInMinutes(`${date}T${time}:00Z`, instant, {
+    roundingMethod: "ceil",
+  });
+  if (offsetMin === 0) {
+    return "UTC";
+  }
+  const hourCount = Math.floor(Math.abs(offsetMin) / minutesInHour);
+  const minuteCount = Math.abs(offsetMin) % minutesInHour;
+  return `UTC${offsetMin > 0 ? "+" : "−"}${hourCount}${minuteCount ? `:${minuteCount}` : ""}`;
+}
+
+/** Returns "Blantyre, UTC+2". */
+export function formatZone(
+  instant: Instant,
+  timeZone: string,
+  separator = ", "
+): string {
+  const city = getZoneCity(timeZone);
+  const offset = formatUtcOffset(instant, timeZone);
+  return city === offset ? city : `${city}${separator}${offset}`;
+}
+
+/** Returns "22:30 in Tokyo", with the weekday first when the date there differs from the viewer's. */
+export function formatLocalTime(
+  instant: Instant,
+  timeZone: string,
+  viewerTimeZone: string
+): string {
+  const { date, time } = getWallClock(instant, timeZone);
+  const localTime = `${time} in ${getZoneCity(timeZone)}`;
+  return date === getWallClock(instant, viewerTimeZone).date
+    ? localTime
+    : `${formatCalendarDate(date, "EEE")} ${localTime}`;
 }

@@ -204,6 +204,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "calendar_events",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.CheckConstraint("duration_min BETWEEN 15 AND 1440", name=op.f("ck_calendar_events_duration")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_calendar_events_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_events")),
+    )
+    op.create_index(
+        op.f("ix_calendar_events_owner_id_start_at"),
+        "calendar_events",
+        ["owner_id", "start_at"],
+        unique=False,
+    )
+    op.create_table(
         "case_logs",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
@@ -916,7 +936,9 @@ def upgrade() -> None:
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("recipient_id", sa.Uuid(), nullable=False),
         sa.Column(
-            "kind", sa.Enum("invited", "rescheduled", "cancelled", name="sessionmailkind"), nullable=False
+            "kind",
+            sa.Enum("invited", "rescheduled", "changed", "uninvited", "cancelled", name="sessionmailkind"),
+            nullable=False,
         ),
         sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),

@@ -29,6 +29,8 @@ class InviteResponse(StrEnum):
 class SessionMailKind(StrEnum):
     INVITED = auto()
     RESCHEDULED = auto()
+    CHANGED = auto()
+    UNINVITED = auto()
     CANCELLED = auto()
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.database import IdExpression
@@ -12,35 +12,33 @@ from sutura.users.visibility import build_verified_condition, select_blocked_use
 IS_ATTENDING = SessionInvite.response != InviteResponse.DECLINED
 
 
-def build_invited_condition(user_id: IdExpression, *conditions: ColumnElement[bool]) -> ColumnElement[bool]:
-    return (
-        exists()
-        .where(SessionInvite.session_id == SurgicalSession.id, SessionInvite.user_id == user_id, *conditions)
-        .correlate(SurgicalSession)
-    )
-
-
-def build_group_access_condition(user_id: IdExpression) -> ColumnElement[bool]:
-    return and_(
-        SurgicalSession.group_id.in_(select_joined_group_ids(user_id)), build_verified_condition(user_id)
-    )
-
-
 def build_participant_condition(user_id: IdExpression) -> ColumnElement[bool]:
     """Whether the user may join the call: the host, or an invitee who has not declined."""
+    # Unlike an OR, a union lets a list start from the user's own rows in each index.
+    session_ids = union_all(
+        select(SurgicalSession.id)
+        .where(SurgicalSession.host_id == user_id)
+        .correlate_except(SurgicalSession),
+        select(SessionInvite.session_id)
+        .where(SessionInvite.user_id == user_id, IS_ATTENDING)
+        .correlate_except(SessionInvite),
+    )
     return and_(
-        or_(SurgicalSession.host_id == user_id, build_invited_condition(user_id, IS_ATTENDING)),
-        SurgicalSession.host_id.not_in(select_blocked_user_ids(user_id)),
+        SurgicalSession.id.in_(session_ids), SurgicalSession.host_id.not_in(select_blocked_user_ids(user_id))
     )
 
 
 def build_session_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
+    is_invited = (
+        exists()
+        .where(SessionInvite.session_id == SurgicalSession.id, SessionInvite.user_id == viewer_id)
+        .correlate_except(SessionInvite)
+    )
+    is_verified_group_member = and_(
+        SurgicalSession.group_id.in_(select_joined_group_ids(viewer_id)), build_verified_condition(viewer_id)
+    )
     return and_(
-        or_(
-            SurgicalSession.host_id == viewer_id,
-            build_invited_condition(viewer_id),
-            build_group_access_condition(viewer_id),
-        ),
+        or_(SurgicalSession.host_id == viewer_id, is_invited, is_verified_group_member),
         SurgicalSession.host_id.not_in(select_blocked_user_ids(viewer_id)),
     )
 

@@ -1,0 +1,60 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sutura.clock import get_current_time
+from sutura.notifications.models import Notification, NotificationKind
+from sutura.notifications.service import notify_users
+from sutura.realtime.events import SessionUpdatedEvent
+from sutura.realtime.publisher import queue_event
+from sutura.surgical_sessions.models import SessionInvite, SessionMail, SessionMailKind, SurgicalSession
+
+NOTIFICATION_KINDS = {
+    SessionMailKind.INVITED: NotificationKind.SESSION_INVITED,
+    SessionMailKind.RESCHEDULED: NotificationKind.SESSION_CHANGED,
+    SessionMailKind.CHANGED: NotificationKind.SESSION_CHANGED,
+    SessionMailKind.CANCELLED: NotificationKind.SESSION_CANCELLED,
+}
+
+
+async def publish_session_update(db_session: AsyncSession, session: SurgicalSession) -> None:
+    invitee_ids = await db_session.scalars(
+        select(SessionInvite.user_id).where(SessionInvite.session_id == session.id)
+    )
+    queue_event(db_session, [session.host_id, *invitee_ids], SessionUpdatedEvent(session_id=session.id))
+
+
+def record_mails(
+    db_session: AsyncSession, session: SurgicalSession, recipient_ids: Collection[UUID], kind: SessionMailKind
+) -> None:
+    db_session.add_all(
+        SessionMail(
+            session_id=session.id, recipient_id=recipient_id, kind=kind, next_attempt_at=get_current_time()
+        )
+        for recipient_id in recipient_ids
+    )
+
+
+async def notify_invitees(
+    db_session: AsyncSession,
+    session: SurgicalSession,
+    invitee_ids: Collection[UUID],
+    kind: SessionMailKind,
+) -> None:
+    await notify_users(
+        db_session, invitee_ids, NOTIFICATION_KINDS[kind], actor_id=session.host_id, target_id=session.id
+    )
+    record_mails(db_session, session, invitee_ids, kind)
+
+
+async def notify_removed_invitees(
+    db_session: AsyncSession, session: SurgicalSession, user_ids: Collection[UUID]
+) -> None:
+    """They can no longer open the session, so its notifications are deleted and only a mail tells them."""
+    await db_session.execute(
+        delete(Notification).where(Notification.target_id == session.id, Notification.user_id.in_(user_ids))
+    )
+    record_mails(db_session, session, user_ids, SessionMailKind.UNINVITED)
+    queue_event(db_session, user_ids, SessionUpdatedEvent(session_id=session.id))

@@ -1,0 +1,150 @@
+import asyncio
+from collections import Counter
+from uuid import uuid4
+
+import pytest
+
+from sutura.clock import get_current_time
+from tests.helpers.http import get_error
+from tests.helpers.surgical_sessions import (
+    cancel_session,
+    create_session,
+    get_future_time,
+    get_session,
+    post_session,
+    reply_to_session,
+    update_session,
+)
+
+
+async def create_providers(factory, count):
+    return [await factory.create_verified_provider() for _ in range(count)]
+
+
+def list_responses(response):
+    return [invite["response"] for invite in response.raise_for_status().json()["invites"]]
+
+
+@pytest.fixture
+async def full_session(client, factory, host, invitee, session):
+    """The invitee declined, and 15 others were then invited."""
+    await reply_to_session(client, invitee, session, "declined")
+    invitee_ids = [str(user.id) for user in [invitee, *await create_providers(factory, 15)]]
+    return (await update_session(client, host, session, inviteeIds=invitee_ids)).raise_for_status().json()
+
+
+@pytest.mark.parametrize("response", ["accepted", "declined"])
+async def test_host_sees_the_invitees_response(client, host, invitee, session, response):
+    await reply_to_session(client, invitee, session, response)
+
+    assert list_responses(await get_session(client, host, session)) == [response]
+
+
+async def test_redundant_invitee_ids_are_ignored(factory, host, invitee):
+    session = await create_session(factory, host, [invitee, host, invitee])
+
+    assert session["inviteeIds"] == [str(invitee.id)]
+
+
+async def test_16_invitees_are_refused(client, factory, host):
+    response = await post_session(client, host, await create_providers(factory, 16))
+
+    assert get_error(response) == (409, "participant_limit_exceeded")
+
+
+async def test_declined_invitee_cannot_accept_once_the_session_is_full(client, invitee, full_session):
+    response = await reply_to_session(client, invitee, full_session, "accepted")
+
+    assert get_error(response) == (409, "participant_limit_exceeded")
+
+
+async def test_rescheduling_a_full_session_stays_within_the_limit(client, host, full_session):
+    response = await update_session(client, host, full_session, startAt=get_future_time(days=5).isoformat())
+
+    assert list_responses(response) == ["declined", *["pending"] * 15]
+
+
+async def test_20_concurrent_group_members_fill_exactly_16_participants(client, factory, host):
+    members = await create_providers(factory, 20)
+    session = await create_session(factory, host, group=await factory.create_group(host, members))
+
+    responses = await asyncio.gather(
+        *(reply_to_session(client, member, session, "accepted") for member in members)
+    )
+
+    assert Counter(response.status_code for response in responses) == {200: 15, 409: 5}
+    assert (await get_session(client, host, session)).json()["participantCount"] == 16
+
+
+async def test_unverified_group_member_cannot_add_themselves(client, factory, host):
+    supporter = await factory.create_user()
+    session = await create_session(factory, host, group=await factory.create_group(host, [supporter]))
+
+    assert get_error(await reply_to_session(client, supporter, session, "accepted")) == (404, "not_found")
+
+
+async def test_host_cannot_reply(client, host, session):
+    assert get_error(await reply_to_session(client, host, session, "accepted")) == (403, "forbidden")
+
+
+async def test_cancelled_session_refuses_replies(client, host, invitee, session):
+    await cancel_session(client, host, session)
+
+    assert get_error(await reply_to_session(client, invitee, session, "accepted")) == (409, "session_closed")
+
+
+@pytest.mark.parametrize("previous_response", ["accepted", "declined"])
+async def test_new_start_resets_responses(client, host, invitee, session, previous_response):
+    await reply_to_session(client, invitee, session, previous_response)
+
+    response = await update_session(client, host, session, startAt=get_future_time(days=5).isoformat())
+
+    assert list_responses(response) == ["pending"]
+
+
+async def test_edit_with_the_same_start_keeps_responses(client, host, invitee, session):
+    await reply_to_session(client, invitee, session, "accepted")
+
+    response = await update_session(
+        client, host, session, title="New title", startAt=session["startAt"], inviteeIds=session["inviteeIds"]
+    )
+
+    assert list_responses(response) == ["accepted"]
+
+
+async def test_removed_invitee_loses_access(client, host, invitee, session):
+    await update_session(client, host, session, inviteeIds=[])
+
+    assert get_error(await get_session(client, invitee, session)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("is_host_the_blocker", [True, False])
+async def test_block_refuses_the_invitation(client, factory, host, invitee, is_host_the_blocker):
+    await factory.create_block(*((host, invitee) if is_host_the_blocker else (invitee, host)))
+
+    assert get_error(await post_session(client, host, [invitee])) == (403, "user_unavailable")
+
+
+@pytest.mark.parametrize("column", ["suspended_at", "deletion_requested_at"])
+async def test_inactive_user_cannot_be_invited(client, factory, host, column):
+    user = await factory.create_user(**{column: get_current_time()})
+
+    assert get_error(await post_session(client, host, [user])) == (403, "user_unavailable")
+
+
+async def test_unknown_user_cannot_be_invited(client, host):
+    assert get_error(await post_session(client, host, inviteeIds=[str(uuid4())])) == (403, "user_unavailable")
+
+
+async def test_blocking_the_host_hides_the_session(client, factory, host, invitee, session):
+    await factory.create_block(invitee, host)
+
+    assert get_error(await get_session(client, invitee, session)) == (404, "not_found")
+
+
+async def test_blocked_invitee_is_listed_as_a_former_member(client, factory, host, invitee, session):
+    await factory.create_block(invitee, host)
+
+    response = await get_session(client, host, session)
+
+    assert [invite["user"] for invite in response.json()["invites"]] == [None]
