@@ -86,6 +86,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_audit_events_created_at_id"), "audit_events", ["created_at", "id"], unique=False)
     op.create_table(
+        "diagnosis_codes",
+        sa.Column("code", sa.Text(collation="C"), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_diagnosis_codes")),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column(
@@ -635,7 +642,9 @@ def upgrade() -> None:
             ["reviewer_id"], ["users.id"], name=op.f("fk_case_comments_reviewer_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_case_comments")),
-        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_case_comments_author_id_client_id")),
+        sa.UniqueConstraint(
+            "author_id", "case_id", "client_id", name=op.f("uq_case_comments_author_id_case_id_client_id")
+        ),
     )
     op.create_index(
         op.f("ix_case_comments_case_id_created_at_id"),

@@ -34,7 +34,10 @@ class CaseReview(Base):
 
 class CaseComment(Base):
     __tablename__ = "case_comments"
-    __table_args__ = (UniqueConstraint("author_id", "client_id"), Index(None, "case_id", "created_at", "id"))
+    __table_args__ = (
+        UniqueConstraint("author_id", "case_id", "client_id"),
+        Index(None, "case_id", "created_at", "id"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     client_id: Mapped[UUID]

@@ -2,11 +2,14 @@ from datetime import date
 from typing import Annotated, Literal
 
 from fastapi import Depends, Query
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement, exists, or_
 
 from sutura.auth.dependencies import VerifiedProvider
+from sutura.case_reviews.models import CaseReview, CaseReviewStatus
 from sutura.cases.models import CaseLog, CaseOutcome, CaseRole
 from sutura.schemas import UserText
+
+HAS_REVIEW = exists().where(CaseReview.case_id == CaseLog.id).correlate(CaseLog)
 
 
 async def build_case_conditions(
@@ -16,6 +19,7 @@ async def build_case_conditions(
     date_to: Annotated[date | None, Query(alias="dateTo")] = None,
     role: CaseRole | None = None,
     outcome: CaseOutcome | Literal["not_recorded"] | None = None,
+    review_status: Annotated[CaseReviewStatus | Literal["none"] | None, Query(alias="reviewStatus")] = None,
 ) -> list[ColumnElement[bool]]:
     conditions = [CaseLog.owner_id == current_user.id]
     conditions.extend(
@@ -33,6 +37,10 @@ async def build_case_conditions(
         conditions.append(CaseLog.role == role)
     if outcome:
         conditions.append(CaseLog.outcome == (None if outcome == "not_recorded" else outcome))
+    if review_status == "none":
+        conditions.append(~HAS_REVIEW)
+    elif review_status:
+        conditions.append(HAS_REVIEW.where(CaseReview.status == review_status))
     return conditions
 
 

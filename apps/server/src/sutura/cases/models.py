@@ -2,7 +2,7 @@ import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sutura.database import Base, CreationTime, UuidPrimaryKey
@@ -62,3 +62,18 @@ class CaseLog(Base):
     import_key: Mapped[str | None]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]
+
+    def get_owner_id(self) -> UUID:
+        """Return the owner of a case that passed a visibility predicate."""
+        if self.owner_id is None:
+            raise LookupError(f"case {self.id} has no owner")
+        return self.owner_id
+
+
+class DiagnosisCode(Base):
+    __tablename__ = "diagnosis_codes"
+
+    code: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    description: Mapped[str]
+    # The description's normalized words and their synonyms, each after a space.
+    search_text: Mapped[str]

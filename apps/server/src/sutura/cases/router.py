@@ -1,16 +1,26 @@
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, Query, status
 
 from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
 from sutura.auth.dependencies import CurrentUser, VerifiedProvider
-from sutura.cases import queries, service
+from sutura.cases import diagnosis_codes, history, queries, service
 from sutura.cases.filters import OwnCaseConditions
-from sutura.cases.schemas import CaseCreateRequest, CasePage, CaseResponse, CaseSort, CaseUpdateRequest
+from sutura.cases.schemas import (
+    CaseCreateRequest,
+    CasePage,
+    CaseResponse,
+    CaseSort,
+    CaseSuggestionsResponse,
+    CaseTotalsResponse,
+    CaseUpdateRequest,
+    DiagnosisCodeResponse,
+)
 from sutura.context import Context, DatabaseSession
 from sutura.pagination import PageQuery
+from sutura.schemas import UserText
 
 # A route of one case checks verification after visibility, so everyone without access gets the same 404.
 router = APIRouter(tags=["cases"])
@@ -69,3 +79,25 @@ async def update_case(
 @router.delete("/cases/{case_id}", status_code=status.HTTP_204_NO_CONTENT)
 async def delete_case(case_id: UUID, current_user: CurrentUser, db_session: DatabaseSession) -> None:
     await service.delete_case(db_session, current_user, case_id)
+
+
+@router.get("/case-totals")
+async def get_case_totals(current_user: VerifiedProvider, db_session: DatabaseSession) -> CaseTotalsResponse:
+    return await history.get_case_totals(db_session, current_user)
+
+
+@router.get("/case-suggestions")
+async def get_case_suggestions(
+    current_user: VerifiedProvider, db_session: DatabaseSession
+) -> CaseSuggestionsResponse:
+    return await history.get_case_suggestions(db_session, current_user.id)
+
+
+@router.get("/diagnosis-codes")
+async def search_diagnosis_codes(
+    q: Annotated[UserText, Query(max_length=100)],
+    _current_user: VerifiedProvider,
+    db_session: DatabaseSession,
+) -> list[DiagnosisCodeResponse]:
+    codes = await diagnosis_codes.search_diagnosis_codes(db_session, q)
+    return [DiagnosisCodeResponse.model_validate(code) for code in codes]

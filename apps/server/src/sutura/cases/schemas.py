@@ -95,3 +95,23 @@ class CaseSort(StrEnum):
     DIAGNOSIS_CODE = auto()
     ROLE = auto()
     OUTCOME = auto()
+
+
+class CaseTotalsResponse(ApiModel):
+    case_count: int
+    current_month_count: int
+    primary_count: int
+
+
+class CaseSuggestionsResponse(ApiModel):
+    """Values from the owner's cases, the most frequent first. The apps filter them, so they work offline."""
+
+    procedures: list[str]
+    supervisors: list[str]
+    hospitals: list[str]
+    last_role: CaseRole | None
+
+
+class DiagnosisCodeResponse(ApiModel):
+    code: str
+    description: str

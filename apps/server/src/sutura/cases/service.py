@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
+from sutura.case_reviews.service import clear_sign_off
 from sutura.cases.models import CaseLog
 from sutura.cases.schemas import CaseCreateRequest, CaseFields, CaseUpdateRequest, CaseWriteRequest
 from sutura.cases.versions import require_current_version
@@ -110,6 +111,7 @@ async def update_case(
     case_log.encrypted_notes = cipher.encrypt_text(request.notes, case_id)
     case_log.version += 1
     case_log.updated_at = get_current_time()
+    await clear_sign_off(db_session, owner, case_id)
     record_audit_event(db_session, AuditAction.CASE_UPDATED, actor_id=owner.id, target_id=case_id)
 
 

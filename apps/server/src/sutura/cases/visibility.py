@@ -25,18 +25,25 @@ def build_case_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
     return or_(CaseLog.owner_id == viewer_id, build_reviewer_access(viewer_id))
 
 
-async def lock_case(
+async def get_accessible_case(
     db_session: AsyncSession, user: User, case_id: UUID, access_condition: ColumnElement[bool]
 ) -> CaseLog:
-    """Lock the case, which orders its edits, review requests, comments and decisions."""
-    statement = select(CaseLog).where(CaseLog.id == case_id, access_condition)
-    await db_session.execute(statement.with_for_update(of=CaseLog))
-    # Only a new statement sees a withdrawal that committed while this transaction waited for the lock.
-    case_log = await db_session.scalar(statement)
+    case_log = await db_session.scalar(select(CaseLog).where(CaseLog.id == case_id, access_condition))
     if case_log is None:
         raise NotFoundError("case", case_id)
     require_verification(user)
     return case_log
+
+
+async def lock_case(
+    db_session: AsyncSession, user: User, case_id: UUID, access_condition: ColumnElement[bool]
+) -> CaseLog:
+    """Lock the case, which orders its edits, review requests, comments and decisions."""
+    await db_session.execute(
+        select(CaseLog.id).where(CaseLog.id == case_id, access_condition).with_for_update()
+    )
+    # Only a new statement sees a withdrawal that committed while this transaction waited for the lock.
+    return await get_accessible_case(db_session, user, case_id, access_condition)
 
 
 async def lock_own_case(db_session: AsyncSession, owner: User, case_id: UUID) -> CaseLog:

@@ -1,0 +1,72 @@
+from uuid import uuid4
+
+from sutura.case_reviews.models import CaseComment
+from sutura.notifications.models import Notification
+from tests.helpers.cases import list_case_comments, post_case_comment, request_review, withdraw_access
+from tests.helpers.http import get_error, get_item_values
+from tests.helpers.queries import record_queries
+
+
+async def test_comments_are_listed_from_the_oldest(client, owner, case, reviewer):
+    await post_case_comment(client, reviewer, case, text="How did you close?")
+    await post_case_comment(client, owner, case, text="In layers.")
+
+    response = await list_case_comments(client, reviewer, case)
+
+    assert get_item_values(response, "text") == ["How did you close?", "In layers."]
+
+
+async def test_comment_notifies_only_the_other_person(client, factory, owner, case, reviewer):
+    await post_case_comment(client, reviewer, case)
+
+    notifications = await factory.list_rows(Notification, Notification.kind == "case_commented")
+
+    assert [notification.user_id for notification in notifications] == [owner.id]
+
+
+async def test_comment_is_encrypted_at_rest(client, factory, case, reviewer):
+    await post_case_comment(client, reviewer, case, text="How did you close?")
+
+    (comment,) = await factory.list_rows(CaseComment)
+
+    assert b"close" not in comment.encrypted_text
+
+
+async def test_repeated_client_id_creates_one_comment(client, factory, case, reviewer):
+    client_id = str(uuid4())
+
+    for _ in range(2):
+        (await post_case_comment(client, reviewer, case, clientId=client_id)).raise_for_status()
+
+    assert len(await factory.list_rows(CaseComment)) == 1
+
+
+async def test_comment_needs_a_reviewer(client, owner, case):
+    assert get_error(await post_case_comment(client, owner, case)) == (409, "user_unavailable")
+
+
+async def test_owner_keeps_comments_after_withdrawal(client, owner, case, reviewer):
+    await post_case_comment(client, reviewer, case, text="Well judged.")
+
+    await withdraw_access(client, owner, case)
+
+    assert get_item_values(await list_case_comments(client, owner, case), "text") == ["Well judged."]
+
+
+async def test_new_reviewer_does_not_see_earlier_comments(client, factory, owner, case, reviewer):
+    await post_case_comment(client, reviewer, case)
+    new_reviewer = await factory.create_verified_provider()
+
+    await request_review(client, owner, case, new_reviewer)
+
+    assert get_item_values(await list_case_comments(client, new_reviewer, case), "text") == []
+
+
+async def test_comment_list_runs_three_queries(client, owner, case, reviewer):
+    await post_case_comment(client, reviewer, case)
+    await post_case_comment(client, owner, case)
+
+    with record_queries() as statements:
+        await list_case_comments(client, owner, case)
+
+    assert len(statements) == 3

@@ -1,0 +1,182 @@
+import pytest
+
+from sutura.notifications.models import Notification
+from tests.helpers.cases import (
+    create_case,
+    decide_review,
+    get_case,
+    list_cases,
+    put_case,
+    request_review,
+    withdraw_access,
+)
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.queries import record_queries
+
+
+async def list_assigned_cases(client, reviewer, **params):
+    return await client.get("/case-reviews", params=params, headers=build_auth_headers(reviewer))
+
+
+async def list_notification_kinds(factory, user):
+    return [row.kind for row in await factory.list_rows(Notification, Notification.user_id == user.id)]
+
+
+async def test_request_notifies_reviewer(factory, reviewer):
+    assert await list_notification_kinds(factory, reviewer) == ["case_review_requested"]
+
+
+async def test_reviewer_must_be_verified(client, factory, owner, case):
+    response = await request_review(client, owner, case, await factory.create_user())
+
+    assert get_error(response) == (422, "user_not_verified")
+
+
+async def test_owner_cannot_be_the_reviewer(client, owner, case):
+    assert get_error(await request_review(client, owner, case, owner)) == (422, "user_unavailable")
+
+
+async def test_provider_who_blocked_the_owner_cannot_be_asked(client, factory, owner, case):
+    provider = await factory.create_verified_provider()
+    await factory.create_block(provider, owner)
+
+    assert get_error(await request_review(client, owner, case, provider)) == (422, "user_unavailable")
+
+
+@pytest.mark.usefixtures("reviewer")
+async def test_owner_cannot_sign_off(client, owner, case):
+    assert (await decide_review(client, owner, case)).status_code == 404
+
+
+@pytest.mark.parametrize("status", ["signed_off", "returned"])
+async def test_owner_sees_who_decided(client, owner, case, reviewer, status):
+    await decide_review(client, reviewer, case, status)
+
+    review = (await get_case(client, owner, case)).json()["review"]
+
+    assert (review["status"], review["reviewer"]["displayName"]) == (status, "Kenji Sato")
+
+
+@pytest.mark.parametrize("status", ["signed_off", "returned"])
+async def test_decision_notifies_owner(client, factory, owner, case, reviewer, status):
+    await decide_review(client, reviewer, case, status)
+
+    assert await list_notification_kinds(factory, owner) == [f"case_{status}"]
+
+
+async def test_sign_off_of_old_version_returns_409(client, owner, case, reviewer):
+    await put_case(client, owner, case, procedure="Laparotomy")
+
+    assert get_error(await decide_review(client, reviewer, case)) == (409, "case_version_conflict")
+
+
+async def test_signed_case_cannot_be_returned(client, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    assert get_error(await decide_review(client, reviewer, case, "returned")) == (409, "already_decided")
+
+
+async def test_new_request_does_not_replace_sign_off(client, factory, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    response = await request_review(client, owner, case, await factory.create_verified_provider())
+
+    assert get_error(response) == (409, "already_decided")
+
+
+async def test_returned_case_can_be_sent_again(client, owner, case, reviewer):
+    await decide_review(client, reviewer, case, "returned")
+
+    response = await request_review(client, owner, case, reviewer)
+
+    assert response.json()["review"]["status"] == "requested"
+
+
+async def test_edit_turns_sign_off_into_request(client, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    response = await put_case(client, owner, case, role="assistant")
+
+    assert response.json()["review"]["status"] == "requested"
+
+
+async def test_edit_without_change_keeps_sign_off(client, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    response = await put_case(client, owner, case)
+
+    assert response.json()["review"]["status"] == "signed_off"
+
+
+async def test_withdrawal_keeps_sign_off(client, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    review = (await withdraw_access(client, owner, case)).json()["review"]
+
+    assert (review["status"], review["hasAccess"]) == ("signed_off", False)
+
+
+async def test_edit_after_withdrawal_removes_review(client, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+    await withdraw_access(client, owner, case)
+
+    response = await put_case(client, owner, case, role="assistant")
+
+    assert response.json()["review"] is None
+
+
+async def test_withdrawal_deletes_notifications_of_reviewer(client, factory, owner, case, reviewer):
+    await withdraw_access(client, owner, case)
+
+    assert await list_notification_kinds(factory, reviewer) == []
+
+
+async def test_withdrawal_removes_case_from_decided_list(client, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    await withdraw_access(client, owner, case)
+
+    assert get_item_values(await list_assigned_cases(client, reviewer, isDecided=True), "id") == []
+
+
+@pytest.fixture
+async def pending_case(client, owner, case, reviewer):
+    """A second case for reviewer, who has signed off the first."""
+    await decide_review(client, reviewer, case)
+    second_case = await create_case(client, owner, procedure="Laparotomy")
+    await request_review(client, owner, second_case, reviewer)
+
+
+@pytest.mark.usefixtures("pending_case")
+@pytest.mark.parametrize(("is_decided", "expected"), [(False, "Laparotomy"), (True, "Open appendicectomy")])
+async def test_assigned_cases_are_split_by_decision(client, reviewer, is_decided, expected):
+    response = await list_assigned_cases(client, reviewer, isDecided=is_decided)
+
+    assert get_item_values(response, "procedure") == [expected]
+
+
+@pytest.mark.usefixtures("pending_case")
+async def test_pending_count_excludes_decided_cases(client, reviewer):
+    response = await client.get("/case-reviews/pending-count", headers=build_auth_headers(reviewer))
+
+    assert response.json() == {"count": 1}
+
+
+@pytest.mark.usefixtures("pending_case")
+@pytest.mark.parametrize(
+    ("review_status", "expected"),
+    [("requested", "Laparotomy"), ("signed_off", "Open appendicectomy"), ("none", "Fasciotomy")],
+)
+async def test_own_cases_are_filtered_by_review_status(client, owner, review_status, expected):
+    await create_case(client, owner, procedure="Fasciotomy")
+
+    response = await list_cases(client, owner, reviewStatus=review_status)
+
+    assert get_item_values(response, "procedure") == [expected]
+
+
+async def test_assigned_list_runs_three_queries(client, reviewer):
+    with record_queries() as statements:
+        await list_assigned_cases(client, reviewer)
+
+    assert len(statements) == 3
