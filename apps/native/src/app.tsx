@@ -1,5 +1,7 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { AppProviders } from "@/app-providers";
+import { AppLock } from "@/features/app-lock/app-lock";
+import { CrashBoundary } from "@/features/startup/crash-boundary";
 import { StartupGate } from "@/features/startup/startup-gate";
 import { CurrentUserProvider } from "@/lib/auth/current-user-provider";
 import { AppNavigation } from "@/navigation/app-navigation";
@@ -15,9 +17,13 @@ export function App({ services }: AppProps) {
   return (
     <AppProviders services={services}>
       <StartupGate>
-        <CurrentUserProvider>
-          <AppNavigation />
-        </CurrentUserProvider>
+        <CrashBoundary>
+          <CurrentUserProvider>
+            <AppLock>
+              <AppNavigation />
+            </AppLock>
+          </CurrentUserProvider>
+        </CrashBoundary>
       </StartupGate>
     </AppProviders>
   );

@@ -1,8 +1,11 @@
+import dataclasses
+
 import httpx
 import pytest
 from sqlalchemy import text
 
 from dev.database import open_temporary_database
+from dev.fakes.media_server import FakeMediaServer
 from dev.integrations import build_dev_integrations
 from sutura.app import create_app
 from sutura.context import open_context
@@ -21,7 +24,7 @@ def settings():
 
 @pytest.fixture(scope="session")
 def integrations(settings):
-    return build_dev_integrations(settings)
+    return dataclasses.replace(build_dev_integrations(settings), media_server=FakeMediaServer())
 
 
 @pytest.fixture(scope="session")

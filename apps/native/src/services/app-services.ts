@@ -1,4 +1,6 @@
 import { createContext, use } from "react";
+import type { Biometrics } from "./biometrics";
+import type { CrashReporter } from "./crash-reporter";
 import type { DatePickerService } from "./date-picker-service";
 import type { FileService } from "./file-service";
 import type { PushService } from "./push-service";
@@ -7,6 +9,8 @@ import type { VideoService } from "./video-service";
 
 /** The platform features that the entry point provides. Libraries that run everywhere are imported directly. */
 export interface AppServices {
+  biometrics: Biometrics;
+  crashReporter: CrashReporter;
   datePicker: DatePickerService;
   files: FileService;
   push: PushService;

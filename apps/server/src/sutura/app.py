@@ -11,6 +11,7 @@ from sutura.context import AppContext, open_context
 from sutura.error_handlers import register_error_handlers
 from sutura.integrations.container import Integrations
 from sutura.middleware.request_log import RequestLogMiddleware
+from sutura.middleware.security_headers import SecurityHeadersMiddleware
 from sutura.routes import api_router
 
 MAX_JSON_BODY_SIZE_BYTES = 128 * 1024
@@ -36,9 +37,9 @@ def create_app(
     )
     app.add_middleware(RequestLogMiddleware)
 
-    # The 413 of max_body_size bypasses add_middleware, so CORS wraps the application.
+    # The 413 of max_body_size bypasses add_middleware, so these two wrap the application.
     return CORSMiddleware(
-        app,
+        SecurityHeadersMiddleware(app),
         allow_origins=[settings.web_app_url, *settings.cors_origins],
         allow_methods=["GET", "POST", "PUT", "PATCH", "DELETE"],
         allow_headers=["Authorization", "Content-Type"],

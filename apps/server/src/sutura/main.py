@@ -1,6 +1,7 @@
 """Production entry of the API: `python -m sutura.main`."""
 
 import uvicorn
+from prometheus_client import start_http_server
 from starlette.types import ASGIApp
 
 from sutura.app import create_app
@@ -13,6 +14,8 @@ from sutura.uvicorn_options import UVICORN_OPTIONS
 class ListenerSettings(EnvironmentSettings):
     api_host: str = "127.0.0.1"
     api_port: int = 8000
+    # Metrics have a port of their own, which the proxy does not expose.
+    metrics_port: int | None = None
 
 
 def create_production_app() -> ASGIApp:
@@ -23,4 +26,6 @@ def create_production_app() -> ASGIApp:
 
 if __name__ == "__main__":
     listener = ListenerSettings()
+    if listener.metrics_port:
+        start_http_server(listener.metrics_port, addr=listener.api_host)
     uvicorn.run(create_production_app(), host=listener.api_host, port=listener.api_port, **UVICORN_OPTIONS)

@@ -1,5 +1,6 @@
 from fastapi import APIRouter, Depends
 
+from sutura.account import router as account
 from sutura.audit import router as audit
 from sutura.auth import browser_router as browser_auth
 from sutura.auth import router as auth
@@ -40,6 +41,7 @@ public_router.include_router(live_sessions.webhook_router)
 # Open to a signed-in user, also during onboarding.
 account_router = APIRouter()
 account_router.include_router(users.current_user_router)
+account_router.include_router(account.router)
 account_router.include_router(media.router)
 account_router.include_router(reference.router)
 account_router.include_router(verification.router)

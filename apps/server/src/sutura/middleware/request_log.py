@@ -5,12 +5,13 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from sutura.error_handlers import build_error_response
 from sutura.errors import ApiError, ErrorCode
+from sutura.metrics import REQUEST_DURATION
 
 logger = structlog.get_logger()
 
 
 class RequestLogMiddleware:
-    """Logs each request by route name, since paths and query strings can hold users' text.
+    """Logs and times each request by route name, since paths and query strings can hold users' text.
 
     It also answers unhandled exceptions, which Uvicorn would otherwise log with their message.
     """
@@ -40,10 +41,13 @@ class RequestLogMiddleware:
                 response = build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "unhandled exception"))
                 await response(scope, receive, record_status)
 
+        route_name = getattr(scope.get("route"), "name", "unmatched")
+        duration_seconds = time.perf_counter() - start_time
+        REQUEST_DURATION.labels(route_name, status_code).observe(duration_seconds)
         logger.info(
             "request_completed",
             method=scope["method"],
-            route=getattr(scope.get("route"), "name", None),
+            route=route_name,
             status_code=status_code,
-            duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+            duration_ms=round(duration_seconds * 1000, 1),
         )

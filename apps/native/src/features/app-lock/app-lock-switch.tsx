@@ -1,0 +1,35 @@
+import { useMutation } from "@tanstack/react-query";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { showToast } from "@/components/ui/toast";
+import { useServices } from "@/services/app-services";
+import { useAppLockStore } from "./app-lock-store";
+
+export function AppLockSwitch() {
+  const { biometrics } = useServices();
+  const isEnabled = useAppLockStore((state) => state.isEnabled);
+  const change = useMutation({
+    async mutationFn(shouldEnable: boolean) {
+      if (!(await biometrics.isAvailable())) {
+        showToast(
+          "Set up a screen lock in your phone’s settings first.",
+          "destructive"
+        );
+      } else if (
+        await biometrics.authenticateOwner(
+          `Turn app lock ${shouldEnable ? "on" : "off"}`
+        )
+      ) {
+        useAppLockStore.setState({ isEnabled: shouldEnable });
+      }
+    },
+  });
+
+  return (
+    <SwitchRow
+      description="Ask for your fingerprint, face or passcode after a minute away."
+      isOn={isEnabled}
+      label="App lock"
+      onChange={(shouldEnable) => change.mutate(shouldEnable)}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { AppState, Keyboard, View } from "react-native";
+import { useAppLockStore } from "./app-lock-store";
+import { LockScreen } from "./lock-screen";
+
+// Long enough to take a photo or answer a system prompt without unlocking again.
+const LOCK_DELAY_MS = 60_000;
+
+/** Covers its children instead of unmounting them, so that a call or a half-written form continues. */
+export function AppLock({ children }: { children: ReactNode }) {
+  const isEnabled = useAppLockStore((state) => state.isEnabled);
+  const [isLocked, setIsLocked] = useState(isEnabled);
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    let inactiveSinceMs: number | undefined;
+    const subscription = AppState.addEventListener("change", (state) => {
+      setIsActive(state === "active");
+      inactiveSinceMs ??= Date.now();
+      if (state === "active") {
+        if (
+          isEnabled &&
+          Math.abs(Date.now() - inactiveSinceMs) >= LOCK_DELAY_MS
+        ) {
+          Keyboard.dismiss();
+          setIsLocked(true);
+        }
+        inactiveSinceMs = undefined;
+      }
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+
+  return (
+    <>
+      <View aria-hidden={isLocked} className="flex-1" collapsable={false}>
+        {children}
+      </View>
+      {/* Keeps the content out of the app switcher's snapshot. */}
+      {isEnabled && !isActive ? (
+        <View className="absolute inset-0 bg-background" />
+      ) : null}
+      {isLocked ? (
+        <View
+          aria-label="App lock"
+          aria-modal
+          className="absolute inset-0"
+          role="dialog"
+        >
+          <LockScreen onUnlock={() => setIsLocked(false)} />
+        </View>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import pytest
+from prometheus_client import REGISTRY
+
+from sutura.app import MAX_JSON_BODY_SIZE_BYTES
+from sutura.auth.dependencies import WRITE_LIMIT
+from sutura.media.router import UPLOAD_LIMIT
+from tests.helpers.files import create_jpeg
+from tests.helpers.http import build_auth_headers, get_error
+
+
+async def exhaust_limit(context, limit, user):
+    for _ in range(limit.max_count):
+        await context.rate_limiter.enforce_limit(limit, user.id)
+
+
+@pytest.mark.parametrize(
+    ("header_name", "expected_text"),
+    [
+        ("Cache-Control", "no-store"),
+        ("Content-Security-Policy", "default-src 'none'"),
+        ("Strict-Transport-Security", "max-age="),
+        ("X-Content-Type-Options", "nosniff"),
+    ],
+)
+async def test_file_download_has_security_header(client, factory, header_name, expected_text):
+    user = await factory.create_user()
+
+    response = await client.get(
+        f"/media/{await factory.upload_media(user)}", headers=build_auth_headers(user)
+    )
+
+    assert expected_text in response.headers[header_name]
+
+
+async def test_cors_allows_the_web_app(client, settings):
+    response = await client.get("/health", headers={"Origin": settings.web_app_url})
+
+    assert response.headers["Access-Control-Allow-Origin"] == settings.web_app_url
+
+
+async def test_cors_refuses_another_origin(client):
+    response = await client.get("/health", headers={"Origin": "https://other.example"})
+
+    assert "Access-Control-Allow-Origin" not in response.headers
+
+
+async def test_json_body_over_the_limit_returns_413(client):
+    response = await client.post("/auth/login", json={"email": "a" * MAX_JSON_BODY_SIZE_BYTES})
+
+    assert response.status_code == 413
+
+
+async def test_deeply_nested_json_is_refused(client):
+    body = "[" * 50_000 + "]" * 50_000
+
+    response = await client.post("/auth/login", content=body, headers={"Content-Type": "application/json"})
+
+    assert response.json()["code"] == "invalid_request"
+
+
+async def test_write_limit_is_keyed_by_user(client, context, factory):
+    users = [await factory.create_user(), await factory.create_user()]
+    await exhaust_limit(context, WRITE_LIMIT, users[0])
+
+    responses = [await client.patch("/me", json={}, headers=build_auth_headers(user)) for user in users]
+
+    assert [response.status_code for response in responses] == [429, 200]
+
+
+async def test_upload_past_its_limit_returns_429(client, context, factory):
+    user = await factory.create_user()
+    await exhaust_limit(context, UPLOAD_LIMIT, user)
+
+    response = await client.post("/media", files={"file": create_jpeg()}, headers=build_auth_headers(user))
+
+    assert get_error(response) == (429, "rate_limited")
+
+
+async def test_request_is_counted_under_its_route_name(client):
+    await client.get("/health")
+
+    labels = {"route": "check_liveness", "status_code": "204"}
+    assert REGISTRY.get_sample_value("sutura_request_duration_seconds_count", labels) >= 1
