@@ -176,6 +176,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
     )
+    op.create_index(
+        "ix_users_mentors",
+        "users",
+        ["display_name", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_open_to_mentoring"),
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -345,6 +352,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
     )
+    op.create_index(op.f("ix_groups_member_count_id"), "groups", ["member_count", "id"], unique=False)
     op.create_index(op.f("ix_groups_owner_id"), "groups", ["owner_id"], unique=False)
     op.create_table(
         "media_files",
@@ -765,11 +773,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "group_id", name=op.f("pk_group_memberships")),
     )
     op.create_index(
-        op.f("ix_group_memberships_group_id_status_created_at_user_id"),
+        op.f("ix_group_memberships_group_id_status_role_created_at_user_id"),
         "group_memberships",
-        ["group_id", "status", "created_at", "user_id"],
+        ["group_id", "status", "role", "created_at", "user_id"],
         unique=False,
     )
+    op.create_table(
+        "group_removals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_removals_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_group_removals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "group_id", name=op.f("pk_group_removals")),
+    )
+    op.create_index(op.f("ix_group_removals_group_id"), "group_removals", ["group_id"], unique=False)
     op.create_table(
         "likes",
         sa.Column("post_id", sa.Uuid(), nullable=False),

@@ -24,6 +24,7 @@ class MembershipStatus(StrEnum):
 
 class Group(Base):
     __tablename__ = "groups"
+    __table_args__ = (Index(None, "member_count", "id"),)
 
     id: Mapped[UuidPrimaryKey]
     name: Mapped[str]
@@ -38,10 +39,22 @@ class Group(Base):
 
 class GroupMembership(Base):
     __tablename__ = "group_memberships"
-    __table_args__ = (Index(None, "group_id", "status", "created_at", "user_id"),)
+    __table_args__ = (Index(None, "group_id", "status", "role", "created_at", "user_id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True)
     role: Mapped[GroupRole] = mapped_column(server_default=GroupRole.MEMBER.value)
     status: Mapped[MembershipStatus]
+    # The time of the request, and from its approval on the time of joining.
     created_at: Mapped[CreationTime]
+
+
+class GroupRemoval(Base):
+    """A manager removed the user, who needs approval to rejoin even a public group."""
+
+    __tablename__ = "group_removals"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    group_id: Mapped[UUID] = mapped_column(
+        ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

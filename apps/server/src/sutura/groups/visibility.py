@@ -1,9 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
 
 from sutura.database import IdExpression
-from sutura.groups.models import Group, GroupMembership, GroupRole, GroupVisibility, MembershipStatus
+from sutura.groups.models import (
+    Group,
+    GroupMembership,
+    GroupRemoval,
+    GroupRole,
+    GroupVisibility,
+    MembershipStatus,
+)
 from sutura.users.visibility import build_verified_condition
 
 
@@ -32,4 +39,12 @@ def build_group_content_visibility(viewer_id: IdExpression) -> ColumnElement[boo
     return or_(
         and_(Group.visibility == GroupVisibility.PUBLIC, ~Group.hidden),
         Group.id.in_(select_joined_group_ids(viewer_id)),
+    )
+
+
+def build_approval_condition(user_id: IdExpression) -> ColumnElement[bool]:
+    """Whether a manager must approve the user's joining."""
+    return or_(
+        Group.visibility == GroupVisibility.PRIVATE,
+        exists().where(GroupRemoval.group_id == Group.id, GroupRemoval.user_id == user_id),
     )

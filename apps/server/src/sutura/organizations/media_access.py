@@ -5,5 +5,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.users.models import User
 
 
-async def can_view_organization_logo(db_session: AsyncSession, viewer: User, record_id: UUID) -> bool:
-    return False
+async def can_view_organization_logo(db_session: AsyncSession, viewer: User, organization_id: UUID) -> bool:
+    """Every signed-in user can see every organization."""
+    return True

@@ -1,0 +1,148 @@
+import pytest
+
+from sutura.groups.models import Group
+from sutura.notifications.models import Notification
+from sutura.posts.models import Post
+from sutura.search.models import SearchToken
+from tests.helpers.groups import join_group, send_group_request
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.queries import record_queries
+
+
+async def create_group(client, owner, **fields):
+    body = {"name": "Cardiac Surgery Forum", "description": "Valves", "visibility": "private", **fields}
+    return await client.post("/groups", json=body, headers=build_auth_headers(owner))
+
+
+async def list_names(client, viewer, path):
+    return get_item_values(await client.get(path, headers=build_auth_headers(viewer)), "name")
+
+
+async def test_creator_becomes_the_owner(client, owner):
+    group = (await create_group(client, owner)).json()
+
+    assert (group["ownerId"], group["managerIds"], group["memberCount"]) == (
+        str(owner.id),
+        [str(owner.id)],
+        1,
+    )
+    assert group["membership"] == {
+        "userId": str(owner.id),
+        "targetId": group["id"],
+        "targetType": "group",
+        "role": "manager",
+        "status": "active",
+    }
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"name": " ab "},
+        {"name": "a" * 81},
+        {"name": "ab\x00"},
+        {"description": "a" * 501},
+        {"visibility": "secret"},
+    ],
+)
+async def test_create_group_refuses_an_invalid_field(client, owner, fields):
+    assert get_error(await create_group(client, owner, **fields)) == (422, "invalid_request")
+
+
+async def test_search_finds_a_private_group(client, owner, non_member):
+    await create_group(client, owner)
+
+    assert await list_names(client, non_member, "/search/groups?q=car") == ["Cardiac Surgery Forum"]
+
+
+async def test_search_follows_a_rename(client, owner, public_group):
+    await send_group_request(client, owner, public_group, "PATCH", json={"name": "Knot Club"})
+
+    assert await list_names(client, owner, "/search/groups?q=kno") == ["Knot Club"]
+    assert await list_names(client, owner, "/search/groups?q=skills") == []
+
+
+async def test_edit_can_clear_the_description(client, factory, owner, public_group):
+    await factory.update_row(Group, public_group.id, description="Drills")
+
+    response = await send_group_request(client, owner, public_group, "PATCH", json={"description": ""})
+
+    assert (response.json()["name"], response.json()["description"]) == (public_group.name, "")
+
+
+@pytest.mark.parametrize("model", [Post, Notification, SearchToken])
+async def test_deletion_removes_the_rows_that_refer_to_the_group(
+    client, factory, owner, non_member, private_group, model
+):
+    await factory.create_post(owner, group=private_group)
+    await join_group(client, non_member, private_group)
+
+    await send_group_request(client, owner, private_group, "DELETE")
+
+    assert await factory.list_rows(model, model.target_id == private_group.id) == []
+
+
+@pytest.mark.parametrize("route", ["GET", "GET /posts", "GET /members", "PUT /membership", "DELETE"])
+async def test_hidden_group_is_not_found(client, factory, owner, public_group, route):
+    await factory.update_row(Group, public_group.id, hidden=True)
+
+    assert get_error(await send_group_request(client, owner, public_group, route)) == (404, "not_found")
+
+
+async def test_hidden_group_is_not_listed(client, factory, owner, non_member, public_group):
+    await factory.update_row(Group, public_group.id, hidden=True)
+
+    assert await list_names(client, owner, "/me/groups") == []
+    assert await list_names(client, non_member, "/search/groups?q=skills") == []
+    assert await list_names(client, non_member, "/me/suggested-groups") == []
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_names"),
+    [
+        ("/me/groups", ["Surgical Skills Lab"]),
+        ("/me/groups?includesRequests=true", ["Hernia Case Review", "Surgical Skills Lab"]),
+    ],
+)
+async def test_own_groups_include_requests_on_demand(
+    client, non_member, public_group, private_group, path, expected_names
+):
+    for group in (public_group, private_group):
+        await join_group(client, non_member, group)
+
+    assert await list_names(client, non_member, path) == expected_names
+
+
+@pytest.mark.usefixtures("public_group", "private_group")
+async def test_suggestions_are_the_largest_unjoined_public_groups(client, factory, owner, non_member):
+    await factory.create_group(owner, name="Small Group")
+    await factory.create_group(owner, [non_member], name="Joined Group")
+
+    assert await list_names(client, non_member, "/me/suggested-groups") == [
+        "Surgical Skills Lab",
+        "Small Group",
+    ]
+
+
+@pytest.mark.parametrize("path", ["/me/groups", "/me/suggested-groups", "/search/groups?q=joined"])
+async def test_group_list_runs_2_queries(client, factory, owner, member, path):
+    for _ in range(3):
+        await factory.create_group(owner, [member], name="Joined Group")
+        await factory.create_group(owner, name="Suggested Group")
+
+    with record_queries() as statements:
+        names = await list_names(client, member, path)
+
+    assert (len(names), len(statements)) == (3, 2)
+
+
+@pytest.mark.parametrize("list_name", ["posts", "members", "join-requests"])
+async def test_group_content_list_runs_3_queries(client, factory, owner, private_group, list_name):
+    for _ in range(2):
+        await factory.create_post(owner, group=private_group)
+        await join_group(client, await factory.create_user(), private_group)
+
+    with record_queries() as statements:
+        response = await send_group_request(client, owner, private_group, f"GET /{list_name}")
+
+    assert (len(response.json()["items"]), len(statements)) == (2, 3)
