@@ -1,0 +1,123 @@
+import asyncio
+
+import pytest
+
+from sutura.audit.models import AuditEvent
+from sutura.groups.models import Group
+from tests.helpers.chat import request_messages
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.reports import create_private_content, create_report, decide_report
+
+
+@pytest.fixture
+async def post(factory, author):
+    return await factory.create_post(author)
+
+
+@pytest.fixture
+async def post_report(client, reporter, post):
+    return await create_report(client, reporter, "post", post["id"])
+
+
+@pytest.mark.parametrize(("decision", "expected_status"), [("dismiss", 200), ("hide", 404), ("suspend", 404)])
+async def test_only_dismissal_leaves_the_post_visible(
+    client, reporter, staff, post, post_report, decision, expected_status
+):
+    await decide_report(client, staff, post_report, decision)
+
+    response = await client.get(f"/posts/{post['id']}", headers=build_auth_headers(reporter))
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize(("decision", "expected_status"), [("hide", 200), ("suspend", 403)])
+async def test_only_suspension_refuses_the_author(
+    client, author, staff, post_report, decision, expected_status
+):
+    await decide_report(client, staff, post_report, decision)
+
+    assert (await client.get("/me", headers=build_auth_headers(author))).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("decision", "expected_actions"),
+    [
+        ("dismiss", {"report_dismissed"}),
+        ("hide", {"content_hidden"}),
+        ("suspend", {"content_hidden", "user_suspended"}),
+    ],
+)
+async def test_decision_is_audited(client, factory, staff, post_report, decision, expected_actions):
+    await decide_report(client, staff, post_report, decision)
+
+    events = await factory.list_rows(AuditEvent, AuditEvent.actor_id == staff.id)
+    assert {event.action for event in events} == expected_actions
+
+
+async def test_hidden_comment_leaves_its_thread(client, factory, author, reporter, staff, post):
+    comment = await factory.create_comment(author, post)
+    report = await create_report(client, reporter, "comment", comment["id"])
+    headers = build_auth_headers(reporter)
+
+    await decide_report(client, staff, report, "hide")
+
+    assert (await client.get(f"/posts/{post['id']}/comments", headers=headers)).json()["items"] == []
+    assert (await client.get(f"/posts/{post['id']}", headers=headers)).json()["commentCount"] == 0
+
+
+async def test_hidden_message_shows_as_removed(client, factory, author, reporter, staff):
+    message = await create_private_content(factory, "message", author, reporter)
+    report = await create_report(client, reporter, "message", message["id"])
+
+    await decide_report(client, staff, report, "hide")
+
+    response = await request_messages(client, reporter, {"id": message["conversationId"]})
+    assert get_item_values(response, "isRemoved") == [True]
+
+
+async def test_hidden_group_hides_its_posts_from_members(client, factory, author, reporter, staff):
+    post = await create_private_content(factory, "post", author, reporter)
+    report = await create_report(client, reporter, "group", post["targetId"])
+
+    await decide_report(client, staff, report, "hide")
+
+    assert (await client.get(f"/posts/{post['id']}", headers=build_auth_headers(reporter))).status_code == 404
+
+
+async def test_reported_user_cannot_be_hidden(client, author, reporter, staff):
+    report = await create_report(client, reporter, "user", author.id)
+
+    assert get_error(await decide_report(client, staff, report, "hide")) == (422, "invalid_request")
+
+
+async def test_group_without_an_owner_has_nobody_to_suspend(client, factory, author, reporter, staff):
+    group = await factory.create_group(author)
+    await factory.update_row(Group, group.id, owner_id=None)
+    report = await create_report(client, reporter, "group", group.id)
+
+    assert get_error(await decide_report(client, staff, report, "suspend")) == (409, "user_unavailable")
+
+
+async def test_decision_closes_only_the_reports_of_its_target(
+    client, factory, author, reporter, staff, post, post_report
+):
+    await create_report(client, await factory.create_user(), "post", post["id"])
+    await create_report(client, reporter, "user", author.id)
+    headers = build_auth_headers(staff)
+
+    await decide_report(client, staff, post_report, "dismiss")
+
+    decided_reports = await client.get("/staff/reports", params={"status": "decided"}, headers=headers)
+    assert get_item_values(decided_reports, "targetType") == ["post", "post"]
+    assert (await client.get("/staff/reports/count", headers=headers)).json() == {"openCount": 1}
+
+
+async def test_second_of_two_concurrent_decisions_returns_409(client, factory, staff, post, post_report):
+    duplicate_report = await create_report(client, await factory.create_user(), "post", post["id"])
+
+    responses = await asyncio.gather(
+        decide_report(client, staff, post_report, "hide"),
+        decide_report(client, staff, duplicate_report, "dismiss"),
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 409]

@@ -1,0 +1,126 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from sutura.audit.models import AuditEvent
+from sutura.moderation.models import Report, ReportTargetType
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.queries import record_queries
+from tests.helpers.reports import (
+    create_private_content,
+    create_report,
+    decide_report,
+    get_report_detail,
+    submit_report,
+)
+
+PRIVATE_TARGET_TYPES = ["post", "comment", "message"]
+
+
+@pytest.mark.parametrize("target_type", PRIVATE_TARGET_TYPES)
+async def test_staff_read_reported_private_content(client, factory, author, reporter, staff, target_type):
+    content = await create_private_content(factory, target_type, author, reporter, text="Buy my sutures")
+    report = await create_report(client, reporter, target_type, content["id"])
+
+    detail = await get_report_detail(client, staff, report)
+
+    assert detail["content"]["text"] == "Buy my sutures"
+
+
+@pytest.mark.parametrize("target_type", PRIVATE_TARGET_TYPES)
+async def test_staff_cannot_report_content_that_they_cannot_see(
+    client, factory, author, reporter, staff, target_type
+):
+    content = await create_private_content(factory, target_type, author, reporter)
+
+    response = await submit_report(client, staff, target_type, content["id"])
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_report_of_a_group_names_its_owner(client, factory, author, reporter, staff):
+    group = await factory.create_group(author, visibility="private")
+    report = await create_report(client, reporter, "group", group.id)
+
+    detail = await get_report_detail(client, staff, report)
+
+    assert detail["report"]["author"]["id"] == str(author.id)
+
+
+@pytest.mark.parametrize("target_type", ReportTargetType)
+async def test_report_of_an_unknown_id_returns_404(client, reporter, target_type):
+    assert get_error(await submit_report(client, reporter, target_type, uuid4())) == (404, "not_found")
+
+
+async def test_report_of_own_post_is_refused(client, factory, author):
+    post = await factory.create_post(author)
+
+    assert get_error(await submit_report(client, author, "post", post["id"])) == (422, "invalid_request")
+
+
+async def test_repeated_report_is_stored_once(client, factory, author, reporter):
+    await asyncio.gather(*(create_report(client, reporter, "user", author.id) for _ in range(4)))
+
+    assert len(await factory.list_rows(Report)) == 1
+
+
+async def test_queue_lists_patient_identifiers_before_older_reports(client, factory, author, staff):
+    for reason in ["spam", "harassment", "patient_identifiers"]:
+        await create_report(client, await factory.create_user(), "user", author.id, reason=reason)
+    headers = build_auth_headers(staff)
+
+    first_page = await client.get("/staff/reports", params={"limit": 2}, headers=headers)
+    last_page = await client.get(
+        "/staff/reports", params={"cursor": first_page.json()["nextCursor"]}, headers=headers
+    )
+
+    assert get_item_values(first_page, "reason") == ["patient_identifiers", "spam"]
+    assert get_item_values(last_page, "reason") == ["harassment"]
+
+
+async def test_queue_takes_two_queries(client, factory, reporter, staff):
+    for _ in range(3):
+        await create_report(client, reporter, "user", (await factory.create_user()).id)
+
+    with record_queries() as statements:
+        await client.get("/staff/reports", headers=build_auth_headers(staff))
+
+    assert len(statements) == 2
+
+
+async def test_detail_has_the_note_of_each_reporter(client, factory, author, reporter, staff):
+    report = await create_report(client, reporter, "user", author.id, note="Sells fake gloves")
+    await create_report(client, await factory.create_user(), "user", author.id, note="Sends adverts")
+
+    detail = await get_report_detail(client, staff, report)
+
+    assert [statement["note"] for statement in detail["statements"]] == ["Sells fake gloves", "Sends adverts"]
+
+
+async def test_reading_a_report_is_audited(client, factory, author, reporter, staff):
+    report = await create_report(client, reporter, "user", author.id)
+
+    await get_report_detail(client, staff, report)
+
+    [event] = await factory.list_rows(AuditEvent)
+    assert (event.action, event.actor_id, str(event.target_id)) == ("report_viewed", staff.id, report["id"])
+
+
+@pytest.mark.parametrize("target_type", PRIVATE_TARGET_TYPES)
+async def test_content_that_its_author_deleted_is_null(client, factory, author, reporter, staff, target_type):
+    content = await create_private_content(factory, target_type, author, reporter)
+    report = await create_report(client, reporter, target_type, content["id"])
+
+    await client.delete(f"/{target_type}s/{content['id']}", headers=build_auth_headers(author))
+
+    assert (await get_report_detail(client, staff, report))["content"] is None
+
+
+async def test_staff_lose_access_to_the_text_after_the_decision(client, factory, author, reporter, staff):
+    message = await create_private_content(factory, "message", author, reporter)
+    report = await create_report(client, reporter, "message", message["id"])
+
+    await decide_report(client, staff, report, "dismiss")
+
+    assert (await get_report_detail(client, staff, report))["content"] is None

@@ -1,0 +1,89 @@
+import pytest
+
+from sutura.clock import get_current_time
+from sutura.posts.models import Post
+from sutura.users.models import User
+from tests.helpers.http import build_auth_headers, get_item_values
+from tests.helpers.queries import record_queries
+
+
+@pytest.fixture
+async def user(factory):
+    return await factory.create_user()
+
+
+def list_notifications(client, user):
+    return client.get("/notifications", headers=build_auth_headers(user))
+
+
+def mark_read(client, user, newest_id):
+    return client.post("/notifications/read", json={"newestId": newest_id}, headers=build_auth_headers(user))
+
+
+async def get_unread_count(client, user):
+    response = await client.get("/notifications/unread-count", headers=build_auth_headers(user))
+    return response.json()["unreadCount"]
+
+
+async def test_list_is_newest_first(client, factory, user):
+    follower = await factory.create_user(following=[user])
+    await factory.create_comment(follower, await factory.create_post(user))
+
+    assert get_item_values(await list_notifications(client, user), "kind") == [
+        "post_commented",
+        "user_followed",
+    ]
+
+
+@pytest.mark.parametrize(("is_hidden", "expected_title"), [(False, "Which mesh?"), (True, None)])
+async def test_comment_notification_quotes_only_a_visible_post(
+    client, factory, user, is_hidden, expected_title
+):
+    post = await factory.create_post(user, text="Which mesh?")
+    await factory.create_comment(await factory.create_user(), post)
+    await factory.update_row(Post, post["id"], hidden=is_hidden)
+
+    assert get_item_values(await list_notifications(client, user), "targetTitle") == [expected_title]
+
+
+async def test_reading_leaves_later_notifications_unread(client, factory, user):
+    for _ in range(3):
+        await factory.create_user(following=[user])
+    notification_ids = get_item_values(await list_notifications(client, user), "id")
+
+    await mark_read(client, user, notification_ids[1])
+
+    assert get_item_values(await list_notifications(client, user), "isRead") == [False, True, True]
+
+
+async def test_user_cannot_mark_the_notification_of_another(client, factory, user):
+    follower = await factory.create_user(following=[user])
+    [notification_id] = get_item_values(await list_notifications(client, user), "id")
+
+    await mark_read(client, follower, notification_id)
+
+    assert await get_unread_count(client, user) == 1
+
+
+async def test_notification_from_a_blocked_user_is_omitted(client, factory, user):
+    await factory.create_block(user, await factory.create_user(following=[user]))
+
+    assert get_item_values(await list_notifications(client, user), "id") == []
+    assert await get_unread_count(client, user) == 0
+
+
+async def test_suspended_actor_is_a_former_member(client, factory, user):
+    follower = await factory.create_user(following=[user])
+    await factory.update_row(User, follower.id, suspended_at=get_current_time())
+
+    assert get_item_values(await list_notifications(client, user), "actor") == [None]
+
+
+async def test_list_takes_two_queries(client, factory, user):
+    for _ in range(3):
+        await factory.create_user(following=[user])
+
+    with record_queries() as statements:
+        await list_notifications(client, user)
+
+    assert len(statements) == 2
