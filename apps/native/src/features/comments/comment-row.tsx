@@ -5,6 +5,7 @@ import { confirmAction } from "@/components/ui/dialog";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { UserRow } from "@/components/ui/user-row";
+import { reportContent } from "@/features/moderation/report-content";
 import { api } from "@/lib/api/client";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { copyText } from "@/lib/copy-text";
@@ -35,6 +36,12 @@ export function CommentRow({ comment }: { comment: Comment }) {
         icon: "copy",
         label: "Copy text",
         onPress: () => copyText(comment.text),
+      },
+      comment.author?.id !== currentUser.id && {
+        icon: "flag",
+        label: "Report",
+        onPress: () =>
+          reportContent({ targetType: "comment", targetId: comment.id }),
       },
       comment.canDelete && {
         icon: "trash-2",

@@ -1,1 +1,5 @@
-export const MODERATION_SCREENS = {};
+import { BlockedUsersScreen } from "./blocked-users-screen";
+
+export const MODERATION_SCREENS = {
+  BlockedUsers: { screen: BlockedUsersScreen, linking: "blocked-users" },
+};

@@ -1,1 +1,8 @@
-export const NOTIFICATION_SCREENS = {};
+import { NotificationSettingsScreen } from "./notification-settings-screen";
+
+export const NOTIFICATION_SCREENS = {
+  NotificationSettings: {
+    screen: NotificationSettingsScreen,
+    linking: "notifications/settings",
+  },
+};

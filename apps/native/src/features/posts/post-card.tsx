@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { MediaGallery } from "@/features/media/media-gallery";
+import { reportContent } from "@/features/moderation/report-content";
 import { LikeButton } from "./like-button";
 import { PostByline } from "./post-byline";
 import type { Post } from "./post-cache";
@@ -70,6 +71,18 @@ export const PostCard = memo(function PostCard({
             {formatNumber(post.commentCount)}
           </Text>
         </PressableScale>
+        {post.canEdit ? null : (
+          <PressableScale
+            aria-label="Report post"
+            className="items-center justify-center"
+            containerClassName="-mr-2.5 ml-auto h-11 w-11"
+            onPress={() =>
+              reportContent({ targetType: "post", targetId: post.id })
+            }
+          >
+            <Icon color="muted-foreground" name="flag" />
+          </PressableScale>
+        )}
       </View>
     </Card>
   );

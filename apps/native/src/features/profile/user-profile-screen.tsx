@@ -14,9 +14,11 @@ import {
   SkeletonGroup,
 } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
+import { ProfileMenuButton } from "@/features/moderation/profile-menu-button";
 import { PostCard } from "@/features/posts/post-card";
 import { api } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
+import { useCurrentUser } from "@/lib/auth/current-user";
 import { ProfileHeader } from "./profile-header";
 import { getProfileQueryOptions } from "./profile-queries";
 
@@ -36,6 +38,7 @@ export function UserProfileScreen({
   route,
 }: StaticScreenProps<{ userId: string }>) {
   const { userId } = route.params;
+  const isOwnProfile = useCurrentUser().id === userId;
   const profileQuery = useQuery(getProfileQueryOptions(userId));
   const postsQuery = api.useInfiniteQuery(
     "get",
@@ -54,7 +57,10 @@ export function UserProfileScreen({
   }
   return (
     <Screen>
-      <TopBar title="Profile" />
+      <TopBar
+        action={isOwnProfile ? null : <ProfileMenuButton user={profile} />}
+        title="Profile"
+      />
       <PaginatedList
         emptyState={
           <EmptyState

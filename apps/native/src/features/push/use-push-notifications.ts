@@ -1,3 +1,5 @@
+import { useTokenRegistration } from "./use-token-registration";
+
 export function usePushNotifications(): void {
-  return;
+  useTokenRegistration();
 }

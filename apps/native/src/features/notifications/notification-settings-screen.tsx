@@ -1,0 +1,77 @@
+import { useMutation } from "@tanstack/react-query";
+import { Card, Divider } from "@/components/ui/card";
+import { Notice, OfflineNotice } from "@/components/ui/notice";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { Text } from "@/components/ui/text";
+import { PushPermissionCard } from "@/features/push/push-permission-card";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { updateCurrentUser, useCurrentUser } from "@/lib/auth/current-user";
+
+interface SettingSwitchProps {
+  description: string;
+  label: string;
+  name:
+    | "isMessagePushEnabled"
+    | "isReminderPushEnabled"
+    | "isSessionEmailEnabled";
+}
+
+function SettingSwitch({ name, label, description }: SettingSwitchProps) {
+  const currentUser = useCurrentUser();
+  const isOnline = useIsOnline();
+  const update = useMutation({
+    mutationFn: (isOn: boolean) => updateCurrentUser({ [name]: isOn }),
+    // Each response holds all the settings, so the requests must not overlap.
+    scope: { id: "notification-settings" },
+  });
+
+  return (
+    <SwitchRow
+      description={description}
+      isDisabled={!isOnline}
+      isOn={update.isPending ? update.variables : currentUser[name]}
+      label={label}
+      onChange={(isOn) => update.mutate(isOn)}
+    />
+  );
+}
+
+export function NotificationSettingsScreen() {
+  return (
+    <ScrollScreen title="Notification settings">
+      <OfflineNotice consequence="Changing these needs a connection." />
+      <PushPermissionCard />
+      <Text className="mt-1" color="accent-text" variant="overline">
+        Push
+      </Text>
+      <Card className="px-4">
+        <SettingSwitch
+          description="You can also mute one chat in its details."
+          label="New messages"
+          name="isMessagePushEnabled"
+        />
+        <Divider />
+        <SettingSwitch
+          description="15 minutes before the start."
+          label="Session reminders"
+          name="isReminderPushEnabled"
+        />
+      </Card>
+      <Text className="mt-1" color="accent-text" variant="overline">
+        Email
+      </Text>
+      <Card className="px-4">
+        <SettingSwitch
+          description="Invitations, changes and cancellations."
+          label="Session emails"
+          name="isSessionEmailEnabled"
+        />
+      </Card>
+      <Notice
+        icon="lock"
+        message="Pushes and emails never show what a message says, or a session’s title or procedure."
+      />
+    </ScrollScreen>
+  );
+}
