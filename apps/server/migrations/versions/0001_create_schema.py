@@ -439,6 +439,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False)
     op.create_index(
+        op.f("ix_notifications_user_id_actor_id"),
+        "notifications",
+        ["user_id", "actor_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
@@ -505,6 +512,76 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["author_id", "target_type", "is_clinical"],
         postgresql_where=sa.text("NOT hidden"),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("post", "comment", "message", "user", "group", name="reporttargettype"),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "patient_identifiers",
+                "harassment",
+                "unsafe_advice",
+                "impersonation",
+                "spam",
+                "other",
+                name="reportreason",
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "priority",
+            sa.Integer(),
+            sa.Computed(
+                "CASE WHEN reason = 'patient_identifiers'::reportreason THEN 0 ELSE 1 END", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.Column("decision", sa.Enum("dismiss", "hide", "suspend", name="reportdecision"), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(decision IS NULL) = (decided_at IS NULL)", name=op.f("ck_reports_complete_decision")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_reports_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_decided_at_id"),
+        "reports",
+        ["decided_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("decided_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_reports_priority_created_at_id"),
+        "reports",
+        ["priority", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_target_id_reporter_id"),
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("decided_at IS NULL"),
     )
     op.create_table(
         "support_tickets",

@@ -1,5 +1,6 @@
 import { CountBadge } from "@/components/ui/tag";
+import { useOpenReportCount } from "./report-queries";
 
 export function ReportsBadge() {
-  return <CountBadge count={undefined} />;
+  return <CountBadge count={useOpenReportCount()} />;
 }

@@ -1,6 +1,15 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { z } from "zod";
+import { AUDIT_ACTION_OPTIONS } from "@/features/audit-log/audit-actions";
+import { AuditLogPage } from "@/features/audit-log/audit-log-page";
+import { buildOptionalParam, pageSearchSchema } from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/staff/audit-log")({
-  component: () => <PageHeader overline="Staff console" title="Audit log" />,
+  validateSearch: pageSearchSchema.extend({
+    action: buildOptionalParam(
+      z.enum(AUDIT_ACTION_OPTIONS.map(({ value }) => value))
+    ),
+    actorId: buildOptionalParam(z.guid()),
+  }),
+  component: AuditLogPage,
 });

@@ -1,6 +1,16 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { z } from "zod";
+import { MembersPage } from "@/features/members/members-page";
+import {
+  buildOptionalParam,
+  pageSearchSchema,
+  textParamSchema,
+} from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/staff/members")({
-  component: () => <PageHeader overline="Staff console" title="Members" />,
+  validateSearch: pageSearchSchema.extend({
+    q: textParamSchema,
+    status: buildOptionalParam(z.enum(["all", "suspended"])),
+  }),
+  component: MembersPage,
 });

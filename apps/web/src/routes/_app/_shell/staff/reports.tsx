@@ -1,6 +1,12 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { z } from "zod";
+import { ReportQueuePage } from "@/features/moderation/report-queue-page";
+import { buildOptionalParam, pageSearchSchema } from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/staff/reports")({
-  component: () => <PageHeader overline="Staff console" title="Reports" />,
+  validateSearch: pageSearchSchema.extend({
+    status: buildOptionalParam(z.enum(["open", "decided"])),
+    reportId: buildOptionalParam(z.guid()),
+  }),
+  component: ReportQueuePage,
 });
