@@ -17,6 +17,7 @@ const SERVER_OPTIONS = {
     PREVIEW_PORT: String(PREVIEW_PORT),
     WEB_PORT: String(WEB_PORT),
     DEV_SERVER_HOST: "",
+    LIVEKIT_URL: "",
     EXPO_PUBLIC_API_URL: API_ORIGIN,
   },
 };
