@@ -355,6 +355,24 @@ def upgrade() -> None:
     op.create_index(op.f("ix_groups_member_count_id"), "groups", ["member_count", "id"], unique=False)
     op.create_index(op.f("ix_groups_owner_id"), "groups", ["owner_id"], unique=False)
     op.create_table(
+        "logbook_imports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("case_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_logbook_imports_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logbook_imports")),
+    )
+    op.create_index(
+        op.f("ix_logbook_imports_owner_id_created_at_id"),
+        "logbook_imports",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "media_files",
         sa.Column("key", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=True),

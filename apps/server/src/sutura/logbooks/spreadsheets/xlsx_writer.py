@@ -9,7 +9,7 @@ import sys
 from collections.abc import Iterator
 from datetime import date
 
-from xlsxwriter import Workbook  # type: ignore[import-untyped]  # The package has no py.typed marker.
+from xlsxwriter import Workbook
 
 DATE_COLUMN_WIDTH = 12
 TEXT_COLUMN_WIDTH = 26
