@@ -1,0 +1,21 @@
+FROM python:3.11-slim-bookworm AS build
+RUN pip install --no-cache-dir 'poetry>=2.2,<3'
+WORKDIR /app
+COPY pyproject.toml poetry.lock poetry.toml ./
+RUN poetry install --only main --no-root --compile
+COPY src src
+RUN poetry install --only-root
+
+FROM python:3.11-slim-bookworm
+RUN apt-get update \
+    && apt-get install --yes --no-install-recommends libmagic1 \
+    && rm -rf /var/lib/apt/lists/* \
+    && useradd --system sutura \
+    && install --directory --owner sutura /var/lib/sutura/media
+WORKDIR /app
+COPY --from=build /app /app
+COPY alembic.ini ./
+COPY migrations migrations
+ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1
+USER sutura
+CMD ["python", "-m", "sutura.main"]
