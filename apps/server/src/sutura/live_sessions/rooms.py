@@ -50,10 +50,6 @@ def build_rejoin_condition(user_id: IdExpression) -> ColumnElement[bool]:
     )
 
 
-async def can_rejoin_room(db_session: AsyncSession, *, session_id: UUID, user_id: UUID) -> bool:
-    return await has_row(db_session, SurgicalSession.id == session_id, build_rejoin_condition(user_id))
-
-
 async def queue_room_closure(db_session: AsyncSession, session_id: UUID) -> None:
     """Close the session's room, if it has one. Its participants are disconnected after the commit."""
     statement = update(Room).where(Room.session_id == session_id).values(is_closed=True)

@@ -7,16 +7,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.clock import get_current_time
 from sutura.context import AppContext, commit_transaction, open_transaction
+from sutura.database import has_row
 from sutura.errors import ConflictError, ErrorCode, ForbiddenError
 from sutura.integrations.media_server import MediaServer, RoomEvent
 from sutura.live_sessions.models import Room, RoomParticipant
-from sutura.live_sessions.rooms import can_rejoin_room, has_room_access, queue_room_closure, synchronize_room
+from sutura.live_sessions.rooms import (
+    build_rejoin_condition,
+    has_room_access,
+    queue_room_closure,
+    synchronize_room,
+)
 from sutura.live_sessions.schemas import ParticipantProfile, SessionJoinResponse
-from sutura.realtime.events import SessionUpdatedEvent
-from sutura.realtime.publisher import queue_event
+from sutura.surgical_sessions.announcements import publish_session_update
 from sutura.surgical_sessions.models import (
     MAX_PARTICIPANT_COUNT,
-    SessionInvite,
     SessionStatus,
     SurgicalSession,
 )
@@ -37,7 +41,8 @@ async def join_session(
     session = await lock_joinable_session(db_session, session_id=session_id, user_id=user.id)
     is_host = session.host_id == user.id
     if is_host and get_current_status(session, get_current_time()) == SessionStatus.SCHEDULED:
-        await set_status(db_session, session, SessionStatus.LIVE)
+        session.status = SessionStatus.LIVE
+        await publish_session_update(db_session, session)
 
     participant = ParticipantProfile(
         id=user.id,
@@ -66,7 +71,7 @@ async def lock_joinable_session(
         raise ForbiddenError(
             ErrorCode.FORBIDDEN, f"user {user_id} is not a participant of session {session_id}"
         )
-    if not await can_rejoin_room(db_session, session_id=session_id, user_id=user_id):
+    if not await has_row(db_session, SurgicalSession.id == session_id, build_rejoin_condition(user_id)):
         require_join_window(session, get_current_time())
     return session
 
@@ -97,16 +102,9 @@ async def end_session(db_session: AsyncSession, *, session_id: UUID, user_id: UU
     # A session that overruns has the status ENDED while its room is open.
     if status not in (SessionStatus.LIVE, SessionStatus.ENDED):
         raise ConflictError(ErrorCode.CONFLICT, f"session {session_id} has status {status}")
-    await set_status(db_session, session, SessionStatus.ENDED)
+    session.status = SessionStatus.ENDED
+    await publish_session_update(db_session, session)
     await queue_room_closure(db_session, session_id)
-
-
-async def set_status(db_session: AsyncSession, session: SurgicalSession, status: SessionStatus) -> None:
-    session.status = status
-    invitee_ids = await db_session.scalars(
-        select(SessionInvite.user_id).where(SessionInvite.session_id == session.id)
-    )
-    queue_event(db_session, [session.host_id, *invitee_ids], SessionUpdatedEvent(session_id=session.id))
 
 
 async def handle_room_event(context: AppContext, event: RoomEvent) -> None:

@@ -1,0 +1,125 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+
+from tests.helpers.clock import advance_clock
+from tests.helpers.http import get_error
+from tests.helpers.live_sessions import end_session, join_session
+from tests.helpers.surgical_sessions import cancel_session, create_session, get_session, reply_to_session
+
+
+async def get_status(client, meeting):
+    return (await get_session(client, meeting.host, meeting.session)).json()["status"]
+
+
+async def test_join_creates_the_room(client, media_server, meeting):
+    response = await join_session(client, meeting.invitee, meeting.session)
+
+    assert response.json()["channelName"] in media_server.rooms
+
+
+@pytest.mark.parametrize(("role", "expected_status"), [("host", "live"), ("invitee", "scheduled")])
+async def test_only_the_host_makes_a_session_live(client, meeting, role, expected_status):
+    await join_session(client, getattr(meeting, role), meeting.session)
+
+    assert await get_status(client, meeting) == expected_status
+
+
+async def test_join_is_refused_11_minutes_before_the_start(client, factory):
+    host = await factory.create_verified_provider()
+    session = await create_session(factory, host, starts_in=timedelta(minutes=11))
+
+    assert get_error(await join_session(client, host, session)) == (409, "session_not_open")
+
+
+async def test_join_returns_404_for_uninvited_user(client, factory, meeting):
+    response = await join_session(client, await factory.create_verified_provider(), meeting.session)
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_join_returns_403_after_declining(client, meeting):
+    await reply_to_session(client, meeting.invitee, meeting.session, "declined")
+
+    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (403, "forbidden")
+
+
+async def test_join_returns_403_for_group_member_who_is_not_a_participant(client, factory):
+    host = await factory.create_verified_provider()
+    member = await factory.create_verified_provider()
+    group = await factory.create_group(owner=host, members=[member])
+    session = await create_session(factory, host, group=group, starts_in=timedelta(minutes=5))
+
+    assert get_error(await join_session(client, member, session)) == (403, "forbidden")
+
+
+async def test_concurrent_joins_get_distinct_indexes(client, factory):
+    host = await factory.create_verified_provider()
+    invitees = [await factory.create_user() for _ in range(15)]
+    session = await create_session(factory, host, invitees, starts_in=timedelta(minutes=5))
+
+    responses = await asyncio.gather(*(join_session(client, user, session) for user in [host, *invitees]))
+
+    assert {response.json()["participant"]["joinIndex"] for response in responses} == set(range(16))
+
+
+async def test_rejoin_keeps_the_join_index(client, call):
+    response = await join_session(client, call.host, call.session)
+
+    assert response.json()["participant"]["joinIndex"] == 0
+
+
+async def test_unavailable_media_server_leaves_the_session_scheduled(client, media_server, meeting):
+    media_server.is_available = False
+
+    response = await join_session(client, meeting.host, meeting.session)
+
+    assert get_error(response) == (503, "media_server_unavailable")
+    assert await get_status(client, meeting) == "scheduled"
+
+
+async def test_cancellation_during_room_creation_refuses_the_join(client, media_server, meeting, monkeypatch):
+    async def cancel_meeting(*_args, **_kwargs):
+        await cancel_session(client, meeting.host, meeting.session)
+
+    monkeypatch.setattr(media_server, "create_room", cancel_meeting)
+
+    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (409, "session_closed")
+
+
+@pytest.mark.parametrize("close_session", [cancel_session, end_session])
+async def test_closed_call_cannot_be_rejoined(client, call, close_session):
+    await close_session(client, call.host, call.session)
+
+    assert get_error(await join_session(client, call.invitee, call.session)) == (409, "session_closed")
+
+
+async def test_participant_can_rejoin_an_overrun(client, call):
+    with advance_clock(minutes=70):
+        response = await join_session(client, call.invitee, call.session)
+
+    assert response.status_code == 200
+
+
+async def test_overrun_refuses_a_new_participant(client, meeting):
+    await join_session(client, meeting.host, meeting.session)
+
+    with advance_clock(minutes=70):
+        response = await join_session(client, meeting.invitee, meeting.session)
+
+    assert get_error(response) == (409, "session_closed")
+
+
+async def test_host_ends_the_session(client, call):
+    await end_session(client, call.host, call.session)
+
+    assert await get_status(client, call) == "ended"
+
+
+async def test_end_returns_403_for_invitee(client, call):
+    assert get_error(await end_session(client, call.invitee, call.session)) == (403, "forbidden")
+
+
+async def test_end_returns_409_before_the_host_has_joined(client, meeting):
+    assert get_error(await end_session(client, meeting.host, meeting.session)) == (409, "conflict")
