@@ -1,1 +1,32 @@
-export type VideoService = object;
+import type {
+  LiveSession,
+  LiveSessionOptions,
+  LocalMedia,
+  VideoViewProps,
+} from "@sutura/live-session/types";
+import type { ComponentType } from "react";
+
+export type AudioOutput =
+  | "automatic"
+  | "speaker"
+  | "earpiece"
+  | "headset"
+  | "bluetooth";
+
+export interface CallAudio {
+  listOutputs(): Promise<AudioOutput[]>;
+  selectOutput(output: AudioOutput): Promise<void>;
+  /** Routes audio for a call, and keeps it running while the phone is locked. Call it again once the microphone is permitted. */
+  startSession(): Promise<void>;
+  stopSession(): Promise<void>;
+}
+
+export interface VideoService {
+  audio: CallAudio;
+  useLiveSession: (options: LiveSessionOptions) => LiveSession;
+  useLocalMedia: () => LocalMedia;
+  /** Returns a value from 0 to 1. */
+  useMicrophoneLevel: (localMedia: LocalMedia) => number;
+  /** Fills its parent. */
+  VideoView: ComponentType<VideoViewProps>;
+}

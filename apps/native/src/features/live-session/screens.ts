@@ -1,1 +1,10 @@
-export const LIVE_SESSION_SCREENS = {};
+import { LiveSessionScreen } from "./live-session-screen";
+
+export const LIVE_SESSION_SCREENS = {
+  LiveSession: {
+    screen: LiveSessionScreen,
+    linking: "sessions/:sessionId/live",
+    // The back swipe would compete with drawing.
+    options: { orientation: "all", gestureEnabled: false } as const,
+  },
+};

@@ -1,0 +1,104 @@
+import type { Schemas } from "@sutura/api/types";
+import { PRE_JOIN_REMINDER } from "@sutura/live-session/labels";
+import { getLocalVideo } from "@sutura/live-session/local-participant";
+import type { LocalMedia } from "@sutura/live-session/types";
+import type { JoinFlow } from "@sutura/live-session/use-join-flow";
+import { useWindowDimensions, View } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { ErrorNotice, OfflineNotice } from "@/components/ui/notice";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Text } from "@/components/ui/text";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { useServices } from "@/services/app-services";
+import { DeviceNotice } from "./call-notices";
+import { ControlBar } from "./control-bar";
+
+const PREVIEW_HEIGHT_FRACTION = 0.42;
+
+function MicrophoneMeter({ localMedia }: { localMedia: LocalMedia }) {
+  const { useMicrophoneLevel } = useServices().video;
+  const level = useMicrophoneLevel(localMedia);
+  const { isOn } = localMedia.microphone;
+
+  return (
+    <View className="absolute bottom-2.5 left-2.5 flex-row items-center gap-2 rounded-full bg-background px-3 py-2">
+      <Icon name={isOn ? "mic" : "mic-off"} size={14} />
+      <View className="w-16">
+        <ProgressBar
+          fraction={isOn ? Math.min(level, 1) : 0}
+          label="Microphone level"
+        />
+      </View>
+    </View>
+  );
+}
+
+interface PreJoinViewProps {
+  joinFlow: JoinFlow;
+  localMedia: LocalMedia;
+  session: Schemas["SessionResponse"];
+}
+
+export function PreJoinView({
+  session,
+  localMedia,
+  joinFlow,
+}: PreJoinViewProps) {
+  const { VideoView } = useServices().video;
+  const currentUser = useCurrentUser();
+  const isOnline = useIsOnline();
+  const height = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION;
+  const video = getLocalVideo(localMedia.camera);
+
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          <OfflineNotice consequence="You can join when you reconnect." />
+          <ErrorNotice error={isOnline ? joinFlow.error : null} />
+          <Button
+            icon={joinFlow.error ? "refresh-cw" : "video"}
+            isDisabled={!isOnline}
+            isLoading={joinFlow.isJoining}
+            label={joinFlow.error ? "Retry" : "Join now"}
+            onPress={joinFlow.joinSession}
+          />
+        </>
+      }
+      title="Ready to join?"
+    >
+      <View>
+        <Text color="accent-text" numberOfLines={1} variant="overline">
+          {session.procedure}
+        </Text>
+        <Text numberOfLines={2} variant="section">
+          {session.title}
+        </Text>
+      </View>
+      <DeviceNotice localMedia={localMedia} />
+      <View
+        className="items-center justify-center overflow-hidden rounded-card bg-card"
+        style={{ height }}
+      >
+        {video ? (
+          <VideoView
+            fit="cover"
+            isMirrored={localMedia.isFrontCamera}
+            source={video}
+          />
+        ) : (
+          <Avatar size={96} user={currentUser} />
+        )}
+        <MicrophoneMeter localMedia={localMedia} />
+      </View>
+      <ControlBar localMedia={localMedia} />
+      <Text className="text-center" color="muted-foreground" variant="caption">
+        {PRE_JOIN_REMINDER}
+      </Text>
+    </ScrollScreen>
+  );
+}
