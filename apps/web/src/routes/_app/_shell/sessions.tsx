@@ -1,6 +1,8 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { SessionsPage } from "@/features/sessions/sessions-page";
+import { pageSearchSchema } from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/sessions")({
-  component: () => <PageHeader overline="Live" title="Sessions" />,
+  validateSearch: pageSearchSchema,
+  component: SessionsPage,
 });

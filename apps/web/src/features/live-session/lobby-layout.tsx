@@ -1,0 +1,22 @@
+import { Link } from "@tanstack/react-router";
+import { ChevronLeft } from "lucide-react";
+import type { PropsWithChildren } from "react";
+import { Button } from "@/components/ui/button";
+
+/** The page before and after a call. */
+export function LobbyLayout({ children }: PropsWithChildren) {
+  return (
+    <main className="flex min-h-dvh flex-col gap-4 p-6">
+      <title>Live session · Sutura</title>
+      <Button
+        asChild
+        className="self-start"
+        icon={ChevronLeft}
+        variant="secondary"
+      >
+        <Link to="/sessions">Sessions</Link>
+      </Button>
+      {children}
+    </main>
+  );
+}
