@@ -1,0 +1,113 @@
+import { expect } from "@playwright/test";
+import { getSeededCredentials } from "../../dev/logins";
+import { createAccount } from "../helpers/accounts";
+import { getButton, getVisibleText } from "../helpers/actions";
+import { captureScreen } from "../helpers/capture";
+import { PHONE_VIEWPORT, test } from "../helpers/fixtures";
+import {
+  changeScript,
+  createOpenSession,
+  drawKeptStroke,
+  FAKE_DEVICE_OPTIONS,
+  getStrokes,
+  joinCall,
+  refuseNextJoin,
+  reloadWithDeniedMicrophone,
+} from "../helpers/live-session";
+
+test.use({ launchOptions: FAKE_DEVICE_OPTIONS });
+
+test("live session", async ({ openPhone }) => {
+  const { host, livePath } = await createOpenSession();
+  const page = await openPhone(host, livePath);
+  await expect(page.locator("video")).toBeVisible();
+  await captureScreen(page, "live-pre-join");
+
+  await getButton(page, "Turn camera off").click();
+  await joinCall(page);
+  await expect(getStrokes(page)).toHaveCount(2);
+  await captureScreen(page, "live-call");
+
+  await getButton(page, "Participants: 4").click();
+  await captureScreen(page, "live-participants");
+  await getButton(page, "Close").click();
+  await getButton(page, "Audio options").click();
+  await captureScreen(page, "live-audio");
+  await getButton(page, "Close").click();
+
+  await changeScript(page, { remoteParticipantCount: 15 });
+  await drawKeptStroke(page);
+  await captureScreen(page, "live-drawing");
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen(page, "live-phone-landscape");
+  await page.setViewportSize(PHONE_VIEWPORT);
+
+  await changeScript(page, { status: "poor" });
+  await captureScreen(page, "live-poor-connection");
+  await getButton(page, "Audio only").click();
+  await captureScreen(page, "live-audio-only");
+  await changeScript(page, { status: "reconnecting" });
+  await captureScreen(page, "live-reconnecting");
+
+  await getButton(page, "Leave").click();
+  await captureScreen(page, "live-end-confirmation");
+  await getButton(page, "Stay").click();
+  await changeScript(page, { stopReason: "replaced" });
+  await captureScreen(page, "live-stopped");
+});
+
+test("live session without a microphone", async ({ openPhone }) => {
+  const { invitee, livePath } = await createOpenSession();
+  const page = await openPhone(invitee, livePath);
+  await reloadWithDeniedMicrophone(page);
+  await refuseNextJoin(page);
+  await getButton(page, "Turn camera off").click();
+  await getButton(page, "Join now").click();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "live-pre-join-failed");
+
+  await getButton(page, "Retry").click();
+  await expect(getButton(page, "Leave")).toBeVisible();
+  await changeScript(page, { remoteParticipantCount: 0 });
+  await captureScreen(page, "live-alone");
+});
+
+test("web sessions", async ({ openWeb }) => {
+  const page = await openWeb(getSeededCredentials("provider"), "/sessions");
+  await expect(
+    page.getByRole("list", { name: "Upcoming sessions" })
+  ).toBeVisible();
+  await captureScreen(page, "sessions");
+});
+
+test("empty web sessions", async ({ openWeb }) => {
+  const page = await openWeb(
+    await createAccount({ displayName: "Ruth Mwale" }),
+    "/sessions"
+  );
+  await expect(getVisibleText(page, "No upcoming sessions")).toBeVisible();
+  await captureScreen(page, "sessions-empty");
+});
+
+test("web call", async ({ openWeb }) => {
+  const { invitee, livePath } = await createOpenSession();
+  const page = await openWeb(invitee, livePath);
+  await expect(page.locator("video")).toBeVisible();
+  await captureScreen(page, "live-pre-join");
+
+  await joinCall(page);
+  await drawKeptStroke(page);
+  await captureScreen(page, "live-call");
+  await getButton(page, "Participants: 4").click();
+  await captureScreen(page, "live-participants");
+  await getButton(page, "Close").click();
+
+  await page.setViewportSize({ width: 768, height: 700 });
+  await changeScript(page, {
+    status: "reconnecting",
+    remoteParticipantCount: 15,
+  });
+  await captureScreen(page, "live-reconnecting");
+  await changeScript(page, { stopReason: "ended" });
+  await captureScreen(page, "live-stopped");
+});
