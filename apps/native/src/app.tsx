@@ -1,6 +1,7 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { AppProviders } from "@/app-providers";
 import { AppLock } from "@/features/app-lock/app-lock";
+import { PushUnregistration } from "@/features/push/push-unregistration";
 import { CrashBoundary } from "@/features/startup/crash-boundary";
 import { StartupGate } from "@/features/startup/startup-gate";
 import { CurrentUserProvider } from "@/lib/auth/current-user-provider";
@@ -17,6 +18,7 @@ export function App({ services }: AppProps) {
   return (
     <AppProviders services={services}>
       <StartupGate>
+        <PushUnregistration />
         <CrashBoundary>
           <CurrentUserProvider>
             <AppLock>

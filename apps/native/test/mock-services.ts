@@ -1,3 +1,5 @@
+import { createMockPushService } from "./mock-push-service";
+
 /** Pass the services that only one feature uses as overrides. */
 export function createMockServices(overrides = {}) {
   const secureItems = new Map<string, string>();
@@ -21,6 +23,7 @@ export function createMockServices(overrides = {}) {
       deleteDownloads: jest.fn(),
       deletePickerCache: jest.fn(),
     },
+    push: createMockPushService(),
     ...overrides,
   };
 }

@@ -9,9 +9,12 @@ from dev.fakes.media_server import FakeMediaServer
 from dev.integrations import build_dev_integrations
 from sutura.app import create_app
 from sutura.context import open_context
+from sutura.logs import configure_logging
 from sutura.metadata import load_metadata
 from tests.helpers.factory import Factory
 from tests.helpers.server import serve_app
+
+configure_logging()
 
 TABLES = load_metadata().sorted_tables
 

@@ -177,11 +177,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
     )
     op.create_index(
+        op.f("ix_users_deletion_requested_at"),
+        "users",
+        ["deletion_requested_at"],
+        unique=False,
+        postgresql_where=sa.text("deletion_requested_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_users_mentors",
         "users",
         ["display_name", "id"],
         unique=False,
         postgresql_where=sa.text("is_open_to_mentoring"),
+    )
+    op.create_index(
+        op.f("ix_users_suspended_at"),
+        "users",
+        ["suspended_at"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
         "auth_sessions",

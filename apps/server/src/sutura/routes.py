@@ -67,6 +67,7 @@ member_router.include_router(logbooks.router)
 member_router.include_router(cases.router)
 
 staff_router = APIRouter(prefix="/staff", dependencies=[Depends(require_staff_user)])
+staff_router.include_router(groups.staff_router)
 staff_router.include_router(organizations.staff_router)
 staff_router.include_router(verification.staff_router)
 staff_router.include_router(support.staff_router)

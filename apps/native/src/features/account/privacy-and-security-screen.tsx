@@ -30,6 +30,13 @@ export function PrivacyAndSecurityScreen() {
           title="Signed-in devices"
         />
         <Divider />
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="slash" size={40} tone="accent" />}
+          onPress={() => navigation.navigate("BlockedUsers")}
+          title="Blocked users"
+        />
+        <Divider />
         <AppLockSwitch />
       </Card>
       <LegalLinks />

@@ -48,6 +48,18 @@ export function MenuDrawer() {
           }
           tone="primary"
         />
+        <MenuRow
+          icon="bell"
+          label="Notification settings"
+          onPress={() => navigation.navigate("NotificationSettings")}
+          tone="warning"
+        />
+        <MenuRow
+          icon="lock"
+          label="Privacy and security"
+          onPress={() => navigation.navigate("PrivacyAndSecurity")}
+          tone="info"
+        />
         <View className="mt-2 mb-4 grow">
           <ThemeControl />
         </View>

@@ -31,7 +31,13 @@ function ProfileCover({ profile }: { profile: UserProfile }) {
   );
 }
 
-function ProfileFact({ icon, text }: { icon: IconName; text: string | null }) {
+export function ProfileFact({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string | null;
+}) {
   return text ? (
     <View className="max-w-full flex-row items-center gap-1.5">
       <Icon color="muted-foreground" name={icon} size={15} />

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, false, true
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, false, text, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -33,6 +33,8 @@ class User(Base):
     __tablename__ = "users"
     __table_args__ = (
         CheckConstraint("verification = 'none' OR role = 'provider'", name="verification_role"),
+        Index(None, "suspended_at", postgresql_where=text("suspended_at IS NOT NULL")),
+        Index(None, "deletion_requested_at", postgresql_where=text("deletion_requested_at IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
