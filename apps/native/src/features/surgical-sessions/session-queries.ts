@@ -35,6 +35,11 @@ export function invalidateSession(sessionId: string): void {
   invalidateSessionLists();
 }
 
+export function invalidateAllSessions(): void {
+  invalidateRoutes("/sessions/{session_id}");
+  invalidateSessionLists();
+}
+
 export function cacheSavedSession(session: SurgicalSession): void {
   queryClient.setQueryData(
     getSessionQueryOptions(session.id).queryKey,

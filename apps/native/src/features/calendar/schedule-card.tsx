@@ -1,0 +1,92 @@
+import {
+  formatDuration,
+  type TimeSpan,
+} from "@sutura/domain/surgical-sessions";
+import { formatTime } from "@sutura/domain/time";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Svg, { Line } from "react-native-svg";
+import { Card } from "@/components/ui/card";
+import { PressableScale } from "@/components/ui/pressable-scale";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { usePalette } from "@/lib/theme/theme-scope";
+
+const DIVIDER_HEIGHT = 46;
+
+function DashedDivider() {
+  return (
+    <Svg aria-hidden height={DIVIDER_HEIGHT} width={2}>
+      <Line
+        stroke={usePalette().accent}
+        strokeDasharray="6 4"
+        strokeWidth={2}
+        x1={1}
+        x2={1}
+        y2={DIVIDER_HEIGHT}
+      />
+    </Svg>
+  );
+}
+
+interface ScheduleCardProps {
+  entry: TimeSpan & { title: string };
+  onPress: () => void;
+  subtitle: string;
+  tag: ReactNode;
+}
+
+export function ScheduleCard({
+  entry,
+  subtitle,
+  tag,
+  onPress,
+}: ScheduleCardProps) {
+  const { timezone } = useCurrentUser();
+  return (
+    <PressableScale onPress={onPress}>
+      <Card className="flex-row items-center gap-3 px-4 py-3">
+        <View className="min-w-12 gap-0.5">
+          <Text variant="bodyStrong">
+            {formatTime(entry.startAt, timezone)}
+          </Text>
+          <Text color="muted-foreground" variant="caption">
+            {formatDuration(entry.durationMin)}
+          </Text>
+        </View>
+        <DashedDivider />
+        <View className="flex-1">
+          <Text className="text-left" numberOfLines={2} variant="bodyStrong">
+            {entry.title}
+          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text
+              className="min-w-28 flex-1 text-left"
+              color="muted-foreground"
+              numberOfLines={1}
+              variant="caption"
+            >
+              {subtitle}
+            </Text>
+            {tag}
+          </View>
+        </View>
+      </Card>
+    </PressableScale>
+  );
+}
+
+export function ScheduleSkeletons({ count }: { count: number }) {
+  return (
+    <SkeletonGroup repeatCount={count}>
+      <Card className="flex-row items-center gap-6 p-4">
+        <Skeleton className="h-10 w-12" />
+        <View className="flex-1 gap-2">
+          <Skeleton className="h-3.5 w-3/4" />
+          <Skeleton className="h-3 w-1/2" />
+        </View>
+      </Card>
+    </SkeletonGroup>
+  );
+}

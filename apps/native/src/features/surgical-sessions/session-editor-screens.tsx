@@ -1,0 +1,132 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { FormProvider } from "react-hook-form";
+import { Button } from "@/components/ui/button";
+import { Notice, OfflineNotice } from "@/components/ui/notice";
+import {
+  getAvailableData,
+  QueryFallback,
+} from "@/components/ui/query-fallback";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { CardSkeletons } from "@/components/ui/skeleton";
+import { FormTextField } from "@/components/ui/text-field";
+import { ScheduleFields } from "@/features/calendar/schedule-fields";
+import {
+  getDefaultSchedule,
+  getScheduleValues,
+} from "@/features/calendar/schedule-values";
+import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { InviteesField } from "./invitees-field";
+import { SESSION_LIMITS } from "./session-form-values";
+import { useSessionQuery } from "./session-queries";
+import { type SessionFormOptions, useSessionForm } from "./use-session-form";
+
+function SessionForm(options: SessionFormOptions) {
+  const isOnline = useIsOnline();
+  const { form, isSaving, submitForm } = useSessionForm(options);
+  const { session } = options;
+  const { dirtyFields } = form.formState;
+
+  return (
+    <FormProvider {...form}>
+      <ScrollScreen
+        footer={
+          <Button
+            isDisabled={!isOnline}
+            isLoading={isSaving}
+            label={session ? "Save changes" : "Schedule session"}
+            onPress={submitForm}
+          />
+        }
+        title={session ? "Edit session" : "New session"}
+      >
+        <OfflineNotice consequence="Reconnect to schedule." />
+        <IdentifierReminder />
+        <FormTextField
+          characterLimit={SESSION_LIMITS.title.maxLength}
+          control={form.control}
+          label="Title"
+          name="title"
+          onSubmitEditing={() => form.setFocus("procedure")}
+          returnKeyType="next"
+          submitBehavior="submit"
+        />
+        <FormTextField
+          characterLimit={SESSION_LIMITS.procedure.maxLength}
+          control={form.control}
+          label="Procedure"
+          name="procedure"
+          returnKeyType="done"
+        />
+        <ScheduleFields />
+        {session?.invites.length && (dirtyFields.date || dirtyFields.time) ? (
+          <Notice
+            icon="refresh-cw"
+            message="With a new start, everyone is asked to reply again."
+            tone="info"
+          />
+        ) : null}
+        <InviteesField />
+      </ScrollScreen>
+    </FormProvider>
+  );
+}
+
+export function NewSessionScreen({
+  route,
+}: StaticScreenProps<{ date?: string; groupId?: string } | undefined>) {
+  const { timezone } = useCurrentUser();
+  const schedule = getDefaultSchedule(timezone, route.params?.date);
+  return (
+    <SessionForm
+      defaultValues={{
+        ...schedule,
+        title: "",
+        procedure: "",
+        invites: [],
+        groupId: route.params?.groupId ?? null,
+      }}
+    />
+  );
+}
+
+export function EditSessionScreen({
+  route,
+}: StaticScreenProps<{ sessionId: string }>) {
+  const { id: userId, timezone } = useCurrentUser();
+  const sessionQuery = useSessionQuery(route.params.sessionId);
+  const session = getAvailableData(sessionQuery);
+
+  if (session?.hostId === userId) {
+    const { title, procedure, invites, groupId } = session;
+    return (
+      <SessionForm
+        defaultValues={{
+          ...getScheduleValues(session, timezone),
+          title,
+          procedure,
+          invites,
+          groupId,
+        }}
+        session={session}
+      />
+    );
+  }
+  return (
+    <ScrollScreen title="Edit session">
+      {session ? (
+        <Notice
+          icon="lock"
+          message="Only the host can edit this session."
+          tone="muted"
+        />
+      ) : (
+        <QueryFallback
+          query={sessionQuery}
+          skeleton={<CardSkeletons count={2} />}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  formatJoinOpening,
+  getJoinState,
+} from "@sutura/domain/surgical-sessions";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { useCurrentTime } from "@/lib/hooks/use-current-time";
+import type { SurgicalSession } from "./session-queries";
+
+const CLOCK_INTERVAL_MS = 1000;
+
+/** The session's main action, which changes by itself as time passes. */
+export function SessionFooter({ session }: { session: SurgicalSession }) {
+  const navigation = useNavigation();
+  const { id: userId, timezone } = useCurrentUser();
+  const isOnline = useIsOnline();
+  const now = useCurrentTime(CLOCK_INTERVAL_MS);
+  const joinState = getJoinState(session, now);
+  const isParticipant =
+    session.hostId === userId ||
+    session.ownResponse === "accepted" ||
+    session.ownResponse === "pending";
+
+  if (session.status === "cancelled") {
+    return (
+      <Notice
+        icon="x-circle"
+        message="This session was cancelled."
+        tone="muted"
+      />
+    );
+  }
+  if (!isParticipant) {
+    return null;
+  }
+  if (joinState !== "closed" || session.canRejoin) {
+    const openLabel = session.canRejoin ? "Rejoin session" : "Join session";
+    return (
+      <Button
+        icon="video"
+        isDisabled={joinState === "early" || !isOnline}
+        label={
+          joinState === "early"
+            ? formatJoinOpening(session, timezone, now)
+            : openLabel
+        }
+        onPress={() =>
+          navigation.navigate("SessionDetail", { sessionId: session.id })
+        }
+      />
+    );
+  }
+  return (
+    <Notice
+      icon="check-circle"
+      message="This session has ended."
+      tone="muted"
+    />
+  );
+}

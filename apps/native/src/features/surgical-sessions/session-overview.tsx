@@ -1,0 +1,85 @@
+import { API_PATH_PREFIX } from "@sutura/api/client";
+import {
+  formatTimeRange,
+  SESSION_STATUS_TAGS,
+} from "@sutura/domain/surgical-sessions";
+import { formatZone } from "@sutura/domain/time";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Card, Divider } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListRow } from "@/components/ui/list-row";
+import { Tag } from "@/components/ui/tag";
+import { Text } from "@/components/ui/text";
+import { useOpenFile } from "@/features/media/use-open-file";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import type { SurgicalSession } from "./session-queries";
+
+function AddToCalendarButton({ sessionId }: { sessionId: string }) {
+  const openFile = useOpenFile();
+  return (
+    <View className="-mb-1.5 pt-1.5">
+      <Divider />
+      <Button
+        icon="download"
+        isCompact
+        isLoading={openFile.isPending}
+        label="Add to phone calendar"
+        onPress={() =>
+          openFile.mutate({
+            url: `${API_PATH_PREFIX}/sessions/${sessionId}/calendar-file`,
+            fileName: "sutura-session.ics",
+            mime: "text/calendar",
+          })
+        }
+        variant="link"
+      />
+    </View>
+  );
+}
+
+interface SessionOverviewProps {
+  isActive: boolean;
+  session: SurgicalSession;
+  status: SurgicalSession["status"];
+}
+
+export function SessionOverview({
+  session,
+  status,
+  isActive,
+}: SessionOverviewProps) {
+  const { timezone } = useCurrentUser();
+  const { groupId, groupName } = session;
+
+  return (
+    <>
+      {status === "scheduled" ? null : (
+        <View className="flex-row">
+          <Tag {...SESSION_STATUS_TAGS[status]} />
+        </View>
+      )}
+      <View>
+        <Text color="accent-text" variant="overline">
+          {session.procedure}
+        </Text>
+        <Text variant="title">{session.title}</Text>
+      </View>
+      <Card className="px-4 py-1.5">
+        <ListRow
+          leading={<IconTile icon="calendar" />}
+          subtitle={`Your time · ${formatZone(session.startAt, timezone)}`}
+          title={formatTimeRange(session, timezone)}
+        />
+        {groupId && groupName ? (
+          <ListRow
+            leading={<IconTile icon="users" tone="info" />}
+            subtitle="Group"
+            title={groupName}
+          />
+        ) : null}
+        {isActive ? <AddToCalendarButton sessionId={session.id} /> : null}
+      </Card>
+    </>
+  );
+}
