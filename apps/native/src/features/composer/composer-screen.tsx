@@ -1,4 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
+import {
+  type StaticScreenProps,
+  useNavigation,
+} from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "@/components/ui/button";
 import { confirmAction } from "@/components/ui/dialog";
@@ -7,29 +10,46 @@ import { ErrorNotice, OfflineNotice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { TextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
-import { useDraft } from "@/features/drafts/use-draft";
 import { AttachmentList } from "@/features/media/attachment-list";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { POST_TEXT_LIMITS, postTextSchema } from "@/features/posts/post-text";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { AttachButtons } from "./attach-buttons";
+import { TargetField } from "./target-field";
+import { choosePostTarget } from "./target-picker";
+import { type ComposerParams, usePostDraft } from "./use-post-draft";
 import { usePublishPost } from "./use-publish-post";
 
-export function ComposerScreen() {
+export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { draft, setText, addAttachments, removeAttachment, discardDraft } =
-    useDraft("post");
+  const {
+    draft,
+    target,
+    setTarget,
+    setText,
+    addAttachments,
+    removeAttachment,
+    discardDraft,
+  } = usePostDraft(route.params);
   const { publication, progressByPath } = usePublishPost(finishPost);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const textError = postTextSchema.safeParse(draft.text).error?.issues[0]
     ?.message;
   const hasContent = draft.text !== "" || draft.attachments.length > 0;
 
+  async function changeTarget() {
+    const newTarget = !publication.isPending && (await choosePostTarget());
+    if (newTarget) {
+      setTarget(newTarget);
+      publication.reset();
+    }
+  }
+
   function submitPost() {
     setWasSubmitted(true);
     if (!textError) {
-      publication.mutate(draft);
+      publication.mutate({ ...draft, target });
     }
   }
 
@@ -84,6 +104,7 @@ export function ComposerScreen() {
       }
       title="New post"
     >
+      <TargetField onPress={changeTarget} target={target} />
       <IdentifierReminder />
       <TextField
         autoFocus

@@ -3,7 +3,16 @@ import { type Attachment, deleteAttachment } from "@/features/media/attachment";
 import { createUserStore } from "@/lib/storage/user-stores";
 import { useServices } from "@/services/app-services";
 
-export interface Draft {
+export type PostTarget =
+  | { targetType: "profile" }
+  | { targetType: "group" | "organization"; targetId: string };
+
+/** The choices that accompany a post's content. */
+interface DraftSettings {
+  target?: PostTarget;
+}
+
+export interface Draft extends DraftSettings {
   attachments: Attachment[];
   /** Changes with the content, so that a retry is deduplicated and an edited draft is not. */
   clientId: string;
@@ -17,6 +26,10 @@ const useDraftStore = createUserStore<Record<string, Draft | undefined>>({
   initialState: {},
   countUnsentItems: (drafts) => Object.values(drafts).filter(Boolean).length,
 });
+
+export function getDraft(draftKey: string): Draft {
+  return useDraftStore.getState()[draftKey] ?? EMPTY_DRAFT;
+}
 
 export function updateDraft(
   draftKey: string,
@@ -36,16 +49,17 @@ export function updateDraft(
   });
 }
 
-/** Text and files that are saved on each change, so that they outlive the screen and the process. */
-export function useDraft(draftKey: string) {
+/** Text and files that are saved with settings on each change, so that they outlive the screen and the process. */
+export function useDraft(draftKey: string, settings: DraftSettings = {}) {
   const { files } = useServices();
   const draft = useDraftStore((drafts) => drafts[draftKey]) ?? EMPTY_DRAFT;
 
   return {
     draft,
-    setText: (text: string) => updateDraft(draftKey, { text }),
+    setText: (text: string) => updateDraft(draftKey, { ...settings, text }),
     addAttachments: (attachments: Attachment[]) =>
       updateDraft(draftKey, {
+        ...settings,
         attachments: [...draft.attachments, ...attachments],
       }),
     removeAttachment(attachment: Attachment) {

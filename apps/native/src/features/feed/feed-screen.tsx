@@ -4,6 +4,7 @@ import { FloatingButton } from "@/components/ui/floating-button";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { Screen } from "@/components/ui/screen";
 import { CardSkeletons } from "@/components/ui/skeleton";
+import { SuggestedGroups } from "@/features/groups/suggested-groups";
 import { PostCard } from "@/features/posts/post-card";
 import { UpcomingSessionBanner } from "@/features/surgical-sessions/upcoming-session-banner";
 import { api } from "@/lib/api/client";
@@ -24,11 +25,14 @@ export function FeedScreen() {
       <FeedHeader />
       <PaginatedList
         emptyState={
-          <EmptyState
-            icon="compass"
-            message="Join a group or follow a colleague to see their posts."
-            title="Your feed starts here"
-          />
+          <>
+            <EmptyState
+              icon="compass"
+              message="Join a group or follow a colleague to see their posts."
+              title="Your feed starts here"
+            />
+            <SuggestedGroups />
+          </>
         }
         hasFloatingButton
         header={<UpcomingSessionBanner />}

@@ -1,1 +1,8 @@
-export const ORGANIZATION_SCREENS = {};
+import { OrganizationScreen } from "./organization-screen";
+
+export const ORGANIZATION_SCREENS = {
+  Organization: {
+    screen: OrganizationScreen,
+    linking: "organizations/:organizationId",
+  },
+};

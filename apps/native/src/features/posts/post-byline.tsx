@@ -1,10 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
 import { formatAge } from "@sutura/domain/time";
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { OrganizationLogo } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { PressableScale } from "@/components/ui/pressable-scale";
+import { Text } from "@/components/ui/text";
 import { UserRow } from "@/components/ui/user-row";
+import { GroupContext } from "@/features/groups/group-context";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import type { Post } from "./post-cache";
+
+/** A row of its own, since the author's row is too low to hold two touch targets. */
+function GroupLink({ post }: { post: Post }) {
+  const navigation = useNavigation();
+  return (
+    <PressableScale
+      accessibilityHint="Opens the group"
+      className="min-h-11 flex-row items-center gap-2 border-border border-b"
+      containerClassName="-mt-2 mr-2.5 mb-1"
+      onPress={() => navigation.navigate("Group", { groupId: post.targetId })}
+    >
+      <Icon color="primary" name="users" size={15} />
+      <Text
+        className="flex-1 text-left"
+        color="primary"
+        numberOfLines={1}
+        variant="label"
+      >
+        {post.targetName}
+      </Text>
+      <Icon color="muted-foreground" name="chevron-right" size={18} />
+    </PressableScale>
+  );
+}
 
 interface PostBylineProps {
   action: ReactNode;
@@ -12,24 +41,38 @@ interface PostBylineProps {
 }
 
 export function PostByline({ post, action }: PostBylineProps) {
+  const navigation = useNavigation();
+  const openGroup = use(GroupContext);
   const isNews = post.targetType === "organization";
   const age = formatAge(post.createdAt, useCurrentUser().timezone);
   const subtitle = [
-    isNews ? "News" : post.targetName,
+    isNews && "News",
+    post.author && openGroup?.managerIds.includes(post.author.id) && "Manager",
     age,
     post.editedAt && "Edited",
   ]
     .filter(Boolean)
     .join(" · ");
 
-  return isNews ? (
-    <ListRow
-      action={action}
-      leading={<OrganizationLogo logoUrl={post.targetLogoUrl} />}
-      subtitle={subtitle}
-      title={post.targetName}
-    />
-  ) : (
-    <UserRow action={action} subtitle={subtitle} user={post.author} />
+  if (isNews) {
+    return (
+      <ListRow
+        action={action}
+        leading={<OrganizationLogo logoUrl={post.targetLogoUrl} />}
+        onPress={() =>
+          navigation.navigate("Organization", { organizationId: post.targetId })
+        }
+        subtitle={subtitle}
+        title={post.targetName}
+      />
+    );
+  }
+  return (
+    <>
+      {post.targetType === "group" && !openGroup ? (
+        <GroupLink post={post} />
+      ) : null}
+      <UserRow action={action} subtitle={subtitle} user={post.author} />
+    </>
   );
 }

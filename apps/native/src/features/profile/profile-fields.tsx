@@ -1,10 +1,16 @@
+import { Controller } from "react-hook-form";
+import { Card } from "@/components/ui/card";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { FormTextField } from "@/components/ui/text-field";
 import { ReferenceField } from "@/features/reference/reference-field";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { LanguagesField } from "./languages-field";
 import { ProfilePhotoField } from "./profile-photo-field";
 import { PROFILE_LIMITS, type ProfileForm } from "./use-profile-form";
 
 export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
   const { control, setFocus } = profileForm.form;
+  const { isVerified } = useCurrentUser();
   return (
     <>
       <ProfilePhotoField profileForm={profileForm} />
@@ -32,6 +38,23 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
         listName="specialties"
         name="specialty"
       />
+      {isVerified ? (
+        <Card className="px-4">
+          <Controller
+            control={control}
+            name="isOpenToMentoring"
+            render={({ field }) => (
+              <SwitchRow
+                description="Colleagues can find you under Find a mentor."
+                isOn={field.value}
+                label="Open to mentoring"
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </Card>
+      ) : null}
+      <LanguagesField control={control} />
       <ReferenceField
         control={control}
         label="Country"

@@ -25,6 +25,13 @@ const profileSchema = z.object({
   bio: buildTextSchema(PROFILE_LIMITS.bio),
   country: z.string().min(1, "Choose your country."),
   timezone: z.string(),
+  languages: z
+    .array(z.string())
+    .max(
+      PROFILE_LIMITS.languages.maxItems,
+      `Choose up to ${PROFILE_LIMITS.languages.maxItems} languages.`
+    ),
+  isOpenToMentoring: z.boolean(),
 });
 
 type ProfileValues = z.infer<typeof profileSchema>;
@@ -36,6 +43,9 @@ function getDefaultValues({
   bio,
   country,
   timezone,
+  languages,
+  isVerified,
+  isOpenToMentoring,
 }: CurrentUser): ProfileValues {
   const isNewProfile = displayName === "";
   return {
@@ -45,6 +55,8 @@ function getDefaultValues({
     bio,
     country: country ?? getLocales()[0].regionCode ?? "",
     timezone: (isNewProfile && getCalendars()[0].timeZone) || timezone,
+    languages,
+    isOpenToMentoring: isVerified && isOpenToMentoring,
   };
 }
 

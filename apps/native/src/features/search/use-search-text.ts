@@ -11,5 +11,6 @@ export function useSearchText() {
     searchText,
     setSearchText,
     searchQuery: typedQuery && debouncedQuery,
+    isTooShort: typedQuery === "",
   };
 }

@@ -1,7 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { Schemas } from "@sutura/api/types";
 import { SHORT_QUERY_HINT } from "@sutura/domain/search";
-import { keepPreviousData } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Divider } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -9,10 +8,10 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { RowSkeletons } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { api } from "@/lib/api/client";
-import { useIsOnline } from "@/lib/api/connectivity";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { NoResults } from "./no-results";
+import { useSearchOptions } from "./use-search-options";
 
 export interface UserFilter {
   /** The current user is always excluded. */
@@ -33,16 +32,11 @@ export function UserOptionList({
   isVerifiedOnly = false,
 }: UserOptionListProps) {
   const currentUserId = useCurrentUser().id;
-  const isOnline = useIsOnline();
   const matchesQuery = api.useInfiniteQuery(
     "get",
     "/search/users",
     { params: { query: { q: searchQuery, isVerifiedOnly } } },
-    {
-      ...PAGINATION_OPTIONS,
-      enabled: searchQuery !== "",
-      placeholderData: isOnline ? keepPreviousData : undefined,
-    }
+    useSearchOptions(searchQuery)
   );
   const followeesQuery = api.useInfiniteQuery(
     "get",

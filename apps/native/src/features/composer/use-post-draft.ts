@@ -1,0 +1,48 @@
+import { useState } from "react";
+import {
+  getDraft,
+  type PostTarget,
+  updateDraft,
+  useDraft,
+} from "@/features/drafts/use-draft";
+
+/** Names the group or organization from whose screen the Composer was opened. */
+export type ComposerParams =
+  | { groupId?: string; organizationId?: string }
+  | undefined;
+
+function getInitialTarget({
+  groupId,
+  organizationId,
+}: ComposerParams = {}): PostTarget {
+  if (groupId) {
+    return { targetType: "group", targetId: groupId };
+  }
+  return organizationId
+    ? { targetType: "organization", targetId: organizationId }
+    : { targetType: "profile" };
+}
+
+/**
+ * The feed and each group and organization have a draft of their own, and a draft is saved with its
+ * target. So text written for a private group reaches another audience only by the user's choice.
+ */
+export function usePostDraft(params: ComposerParams) {
+  const initialTarget = getInitialTarget(params);
+  const draftKey =
+    initialTarget.targetType === "profile"
+      ? "post"
+      : `post:${initialTarget.targetId}`;
+  // An empty draft is not saved, so this state holds the target while there is no content.
+  const [chosenTarget, setChosenTarget] = useState(
+    () => getDraft(draftKey).target
+  );
+  const target = getDraft(draftKey).target ?? chosenTarget ?? initialTarget;
+
+  function setTarget(newTarget: PostTarget) {
+    setChosenTarget(newTarget);
+    updateDraft(draftKey, { target: newTarget });
+  }
+
+  return { ...useDraft(draftKey, { target }), target, setTarget };
+}

@@ -1,0 +1,121 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { FIELD_LIMITS } from "@sutura/api/limits.gen";
+import { buildTextSchema } from "@sutura/domain/text";
+import { useMutation } from "@tanstack/react-query";
+import { Controller, useForm } from "react-hook-form";
+import { z } from "zod";
+import { Button } from "@/components/ui/button";
+import { confirmAction } from "@/components/ui/dialog";
+import { OfflineNotice } from "@/components/ui/notice";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { FormTextField } from "@/components/ui/text-field";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { showFormError } from "@/lib/forms/show-form-error";
+import { useDiscardGuard } from "@/navigation/use-discard-guard";
+import { cacheSavedGroup, type Group } from "./group-queries";
+import { VisibilityField } from "./visibility-field";
+
+const LIMITS = FIELD_LIMITS.GroupCreateRequest;
+
+const groupSchema = z.object({
+  name: buildTextSchema(
+    LIMITS.name,
+    `Use at least ${LIMITS.name.minLength} characters.`
+  ),
+  description: buildTextSchema(LIMITS.description),
+  visibility: z.enum(["public", "private"]),
+});
+
+type GroupValues = z.infer<typeof groupSchema>;
+
+interface GroupFormProps {
+  defaultValues: GroupValues;
+  onSaved: (group: Group) => void;
+  saveGroup: (values: GroupValues) => Promise<Group>;
+  submitLabel: string;
+  title: string;
+}
+
+function confirmPublication(): Promise<boolean> {
+  return confirmAction({
+    icon: "globe",
+    title: "Make this group public?",
+    message:
+      "Everyone on Sutura will see its members, posts and files, including those shared while it was private. People who asked to join will become members.",
+    confirmLabel: "Make public",
+    isDestructive: true,
+  });
+}
+
+export function GroupForm({
+  title,
+  submitLabel,
+  defaultValues,
+  saveGroup,
+  onSaved,
+}: GroupFormProps) {
+  const isOnline = useIsOnline();
+  const form = useForm({ resolver: zodResolver(groupSchema), defaultValues });
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const save = useMutation({
+    mutationFn: saveGroup,
+    onSuccess: cacheSavedGroup,
+    onError: (error) => showFormError(form, error),
+    meta: { hasInlineError: true },
+  });
+
+  async function submitForm(values: GroupValues) {
+    const becomesPublic =
+      defaultValues.visibility === "private" && values.visibility === "public";
+    if (becomesPublic && !(await confirmPublication())) {
+      return;
+    }
+    save.mutate(values, {
+      onSuccess(group) {
+        releaseGuard();
+        onSaved(group);
+      },
+    });
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        <Button
+          isDisabled={!isOnline}
+          isLoading={save.isPending}
+          label={submitLabel}
+          onPress={form.handleSubmit(submitForm)}
+        />
+      }
+      title={title}
+    >
+      <OfflineNotice consequence="Reconnect to save." />
+      <FormTextField
+        autoCapitalize="words"
+        characterLimit={LIMITS.name.maxLength}
+        control={form.control}
+        enterKeyHint="next"
+        label="Name"
+        name="name"
+        onSubmitEditing={() => form.setFocus("description")}
+      />
+      <FormTextField
+        characterLimit={LIMITS.description.maxLength}
+        control={form.control}
+        hint="Everyone on Sutura can see the name and description."
+        label="Description"
+        multiline
+        name="description"
+        placeholder="Who it’s for, and what you’ll discuss"
+      />
+      <Controller
+        control={form.control}
+        name="visibility"
+        render={({ field }) => (
+          <VisibilityField onChange={field.onChange} value={field.value} />
+        )}
+      />
+    </ScrollScreen>
+  );
+}

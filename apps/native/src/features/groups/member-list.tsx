@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PaginatedList } from "@/components/ui/paginated-list";
+import { RowSkeletons } from "@/components/ui/skeleton";
+import { UserRow } from "@/components/ui/user-row";
+import { NoResults } from "@/features/search/no-results";
+import { invalidateRoutes } from "@/lib/api/query-client";
+import { type Group, useGroupMembersQuery } from "./group-queries";
+import { ManagerTag } from "./manager-tag";
+import { MemberMenuButton } from "./member-menu-button";
+
+interface MemberListProps {
+  group: Group;
+  header: ReactNode;
+  searchQuery?: string;
+}
+
+export function MemberList({ group, header, searchQuery }: MemberListProps) {
+  return (
+    <PaginatedList
+      emptyState={
+        searchQuery ? (
+          <NoResults />
+        ) : (
+          <EmptyState
+            icon="users"
+            message="People who join this group will appear here."
+            title="Nobody yet"
+          />
+        )
+      }
+      header={header}
+      onRefresh={() => invalidateRoutes("/groups/{group_id}")}
+      query={useGroupMembersQuery(group, searchQuery)}
+      renderItem={(member) => (
+        <UserRow
+          action={
+            <MemberMenuButton group={group} key={member.id} member={member} />
+          }
+          trailing={
+            member.role === "manager" ? (
+              <ManagerTag group={group} managerId={member.id} />
+            ) : null
+          }
+          user={member.user}
+        />
+      )}
+      separator="divider"
+      skeleton={<RowSkeletons />}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import {
+  CardSkeletons,
+  Skeleton,
+  SkeletonGroup,
+} from "@/components/ui/skeleton";
+
+/** A header card above posts, as on a group's or an organization's screen. */
+export function PageSkeleton() {
+  return (
+    <>
+      <SkeletonGroup>
+        <Skeleton className="h-48" />
+      </SkeletonGroup>
+      <CardSkeletons count={2} />
+    </>
+  );
+}
