@@ -36,8 +36,7 @@ export const WEB_SERVERS = [
   },
   {
     ...SERVER_OPTIONS,
-    command:
-      "npm run build -w @sutura/web -- --logLevel error && npm run preview -w @sutura/web",
+    command: "npm run preview -w @sutura/web",
     url: WEB_ORIGIN,
   },
 ] satisfies PlaywrightTestConfig["webServer"];
