@@ -1,3 +1,4 @@
+// This import installs polyfills that livekit-client needs when it loads, so it stays first.
 import { registerGlobals, useTrackVolume } from "@livekit/react-native";
 import { useLiveKitSession } from "@sutura/live-session/livekit/use-livekit-session";
 import { useLocalMedia } from "@sutura/live-session/livekit/use-local-media";

@@ -1,0 +1,72 @@
+import { AudioSession } from "@livekit/react-native";
+import { requireOptionalNativeModule } from "expo";
+import { AppRegistry, Platform } from "react-native";
+
+jest.mock("@livekit/react-native", () => ({
+  AudioSession: {
+    startAudioSession: jest.fn(),
+    stopAudioSession: jest.fn(),
+    getAudioOutputs: jest.fn(),
+    selectAudioOutput: jest.fn(),
+  },
+}));
+jest.mock("expo", () => ({ requireOptionalNativeModule: jest.fn() }));
+
+const isAndroid = Platform.OS === "android";
+const callService = { startService: jest.fn(), stopService: jest.fn() };
+requireOptionalNativeModule.mockReturnValue(isAndroid ? callService : null);
+const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask");
+// The module reads both mocks when it loads.
+const { deviceCallAudio } = require("./device-call-audio");
+const runHeadlessTask = registerHeadlessTask.mock.calls[0][1]();
+
+describe("deviceCallAudio", () => {
+  it.each([
+    ["startSession", AudioSession.startAudioSession],
+    ["stopSession", AudioSession.stopAudioSession],
+  ])("%s drives the audio session", async (methodName, nativeFunction) => {
+    await deviceCallAudio[methodName]();
+
+    expect(nativeFunction).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ["startSession", callService.startService],
+    ["stopSession", callService.stopService],
+  ])("%s drives the foreground service where it exists", async (methodName, nativeFunction) => {
+    await deviceCallAudio[methodName]();
+
+    expect(nativeFunction).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+  });
+
+  it("runs the headless task until the session stops", async () => {
+    await deviceCallAudio.startSession();
+    const onFinish = jest.fn();
+    const task = runHeadlessTask().then(onFinish);
+    await new Promise(setImmediate);
+    expect(onFinish).not.toHaveBeenCalled();
+
+    await deviceCallAudio.stopSession();
+    await task;
+
+    expect(onFinish).toHaveBeenCalled();
+  });
+
+  it("lists the outputs that the phone has", async () => {
+    AudioSession.getAudioOutputs.mockResolvedValue(
+      isAndroid ? ["earpiece", "speaker"] : ["default", "force_speaker"]
+    );
+
+    expect(await deviceCallAudio.listOutputs()).toEqual(
+      isAndroid ? ["speaker", "earpiece"] : ["automatic", "speaker"]
+    );
+  });
+
+  it("selects the speaker by the platform's name for it", async () => {
+    await deviceCallAudio.selectOutput("speaker");
+
+    expect(AudioSession.selectAudioOutput).toHaveBeenCalledWith(
+      isAndroid ? "speaker" : "force_speaker"
+    );
+  });
+});
