@@ -53,6 +53,15 @@ describe("createAuthorizer", () => {
     expect(source.endSession).toHaveBeenCalledTimes(expectedCount);
   });
 
+  it("rejects a response that arrives after the next user signed in", async () => {
+    const source = createSource();
+
+    const result = createAuthorizer(source)(() => Promise.resolve("uploaded"));
+    source.state.session = { id: "b", accessToken: "other user" };
+
+    await expect(result).rejects.toMatchObject({ code: "invalid_token" });
+  });
+
   it("does not retry a request with the token of the next user", async () => {
     const source = createSource();
 

@@ -1,4 +1,4 @@
-import { type ApiError, hasErrorCode } from "./api-error";
+import { ApiError, hasErrorCode } from "./api-error";
 
 export interface AuthSession {
   accessToken: string;
@@ -65,7 +65,15 @@ export function createAuthorizer(source: AuthSessionSource): Authorizer {
       return await send(undefined);
     }
     try {
-      return await sendWithRefresh(session, send);
+      const result = await sendWithRefresh(session, send);
+      // Otherwise the caller's next step, such as the post after an upload, could run as the next user.
+      if (!isCurrent(session)) {
+        throw new ApiError(
+          "invalid_token",
+          "the session ended during the request"
+        );
+      }
+      return result;
     } catch (error) {
       if (
         hasErrorCode(error, "invalid_token", "account_suspended") &&

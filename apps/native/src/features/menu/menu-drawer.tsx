@@ -49,6 +49,12 @@ export function MenuDrawer() {
           tone="primary"
         />
         <MenuRow
+          icon="users"
+          label="Groups and organizations"
+          onPress={() => navigation.navigate("Memberships")}
+          tone="info"
+        />
+        <MenuRow
           icon="bell"
           label="Notification settings"
           onPress={() => navigation.navigate("NotificationSettings")}
