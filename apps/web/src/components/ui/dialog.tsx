@@ -9,6 +9,13 @@ const PLACEMENT_CLASSES = {
   side: "inset-y-4 right-4 max-w-xl",
 };
 
+/** Escape closes an open suggestion list first. */
+function preventCloseFromCombobox(event: KeyboardEvent): void {
+  if (document.activeElement?.matches("[role=combobox][aria-expanded=true]")) {
+    event.preventDefault();
+  }
+}
+
 interface DialogProps {
   children: ReactNode;
   className?: string;
@@ -43,6 +50,7 @@ export function Dialog({
           onCloseAutoFocus={() =>
             opener instanceof HTMLElement && opener.focus()
           }
+          onEscapeKeyDown={preventCloseFromCombobox}
         >
           <div className="pr-10">
             <DialogPrimitive.Title className="wrap-anywhere font-medium font-serif text-section">

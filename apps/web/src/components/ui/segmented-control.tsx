@@ -5,7 +5,7 @@ interface ChoiceGroupProps<Value extends string> {
   label: string;
   onChange: (value: Value) => void;
   options: readonly Option<Value>[];
-  value: Value;
+  value: Value | null;
 }
 
 function ChoiceGroup<Value extends string>({

@@ -14,6 +14,7 @@ export function ToastHost() {
   return (
     <Toaster
       className="print:hidden"
+      duration={6000}
       position="top-center"
       toastOptions={{
         unstyled: true,

@@ -1,8 +1,8 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
-import { pageSearchSchema } from "@/lib/search-params";
+import { CasesPage } from "@/features/cases/cases-page";
+import { casesSearchSchema } from "@/features/cases/search-schemas";
 
 export const Route = createFileRoute("/_app/_shell/_provider/cases")({
-  validateSearch: pageSearchSchema,
-  component: () => <PageHeader overline="Your logbook" title="Cases" />,
+  validateSearch: casesSearchSchema,
+  component: CasesPage,
 });

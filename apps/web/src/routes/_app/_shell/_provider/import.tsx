@@ -1,6 +1,8 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { ImportPage } from "@/features/logbook-import/import-page";
+import { pageSearchSchema } from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/_provider/import")({
-  component: () => <PageHeader overline="Your logbook" title="Import" />,
+  validateSearch: pageSearchSchema,
+  component: ImportPage,
 });

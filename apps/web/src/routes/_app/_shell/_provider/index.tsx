@@ -1,6 +1,8 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { overviewSearchSchema } from "@/features/cases/search-schemas";
+import { OverviewPage } from "@/features/overview/overview-page";
 
 export const Route = createFileRoute("/_app/_shell/_provider/")({
-  component: () => <PageHeader overline="Your logbook" title="Overview" />,
+  validateSearch: overviewSearchSchema,
+  component: OverviewPage,
 });

@@ -1,6 +1,8 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { dateRangeSearchSchema } from "@/features/cases/search-schemas";
+import { LogbookReportPage } from "@/features/logbook-report/logbook-report-page";
 
 export const Route = createFileRoute("/_app/_shell/_provider/reports")({
-  component: () => <PageHeader overline="Your logbook" title="Reports" />,
+  validateSearch: dateRangeSearchSchema,
+  component: LogbookReportPage,
 });

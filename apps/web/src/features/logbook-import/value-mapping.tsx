@@ -1,0 +1,84 @@
+import {
+  CASE_OUTCOME_LABELS,
+  CASE_ROLE_LABELS,
+  NOT_RECORDED_LABEL,
+} from "@sutura/domain/cases";
+import { formatCount } from "@sutura/domain/text";
+import { Card, CardHeader } from "@/components/ui/card";
+import { buildOptions } from "@/components/ui/input";
+import type { PreviewSectionProps } from "./import-requests";
+import { MappingRow } from "./mapping-row";
+
+const OUTCOME_OPTIONS = buildOptions({
+  ...CASE_OUTCOME_LABELS,
+  not_recorded: NOT_RECORDED_LABEL,
+});
+
+export function RoleMapping({
+  preview,
+  options,
+  onChange,
+}: PreviewSectionProps) {
+  const corrections = new Map(Object.entries(options.roles ?? {}));
+  return (
+    <Card aria-label="Roles">
+      <CardHeader className="mb-1" title="Roles" />
+      {preview.roles.map(({ text, rowCount, role }) => {
+        const value = corrections.has(text) ? corrections.get(text) : role;
+        return (
+          <MappingRow
+            aria-invalid={!value}
+            caption={formatCount(rowCount, "row")}
+            emptyLabel="Skip these rows"
+            key={text}
+            label={text || "No role given"}
+            onChange={(newRole) =>
+              onChange({ roles: { ...options.roles, [text]: newRole ?? null } })
+            }
+            options={buildOptions(CASE_ROLE_LABELS)}
+            value={value}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+export function OutcomeMapping({
+  preview,
+  options,
+  onChange,
+}: PreviewSectionProps) {
+  const corrections = new Map(Object.entries(options.outcomes ?? {}));
+  if (preview.outcomes.length === 0) {
+    return null;
+  }
+  return (
+    <Card aria-label="Outcomes">
+      <CardHeader className="mb-1" title="Outcomes" />
+      {preview.outcomes.map(({ text, rowCount, outcome, isRecognized }) => {
+        const isMatched = isRecognized || corrections.has(text);
+        const value = corrections.has(text) ? corrections.get(text) : outcome;
+        return (
+          <MappingRow
+            aria-invalid={!isMatched}
+            caption={formatCount(rowCount, "row")}
+            emptyLabel={isMatched ? undefined : "Skip these rows"}
+            key={text}
+            label={text}
+            onChange={(newValue = "not_recorded") =>
+              onChange({
+                outcomes: {
+                  ...options.outcomes,
+                  [text]: newValue === "not_recorded" ? null : newValue,
+                },
+              })
+            }
+            options={OUTCOME_OPTIONS}
+            value={isMatched ? (value ?? "not_recorded") : undefined}
+          />
+        );
+      })}
+    </Card>
+  );
+}
