@@ -6,6 +6,7 @@ import { Stitch } from "@/components/ui/stitch";
 import { Text } from "@/components/ui/text";
 import { UserName } from "@/components/ui/user-name";
 import { useSignOut } from "@/features/auth/use-sign-out";
+import { VerificationMenuRow } from "@/features/verification/verification-menu-row";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { MenuRow } from "./menu-row";
@@ -48,6 +49,7 @@ export function MenuDrawer() {
           }
           tone="primary"
         />
+        <VerificationMenuRow />
         <MenuRow
           icon="users"
           label="Groups and organizations"
@@ -65,6 +67,12 @@ export function MenuDrawer() {
           label="Privacy and security"
           onPress={() => navigation.navigate("PrivacyAndSecurity")}
           tone="info"
+        />
+        <MenuRow
+          icon="life-buoy"
+          label="Support Center"
+          onPress={() => navigation.navigate("SupportCenter")}
+          tone="accent"
         />
         <View className="mt-2 mb-4 grow">
           <ThemeControl />
