@@ -10,7 +10,7 @@ from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from sutura.config import Settings
-from sutura.database import create_database_engine
+from sutura.database import create_autocommit_engine, create_database_engine
 from sutura.encryption import Cipher
 from sutura.integrations.container import Integrations
 from sutura.rate_limits import RateLimiter
@@ -29,6 +29,7 @@ class AppContext:
     settings: Settings
     integrations: Integrations
     engine: AsyncEngine
+    autocommit_engine: AsyncEngine
     redis: Redis
     cipher: Cipher
     rate_limiter: RateLimiter
@@ -39,6 +40,7 @@ async def open_context(
     settings: Settings, integrations: Integrations, *, is_pooled: bool = True
 ) -> AsyncIterator[AppContext]:
     engine = create_database_engine(settings, is_pooled=is_pooled)
+    autocommit_engine = create_autocommit_engine(settings, is_pooled=is_pooled)
     redis_pool = BlockingConnectionPool.from_url(
         settings.redis_url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS, socket_timeout=REDIS_TIMEOUT_SECONDS
     )
@@ -47,6 +49,7 @@ async def open_context(
             settings=settings,
             integrations=integrations,
             engine=engine,
+            autocommit_engine=autocommit_engine,
             redis=Redis(connection_pool=redis_pool),
             cipher=Cipher(settings.encryption_keys),
             rate_limiter=RateLimiter(settings, redis_pool),
@@ -54,6 +57,7 @@ async def open_context(
     finally:
         await redis_pool.aclose()
         await engine.dispose()
+        await autocommit_engine.dispose()
 
 
 def run_after_commit(db_session: AsyncSession, callback: Callable[[AppContext], Awaitable[None]]) -> None:

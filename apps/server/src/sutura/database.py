@@ -59,7 +59,9 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(settings: DatabaseSettings, *, is_pooled: bool) -> AsyncEngine:
+def create_database_engine(
+    settings: DatabaseSettings, *, is_pooled: bool, **overrides: object
+) -> AsyncEngine:
     pool_options = (
         {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_pre_ping": True}
         if is_pooled
@@ -69,7 +71,18 @@ def create_database_engine(settings: DatabaseSettings, *, is_pooled: bool) -> As
         build_driver_url(settings.database_url),
         connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
         hide_parameters=True,
-        **pool_options,
+        **(pool_options | overrides),
+    )
+
+
+def create_autocommit_engine(settings: DatabaseSettings, *, is_pooled: bool) -> AsyncEngine:
+    """For a hot single statement: no ping, BEGIN or COMMIT. The caller handles a stale connection."""
+    return create_database_engine(
+        settings,
+        is_pooled=is_pooled,
+        isolation_level="AUTOCOMMIT",
+        pool_pre_ping=False,
+        skip_autocommit_rollback=True,
     )
 
 

@@ -35,13 +35,15 @@ async def test_message_text_is_encrypted_at_rest(client, factory, sender, direct
     assert b"Rotation" not in row.text_ciphertext
 
 
-async def test_text_message_runs_one_statement(api_url, sender, direct_chat):
+async def test_text_message_runs_one_cacheable_statement(api_url, sender, direct_chat):
     async with open_socket(api_url, sender) as socket:
         with record_queries() as statements:
             await socket.send(build_send_frame(direct_chat))
             await receive_event(socket, "message.status")
 
-    assert len(statements) == 1
+    [statement] = statements
+    # psycopg parses a longer statement again on every execution.
+    assert len(statement) <= 4096
 
 
 async def test_repeated_client_id_returns_the_stored_message(client, factory, sender, direct_chat):
@@ -164,3 +166,20 @@ async def test_send_that_waits_for_the_senders_removal_is_refused(
         await wait_until(lambda: has_blocked_statement(context))
 
     assert (await submission)["error"]["code"] == "not_found"
+
+
+async def test_message_is_sent_after_the_database_dropped_its_connections(
+    client, context, sender, direct_chat
+):
+    await send_message(client, sender, direct_chat)
+    async with open_transaction(context) as db_session:
+        await db_session.execute(
+            text(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
+            )
+        )
+
+    status = await submit_message(client, sender, direct_chat)
+
+    assert status["status"] == "sent"

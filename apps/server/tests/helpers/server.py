@@ -10,7 +10,7 @@ from tests.helpers.waiting import wait_until
 @asynccontextmanager
 async def serve_app(app):
     """Run app with Uvicorn on a free loopback port, and yield its origin."""
-    server = uvicorn.Server(uvicorn.Config(app, port=0, log_level="warning", **UVICORN_OPTIONS))
+    server = uvicorn.Server(uvicorn.Config(app, port=0, **UVICORN_OPTIONS))
     server_task = asyncio.create_task(server.serve())
     await wait_until(lambda: server.started)
     try:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, and_, bindparam, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sutura.chat.delivery import build_audience_columns, publish_message_event
+from sutura.chat.delivery import build_audience_columns, publish_message_event, select_audience
 from sutura.chat.events import MessageSendEvent, MessageUpdatedEvent
 from sutura.chat.models import Message
 from sutura.chat.schemas import MessageResponse
@@ -108,15 +108,14 @@ async def remove_message(db_session: AsyncSession, message_id: UUID) -> None:
     await discard_media(db_session, MediaRecordType.MESSAGE, [message_id])
 
     sender = await db_session.scalar(select(User).where(User.id == message.sender_id, IS_ACTIVE_USER))
-    audience = await db_session.execute(
-        select(*build_audience_columns(message.conversation_id, literal(message.sender_id, Uuid())))
-    )
-    member_ids, blocked_member_ids = audience.one()
+    audience = select_audience(message.conversation_id, literal(message.sender_id, Uuid()))
+    result = await db_session.execute(select(*build_audience_columns(audience)))
+    reachable_ids, unreachable_ids = result.one()
     event = MessageUpdatedEvent(message=build_message_response(message, sender, text=None))
     run_after_commit(
         db_session,
         partial(
-            publish_message_event, event=event, member_ids=member_ids, blocked_member_ids=blocked_member_ids
+            publish_message_event, event=event, reachable_ids=reachable_ids, unreachable_ids=unreachable_ids
         ),
     )
 

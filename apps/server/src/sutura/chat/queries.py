@@ -40,7 +40,7 @@ UNREAD_COUNT = (
 SELECT_CONVERSATION_ROWS = (
     select(
         Conversation,
-        ConversationMember.is_muted,
+        ConversationMember,
         LAST_ACTIVITY_AT.label("last_activity_at"),
         func.array(select_member_ids(Conversation.id).scalar_subquery(), type_=ARRAY(Uuid())),
         UNREAD_COUNT,
@@ -74,7 +74,7 @@ SELECT_TOTAL_UNREAD_COUNT = (
 
 def build_conversation_response(
     conversation: Conversation,
-    is_muted: bool,
+    member: ConversationMember,
     last_activity_at: datetime,
     member_ids: Sequence[UUID],
     unread_count: int,
@@ -87,7 +87,8 @@ def build_conversation_response(
         member_ids=list(member_ids),
         last_message_at=last_activity_at,
         unread_count=unread_count,
-        is_muted=is_muted,
+        last_read_at=member.last_read_at,
+        is_muted=member.is_muted,
     )
 
 

@@ -69,6 +69,7 @@ class ConversationResponse(ApiModel):
     )
     last_message: MessageResponse | None = None
     last_message_at: Timestamp = Field(description="When the viewer joined, if there is no later message.")
+    last_read_at: Timestamp
     unread_count: int
     is_muted: bool
 

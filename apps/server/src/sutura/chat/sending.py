@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 import structlog
 from redis.exceptions import RedisError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sutura.auth.sessions import get_session_user
@@ -11,7 +12,7 @@ from sutura.chat.delivery import publish_message_event
 from sutura.chat.events import MessageNewEvent, MessageSendEvent
 from sutura.chat.messages import find_sent_message
 from sutura.chat.schemas import MessageResponse
-from sutura.chat.send_statement import SEND_MESSAGE, SENDER_COLUMNS
+from sutura.chat.send_statement import SEND_MESSAGE
 from sutura.chat.timestamps import get_millisecond_time
 from sutura.chat.visibility import lock_visible_conversation
 from sutura.context import AppContext, open_transaction
@@ -21,15 +22,15 @@ from sutura.media.attachments import attach_media
 from sutura.media.models import MediaRecordType
 from sutura.media.schemas import MediaRef
 from sutura.patient_identifiers.service import require_no_identifiers
-from sutura.users.models import User
-from sutura.users.summaries import build_user_summary
+from sutura.users.schemas import UserSummary
 
 logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
 class Sender:
-    user_id: UUID
+    # As of the socket's handshake. It is only shown; each send reads the permissions from the database.
+    user: UserSummary
     auth_session_id: UUID
 
 
@@ -37,8 +38,8 @@ class Sender:
 class StoredMessage:
     message: MessageResponse
     # Empty for a duplicate, which the members have already received.
-    member_ids: Sequence[UUID] = ()
-    blocked_member_ids: Sequence[UUID] = ()
+    reachable_ids: Sequence[UUID] = ()
+    unreachable_ids: Sequence[UUID] = ()
 
 
 async def insert_message(
@@ -56,29 +57,30 @@ async def insert_message(
             "message_id": message_id,
             "message_client_id": event.client_id,
             "message_conversation_id": event.conversation_id,
-            "message_sender_id": sender.user_id,
+            "message_sender_id": sender.user.id,
             "message_text_ciphertext": cipher.encrypt_text(event.text, message_id) if event.text else None,
             "message_media": media,
             "sender_auth_session_id": sender.auth_session_id,
             "current_time": get_millisecond_time(),
         },
     )
-    row = result.mappings().one_or_none()
+    row = result.one_or_none()
     if row is None:
         return None
+    sent_at, reachable_ids, unreachable_ids = row
     message = MessageResponse(
         id=message_id,
         client_id=event.client_id,
         conversation_id=event.conversation_id,
-        sender_id=sender.user_id,
-        sender=build_user_summary(User(**{column.key: row[column.key] for column in SENDER_COLUMNS})),
+        sender_id=sender.user.id,
+        sender=sender.user,
         text=event.text or None,
         media=media[0] if media else None,
         is_removed=False,
-        sent_at=row["sent_at"],
-        updated_at=row["sent_at"],
+        sent_at=sent_at,
+        updated_at=sent_at,
     )
-    return StoredMessage(message, row["member_ids"], row["blocked_member_ids"])
+    return StoredMessage(message, reachable_ids, unreachable_ids)
 
 
 async def store_optimistically(
@@ -87,9 +89,16 @@ async def store_optimistically(
     """Store a text message in one round trip. None means that store_under_lock has to decide."""
     if event.media_key:
         return None
-    async with context.engine.connect() as connection:
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
-        return await insert_message(connection, context.cipher, sender, event, message_id=uuid4(), media=[])
+    try:
+        async with context.autocommit_engine.connect() as connection:
+            return await insert_message(
+                connection, context.cipher, sender, event, message_id=uuid4(), media=[]
+            )
+    except DBAPIError as error:
+        # This pool does not ping, so its connections can predate a database restart.
+        if error.connection_invalidated:
+            return None
+        raise
 
 
 async def store_under_lock(context: AppContext, sender: Sender, event: MessageSendEvent) -> StoredMessage:
@@ -97,16 +106,16 @@ async def store_under_lock(context: AppContext, sender: Sender, event: MessageSe
     async with open_transaction(context) as db_session:
         await get_session_user(db_session, sender.auth_session_id)
         await lock_visible_conversation(
-            db_session, conversation_id=event.conversation_id, viewer_id=sender.user_id
+            db_session, conversation_id=event.conversation_id, viewer_id=sender.user.id
         )
-        if message := await find_sent_message(db_session, context.cipher, event, sender_id=sender.user_id):
+        if message := await find_sent_message(db_session, context.cipher, event, sender_id=sender.user.id):
             return StoredMessage(message)
 
         message_id = uuid4()
         media = await attach_media(
             db_session,
             [event.media_key] if event.media_key else [],
-            uploader_id=sender.user_id,
+            uploader_id=sender.user.id,
             record_type=MediaRecordType.MESSAGE,
             record_id=message_id,
         )
@@ -131,8 +140,8 @@ async def send_message(context: AppContext, sender: Sender, event: MessageSendEv
         await publish_message_event(
             context,
             event=MessageNewEvent(message=stored_message.message),
-            member_ids=stored_message.member_ids,
-            blocked_member_ids=stored_message.blocked_member_ids,
+            reachable_ids=stored_message.reachable_ids,
+            unreachable_ids=stored_message.unreachable_ids,
         )
     except RedisError:
         # Sockets close when Redis fails, so the recipients fetch the message when they reconnect.

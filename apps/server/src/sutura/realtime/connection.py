@@ -4,7 +4,6 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from http import HTTPStatus
-from uuid import UUID
 
 from starlette.websockets import WebSocket, WebSocketDisconnect, WebSocketDisconnected, WebSocketState
 
@@ -15,12 +14,14 @@ from sutura.chat.sending import Sender
 from sutura.clock import get_current_time
 from sutura.context import AppContext, open_transaction
 from sutura.errors import ApiError, ErrorCode, ServiceUnavailableError, UnauthorizedError
+from sutura.metrics import OPEN_SOCKETS
 from sutura.rate_limits import RateLimit
 from sutura.realtime.frame_limiter import FrameLimiter
 from sutura.realtime.frames import answer_frame, convert_error
 from sutura.realtime.hub import EventHub, Subscription
 from sutura.realtime.protocol import BEARER_SUBPROTOCOL, CloseCode
 from sutura.realtime.publisher import ACCESS_CHECK_PAYLOAD, get_user_channel
+from sutura.users.schemas import UserSummary
 
 HANDSHAKE_LIMIT = RateLimit("socket_per_user", max_count=120, window_minutes=1)
 
@@ -60,11 +61,11 @@ def read_claims(websocket: WebSocket, context: AppContext) -> TokenClaims:
     return decode_token(context.settings, subprotocols[1], TokenKind.ACCESS)
 
 
-async def authenticate_member(context: AppContext, claims: TokenClaims) -> UUID:
+async def authenticate_member(context: AppContext, claims: TokenClaims) -> Sender:
     async with open_transaction(context) as db_session:
         user = await get_session_user(db_session, claims.auth_session_id)
     await require_profile(user)
-    return user.id
+    return Sender(UserSummary.model_validate(user), claims.auth_session_id)
 
 
 def build_interruption_error() -> ApiError:
@@ -102,9 +103,9 @@ async def serve_socket(
 ) -> None:
     async with close_on_error(websocket):
         claims = read_claims(websocket, context)
-        user_id = await authenticate_member(context, claims)
-        await context.rate_limiter.enforce_limit(HANDSHAKE_LIMIT, user_id)
-        channel = get_user_channel(context.settings, user_id)
+        sender = await authenticate_member(context, claims)
+        await context.rate_limiter.enforce_limit(HANDSHAKE_LIMIT, sender.user.id)
+        channel = get_user_channel(context.settings, sender.user.id)
         async with hub.open_subscription(context.redis, channel) as subscription:
             if subscription.is_interrupted:
                 raise build_interruption_error()
@@ -114,8 +115,7 @@ async def serve_socket(
             # Only forwarding is ever cancelled, so a committed message is always published.
             forwarding_task = asyncio.create_task(forward_events(websocket, context, claims, subscription))
             try:
-                await answer_frames(
-                    websocket, context, frame_limiter, Sender(user_id, claims.auth_session_id)
-                )
+                with OPEN_SOCKETS.track_inprogress():
+                    await answer_frames(websocket, context, frame_limiter, sender)
             finally:
                 forwarding_task.cancel()

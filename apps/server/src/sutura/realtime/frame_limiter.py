@@ -1,5 +1,5 @@
-import time
 from collections import Counter
+from time import monotonic
 from uuid import UUID
 
 from sutura.config import Settings
@@ -17,7 +17,7 @@ class FrameLimiter:
         self._window_end_time = 0.0
 
     def enforce_limit(self, settings: Settings, user_id: UUID) -> None:
-        if (current_time := time.monotonic()) >= self._window_end_time:
+        if (current_time := monotonic()) >= self._window_end_time:
             self._frame_counts.clear()
             self._window_end_time = current_time + WINDOW_SECONDS
         self._frame_counts[user_id] += 1

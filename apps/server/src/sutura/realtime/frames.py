@@ -64,7 +64,7 @@ async def answer_frame(
 ) -> MessageStatusEvent | PongEvent:
     """Return the answer to frame. Raise ApiError for a refused frame that has no clientId to answer to."""
     try:
-        frame_limiter.enforce_limit(context.settings, sender.user_id)
+        frame_limiter.enforce_limit(context.settings, sender.user.id)
         event = ClientEvent.model_validate_json(frame).root
         if isinstance(event, PingEvent):
             return PongEvent()

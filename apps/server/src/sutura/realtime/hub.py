@@ -12,6 +12,7 @@ from redis.exceptions import RedisError
 from redis.exceptions import TimeoutError as RedisTimeoutError
 
 PING_INTERVAL_SECONDS = 10
+PING_TIMEOUT_SECONDS = 10
 MAX_QUEUED_PAYLOAD_COUNT = 1000
 
 logger = structlog.get_logger()
@@ -119,7 +120,7 @@ async def read_reply(pubsub: PubSub) -> dict[str, Any]:
     reply: dict[str, Any] | None = await pubsub.get_message(timeout=PING_INTERVAL_SECONDS)
     if reply is None:
         await pubsub.ping()
-        reply = await pubsub.get_message(timeout=PING_INTERVAL_SECONDS)
+        reply = await pubsub.get_message(timeout=PING_TIMEOUT_SECONDS)
     if reply is None:
-        raise RedisTimeoutError(f"Redis did not answer PING within {PING_INTERVAL_SECONDS} seconds")
+        raise RedisTimeoutError(f"Redis did not answer PING within {PING_TIMEOUT_SECONDS} seconds")
     return reply

@@ -1,0 +1,77 @@
+import pytest
+
+from sutura.clock import get_current_time
+from sutura.users.models import User
+from tests.helpers.chat import delete_message, get_conversation, send_message
+from tests.helpers.http import build_auth_headers
+from tests.helpers.sockets import open_socket, receive_event
+
+
+@pytest.fixture
+async def messages(client, sender, direct_chat):
+    return [await send_message(client, sender, direct_chat) for _ in range(2)]
+
+
+async def get_unread_counts(client, viewer, conversation):
+    """Return the conversation's count and the total."""
+    response = await client.get("/conversations/unread-count", headers=build_auth_headers(viewer))
+    return (await get_conversation(client, viewer, conversation))["unreadCount"], response.json()[
+        "unreadCount"
+    ]
+
+
+async def mark_read(client, viewer, conversation, last_read_at):
+    path = f"/conversations/{conversation['id']}/read"
+    response = await client.put(path, json={"lastReadAt": last_read_at}, headers=build_auth_headers(viewer))
+    response.raise_for_status()
+
+
+async def test_only_incoming_messages_are_unread(client, sender, recipient, direct_chat, messages):
+    assert await get_unread_counts(client, recipient, direct_chat) == (2, 2)
+    assert await get_unread_counts(client, sender, direct_chat) == (0, 0)
+
+
+async def test_deleted_message_is_not_unread(client, sender, recipient, direct_chat, messages):
+    await delete_message(client, sender, messages[1])
+
+    assert await get_unread_counts(client, recipient, direct_chat) == (1, 1)
+
+
+async def test_messages_of_deleted_sender_can_be_read(
+    client, factory, sender, recipient, direct_chat, messages
+):
+    await factory.update_row(User, sender.id, deletion_requested_at=get_current_time())
+
+    await mark_read(client, recipient, direct_chat, messages[1]["sentAt"])
+
+    assert await get_unread_counts(client, recipient, direct_chat) == (0, 0)
+
+
+async def test_read_marker_never_moves_back(client, recipient, direct_chat, messages):
+    for message in reversed(messages):
+        await mark_read(client, recipient, direct_chat, message["sentAt"])
+
+    assert await get_unread_counts(client, recipient, direct_chat) == (0, 0)
+
+
+async def test_future_read_marker_leaves_later_messages_unread(client, sender, recipient, direct_chat):
+    await mark_read(client, recipient, direct_chat, "2999-01-01T00:00:00Z")
+
+    await send_message(client, sender, direct_chat)
+
+    assert await get_unread_counts(client, recipient, direct_chat) == (1, 1)
+
+
+async def test_total_leaves_out_muted_conversation(client, recipient, direct_chat, messages):
+    await client.put(f"/conversations/{direct_chat['id']}/mute", headers=build_auth_headers(recipient))
+
+    assert await get_unread_counts(client, recipient, direct_chat) == (2, 0)
+
+
+async def test_read_marker_reaches_the_readers_other_devices(
+    client, api_url, recipient, direct_chat, messages
+):
+    async with open_socket(api_url, recipient) as socket:
+        await mark_read(client, recipient, direct_chat, messages[0]["sentAt"])
+
+        assert (await receive_event(socket, "conversation.read"))["lastReadAt"] == messages[0]["sentAt"]
