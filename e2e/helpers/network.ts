@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+const offlinePages = new WeakSet<Page>();
+
 /** Leaves matching API requests unanswered, which shows loading states. pathPattern is a glob. */
 export async function stallRequests(
   page: Page,
@@ -28,6 +30,17 @@ export async function abortRequests(
   await page.route(`**/api/v1${pathPattern}`, (route) => route.abort());
 }
 
+/** Reloads the page with the API and the socket cut off, until restoreRequests. */
+export async function restartOffline(page: Page): Promise<void> {
+  offlinePages.add(page);
+  await abortRequests(page);
+  await page.routeWebSocket("**/api/v1/ws", (socket) =>
+    offlinePages.has(page) ? socket.close() : socket.connectToServer()
+  );
+  await page.reload();
+}
+
 export async function restoreRequests(page: Page): Promise<void> {
+  offlinePages.delete(page);
   await page.unrouteAll({ behavior: "ignoreErrors" });
 }

@@ -6,6 +6,8 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { FLOATING_SHADOW } from "@/components/ui/shadows";
 import { Text } from "@/components/ui/text";
+import { formatBadgeCount } from "@/features/chat/chat-labels";
+import { useUnreadMessageCount } from "@/features/chat/conversation-queries";
 import { TAB_BAR_HEIGHT, useBottomClearance } from "./use-bottom-clearance";
 
 const TAB_ICONS: Record<string, IconName> = {
@@ -17,24 +19,24 @@ const TAB_ICONS: Record<string, IconName> = {
 };
 
 interface TabButtonProps {
-  badge?: number | string;
   icon: IconName;
   isSelected: boolean;
   label: string;
   onPress: () => void;
+  unreadCount?: number;
 }
 
 function TabButton({
   label,
   icon,
   isSelected,
-  badge,
+  unreadCount = 0,
   onPress,
 }: TabButtonProps) {
   const color = isSelected ? "primary" : "muted-foreground";
   return (
     <PressableScale
-      aria-label={badge ? `${label}, ${badge} unread` : label}
+      aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       aria-selected={isSelected}
       className="items-center justify-center gap-0.5"
       containerClassName="min-w-11 shrink grow"
@@ -49,7 +51,7 @@ function TabButton({
       ) : null}
       <View>
         <Icon color={color} name={icon} />
-        {badge ? (
+        {unreadCount > 0 ? (
           <View className="absolute -top-1.5 left-3 h-4 min-w-4 items-center rounded-full bg-accent-text px-1">
             <Text
               allowFontScaling={false}
@@ -57,7 +59,7 @@ function TabButton({
               numberOfLines={1}
               variant="micro"
             >
-              {badge}
+              {formatBadgeCount(unreadCount)}
             </Text>
           </View>
         ) : null}
@@ -75,7 +77,8 @@ function TabButton({
   );
 }
 
-export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const unreadMessageCount = useUnreadMessageCount();
   const bottomClearance = useBottomClearance();
 
   function openTab(route: BottomTabBarProps["state"]["routes"][number]) {
@@ -99,12 +102,12 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
     >
       {state.routes.map((route, index) => (
         <TabButton
-          badge={descriptors[route.key]?.options.tabBarBadge}
           icon={TAB_ICONS[route.name] ?? "circle"}
           isSelected={index === state.index}
           key={route.key}
           label={route.name}
           onPress={() => openTab(route)}
+          unreadCount={route.name === "Chats" ? unreadMessageCount : 0}
         />
       ))}
       <TabButton

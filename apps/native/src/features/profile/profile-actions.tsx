@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { useOpenDirectChat } from "@/features/chat/use-open-direct-chat";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { type UserProfile, useFollowMutation } from "./profile-queries";
@@ -9,6 +10,7 @@ export function ProfileActions({ profile }: { profile: UserProfile }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const follow = useFollowMutation(profile.id);
+  const { openDirectChat, isPending } = useOpenDirectChat();
 
   if (profile.id === useCurrentUser().id) {
     return (
@@ -28,6 +30,14 @@ export function ProfileActions({ profile }: { profile: UserProfile }) {
         label={profile.isFollowed ? "Unfollow" : "Follow"}
         onPress={() => follow.mutate(!profile.isFollowed)}
         variant={profile.isFollowed ? "soft" : "primary"}
+      />
+      <Button
+        className="flex-1"
+        icon="message-circle"
+        isLoading={isPending}
+        label="Message"
+        onPress={() => openDirectChat(profile.id)}
+        variant="secondary"
       />
     </View>
   );

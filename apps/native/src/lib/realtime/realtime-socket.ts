@@ -50,13 +50,14 @@ export function openSocket({
       HANDSHAKE_TIMEOUT_MS
     );
 
+    // The server answers every frame, so silence after one means that the connection is dead.
     function sendEvent(event: ClientEvent): void {
+      responseTimer ??= setTimeout(close, RESPONSE_TIMEOUT_MS);
       webSocket.send(JSON.stringify(event));
     }
 
     function checkLiveness(): void {
       if (responseTimer === undefined) {
-        responseTimer = setTimeout(close, RESPONSE_TIMEOUT_MS);
         sendEvent({ type: "ping" });
       }
     }

@@ -31,6 +31,22 @@ export async function loadEncryptionKey(
   return encryptionKey;
 }
 
+/** A damaged item counts as missing, since an error would prevent every later start of the app. */
+async function decryptItem(
+  ciphertext: string,
+  encryptionKey: AESEncryptionKey
+): Promise<string | null> {
+  try {
+    // On Android, fromCombined accepts only bytes.
+    const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
+    return new TextDecoder().decode(
+      await aesDecryptAsync(sealedData, encryptionKey)
+    );
+  } catch {
+    return null;
+  }
+}
+
 /** Returns one user's part of AsyncStorage, encrypted with AES-256-GCM. */
 export async function openEncryptedStorage(
   secureStorage: SecureStorage,
@@ -42,14 +58,9 @@ export async function openEncryptedStorage(
   return {
     async getItem(name) {
       const ciphertext = await AsyncStorage.getItem(getItemKey(name));
-      if (ciphertext === null) {
-        return null;
-      }
-      // On Android, fromCombined accepts only bytes.
-      const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-      return new TextDecoder().decode(
-        await aesDecryptAsync(sealedData, encryptionKey)
-      );
+      return ciphertext === null
+        ? null
+        : decryptItem(ciphertext, encryptionKey);
     },
     async setItem(name, value) {
       const sealedData = await aesEncryptAsync(
@@ -63,4 +74,8 @@ export async function openEncryptedStorage(
     },
     deleteItem: (name) => AsyncStorage.removeItem(getItemKey(name)),
   };
+}
+
+export function measureJsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
 }

@@ -1,11 +1,16 @@
+import { hasErrorCode } from "@sutura/api/api-error";
+import type { paths } from "@sutura/api/schema.gen";
 import {
   type DehydratedState,
   dehydrate,
+  focusManager,
   hydrate,
   type InfiniteData,
+  type Query,
 } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { queryClient } from "@/lib/api/query-client";
+import { measureJsonBytes } from "./encrypted-storage";
 import { createUserStore } from "./user-stores";
 
 type PersistedQuery = DehydratedState["queries"][number];
@@ -22,6 +27,11 @@ const useQueryCacheStore = createUserStore<{
   initialState: { queries: [] },
 });
 
+interface DataTrimmer {
+  trimData(data: unknown): unknown;
+}
+
+const trimmersByPath = new Map<unknown, DataTrimmer>();
 let unsubscribe: (() => void) | undefined;
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -33,6 +43,30 @@ function keepFirstPage(data: unknown): unknown {
   return isInfiniteData(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
+}
+
+/** Sets what is saved of a route whose cached data is not a list of pages. */
+export function registerDataTrimmer(
+  path: keyof paths,
+  trimmer: DataTrimmer
+): void {
+  trimmersByPath.set(path, trimmer);
+}
+
+/** A restored query shows its data at once and is always refetched. */
+function prepareQuery(query: PersistedQuery): PersistedQuery {
+  const trimData =
+    trimmersByPath.get(query.queryKey[1])?.trimData ?? keepFirstPage;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: trimData(query.state.data),
+      status: "success",
+      error: null,
+      isInvalidated: true,
+    },
+  };
 }
 
 /** A route with a path parameter, such as one chat's messages, has a query per record and yields to the lists. */
@@ -50,30 +84,34 @@ function compareByPriority(
   );
 }
 
+/** Data to which the server has withdrawn access must not return after a restart. */
+function shouldSaveQuery({ meta, state }: Query): boolean {
+  return (
+    Boolean(meta?.isPersisted) &&
+    state.data !== undefined &&
+    !hasErrorCode(
+      state.error,
+      "not_found",
+      "forbidden",
+      "verification_required"
+    )
+  );
+}
+
 function saveQueryCache(): void {
+  clearTimeout(saveTimer);
   saveTimer = undefined;
   const candidates = dehydrate(queryClient, {
-    shouldDehydrateQuery: (query) =>
-      Boolean(query.meta?.isPersisted) && query.state.data !== undefined,
-    serializeData: keepFirstPage,
-  }).queries;
+    shouldDehydrateQuery: shouldSaveQuery,
+  }).queries.map(prepareQuery);
 
   const queries: PersistedQuery[] = [];
   let remainingBytes = MAX_CACHE_SIZE_BYTES;
   for (const query of candidates.sort(compareByPriority)) {
-    const sizeBytes = new TextEncoder().encode(JSON.stringify(query)).length;
+    const sizeBytes = measureJsonBytes(query);
     if (sizeBytes <= remainingBytes) {
       remainingBytes -= sizeBytes;
-      // A restored query shows its data at once and is always refetched.
-      queries.push({
-        ...query,
-        state: {
-          ...query.state,
-          status: "success",
-          error: null,
-          isInvalidated: true,
-        },
-      });
+      queries.push(query);
     }
   }
   useQueryCacheStore.setState({
@@ -81,6 +119,13 @@ function saveQueryCache(): void {
     queries,
   });
 }
+
+// Timers stop in the background, where the system may end the process.
+focusManager.subscribe((isFocused) => {
+  if (!isFocused && saveTimer) {
+    saveQueryCache();
+  }
+});
 
 /** Loads the saved queries into the query client, and saves its changes from then on. */
 export function restoreQueryCache(): void {

@@ -1,0 +1,71 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import {
+  type Conversation,
+  findListedConversation,
+} from "./conversation-cache";
+import { useMembersQuery } from "./conversation-queries";
+import { EMPTY_THREAD, listLoadedMessages, loadOlderMessages } from "./thread";
+import {
+  addToThread,
+  buildThreadQuery,
+  createThreadSource,
+} from "./thread-cache";
+import { buildThreadRows } from "./thread-rows";
+import { useReadMarker } from "./use-read-marker";
+import { useToday } from "./use-today";
+import { useUnsentItems } from "./use-unsent-items";
+
+export function useThread(conversation: Conversation) {
+  const currentUser = useCurrentUser();
+  const today = useToday();
+  const members = useMembersQuery(conversation).data;
+  const threadQuery = useQuery(buildThreadQuery(conversation.id));
+  const source = createThreadSource(conversation.id);
+  const olderPage = useMutation({
+    mutationFn: () => loadOlderMessages(source),
+    meta: { hasInlineError: true },
+  });
+  const thread = threadQuery.data ?? EMPTY_THREAD;
+  const messages = useMemo(() => listLoadedMessages(thread), [thread]);
+  const unsentItems = useUnsentItems(conversation.id, thread.messages);
+
+  // The list follows live events, so its row is more current than a conversation that was opened earlier.
+  const [{ lastMessage, lastReadAt, unreadCount }] = useState(
+    () =>
+      findListedConversation(({ id }) => id === conversation.id) ?? conversation
+  );
+  // Offline, the thread then shows at least the message that the list showed.
+  useEffect(() => {
+    if (lastMessage) {
+      addToThread(lastMessage);
+    }
+  }, [lastMessage]);
+
+  const isCaughtUp =
+    threadQuery.isSuccess && threadQuery.fetchStatus === "idle";
+  useReadMarker(conversation, isCaughtUp ? messages : []);
+
+  const isGroup = conversation.kind === "group";
+  const unreadSince = unreadCount > 0 ? lastReadAt : null;
+  const rows = useMemo(
+    () =>
+      buildThreadRows(messages, unsentItems, {
+        currentUser,
+        isGroup,
+        members,
+        today,
+        unreadSince,
+      }),
+    [messages, unsentItems, currentUser, isGroup, members, today, unreadSince]
+  );
+
+  return {
+    rows,
+    threadQuery,
+    olderPage,
+    isLoaded: thread.since !== null,
+    hasOlderMessages: thread.olderBoundary !== null,
+  };
+}
