@@ -44,6 +44,11 @@ export function useGroupMembersQuery(group: Group, searchQuery = "") {
   );
 }
 
+/** Refetches what a group's screen shows above its list. */
+export function refreshGroupHeader(): Promise<void> {
+  return invalidateRoutes("/groups/{group_id}", "/groups/{group_id}/sessions");
+}
+
 /** Refetches everything that depends on groups and their memberships. */
 export function invalidateGroups(): Promise<void> {
   return invalidateRoutes(

@@ -6,6 +6,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { TopBar } from "@/components/ui/top-bar";
+import { GroupSessions } from "@/features/surgical-sessions/group-sessions";
 import { GroupHeader } from "./group-header";
 import { GroupLoader } from "./group-loader";
 import { GroupMenuButton } from "./group-menu-button";
@@ -31,6 +32,9 @@ function GroupContent({ group }: { group: Group }) {
         header={
           <>
             <GroupHeader group={group} />
+            {group.membership?.status === "active" ? (
+              <GroupSessions groupId={group.id} />
+            ) : null}
             <SegmentedControl
               label="Show"
               onChange={setSegment}

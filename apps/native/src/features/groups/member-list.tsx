@@ -4,8 +4,11 @@ import { PaginatedList } from "@/components/ui/paginated-list";
 import { RowSkeletons } from "@/components/ui/skeleton";
 import { UserRow } from "@/components/ui/user-row";
 import { NoResults } from "@/features/search/no-results";
-import { invalidateRoutes } from "@/lib/api/query-client";
-import { type Group, useGroupMembersQuery } from "./group-queries";
+import {
+  type Group,
+  refreshGroupHeader,
+  useGroupMembersQuery,
+} from "./group-queries";
 import { ManagerTag } from "./manager-tag";
 import { MemberMenuButton } from "./member-menu-button";
 
@@ -30,7 +33,7 @@ export function MemberList({ group, header, searchQuery }: MemberListProps) {
         )
       }
       header={header}
-      onRefresh={() => invalidateRoutes("/groups/{group_id}")}
+      onRefresh={refreshGroupHeader}
       query={useGroupMembersQuery(group, searchQuery)}
       renderItem={(member) => (
         <UserRow

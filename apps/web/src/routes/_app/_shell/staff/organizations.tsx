@@ -1,8 +1,16 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { z } from "zod";
+import { OrganizationsPage } from "@/features/organizations/organizations-page";
+import {
+  buildOptionalParam,
+  pageSearchSchema,
+  textParamSchema,
+} from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/staff/organizations")({
-  component: () => (
-    <PageHeader overline="Staff console" title="Organizations" />
-  ),
+  validateSearch: pageSearchSchema.extend({
+    q: textParamSchema,
+    view: buildOptionalParam(z.enum(["organizations", "groups"])),
+  }),
+  component: OrganizationsPage,
 });

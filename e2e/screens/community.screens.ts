@@ -1,0 +1,102 @@
+import { expect, type Page } from "@playwright/test";
+import { getSeededCredentials } from "../../dev/logins";
+import { getSeededAccount } from "../helpers/accounts";
+import { fillField, getButton, getVisibleText } from "../helpers/actions";
+import { captureScreen } from "../helpers/capture";
+import { test } from "../helpers/fixtures";
+import { searchByName } from "../helpers/groups";
+import { stallRequests } from "../helpers/network";
+
+async function captureLoadedScreen(
+  page: Page,
+  name: string,
+  expectedText: string
+): Promise<void> {
+  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test("search", async ({ openPhone }) => {
+  const page = await openPhone(await getSeededAccount("supporter"), "/search");
+  await captureLoadedScreen(page, "search", "Cardiac Surgery Forum");
+  await searchByName(page, "Users", "mar");
+  await captureLoadedScreen(page, "search-users", "Mariam Haddad");
+  await searchByName(page, "Organizations", "zzz");
+  await captureLoadedScreen(page, "search-no-results", "No results");
+  await searchByName(page, "Groups", "car");
+  await captureLoadedScreen(page, "search-groups", "Carotid and Aortic Club");
+  await getVisibleText(page, "Carotid and Aortic Club").click();
+  await captureLoadedScreen(page, "group-private", "This group is private");
+});
+
+test("group", async ({ openPhone }) => {
+  const page = await openPhone(await getSeededAccount("mentor"), "/groups");
+  await captureLoadedScreen(page, "groups", "Wound Care Exchange");
+  await page.getByRole("button", { name: "Surgical Skills Lab" }).click();
+  await captureLoadedScreen(page, "group", "This month’s drill");
+  await page.getByRole("radio", { name: "Members" }).click();
+  await captureLoadedScreen(page, "group-members", "Owner");
+  await getButton(page, "Group options").click();
+  await captureScreen(page, "group-options");
+  await getButton(page, "Edit group").click();
+  await captureScreen(page, "group-edit");
+  await getButton(page, "Back").click();
+
+  await stallRequests(page, "/groups/*");
+  await page.goto(`/groups/${crypto.randomUUID()}`);
+  await expect(page.getByRole("heading", { name: "Group" })).toBeVisible();
+  await captureScreen(page, "group-loading");
+});
+
+test("group management", async ({ openPhone }) => {
+  const page = await openPhone(await getSeededAccount("provider"), "/groups");
+  await page.getByRole("button", { name: "Hernia Case Review" }).click();
+  await captureLoadedScreen(page, "group-managed", "For Tuesday");
+  await getVisibleText(page, "3 join requests").click();
+  await captureLoadedScreen(page, "group-join-requests", "Kwame Mensah");
+  await getButton(page, "Back").click();
+  await getButton(page, "Group options").click();
+  await getButton(page, "Manage members").click();
+  await getButton(page, "Options for Grace Wanjiru").click();
+  await captureScreen(page, "group-member-options");
+
+  await page.goto("/groups/new");
+  await fillField(page, "Name", "He");
+  await getButton(page, "Create").click();
+  await captureLoadedScreen(page, "group-create-invalid", "at least 3");
+});
+
+test("organization", async ({ openPhone }) => {
+  const page = await openPhone(await getSeededAccount("mentor"), "/groups");
+  await page.getByRole("radio", { name: "Organizations" }).click();
+  await captureLoadedScreen(page, "organizations", "Admin");
+  await page
+    .getByRole("button", { name: "Lakeside Teaching Hospital" })
+    .click();
+  await captureLoadedScreen(page, "organization", "Applications for");
+  await getButton(page, "Publish").click();
+  await captureScreen(page, "composer-organization");
+  await page.getByRole("button", { name: "Publish as" }).click();
+  await captureLoadedScreen(page, "composer-targets", "Wound Care Exchange");
+});
+
+test("organizations in the staff console", async ({ openWeb }) => {
+  const page = await openWeb(
+    getSeededCredentials("staff"),
+    "/staff/organizations"
+  );
+  await captureLoadedScreen(page, "organizations", "Open Theatre Fund");
+  await getButton(page, "Edit Lakeside Teaching Hospital").click();
+  await captureScreen(page, "organization-edit");
+  await getButton(page, "Cancel").click();
+  await getButton(page, "2 admins").click();
+  await page.getByRole("dialog").getByRole("searchbox").fill("mar");
+  await captureLoadedScreen(page, "organization-admins", "Mariam Haddad");
+  await getButton(page, "Close").click();
+  await page.getByRole("radio", { name: "Groups without an owner" }).click();
+  await captureLoadedScreen(
+    page,
+    "ownerless-groups",
+    "Theatre Equipment Repair"
+  );
+});

@@ -1,0 +1,79 @@
+import { expect } from "@playwright/test";
+import { createAccount } from "../helpers/accounts";
+import {
+  chooseFiles,
+  fillField,
+  getButton,
+  getVisibleText,
+} from "../helpers/actions";
+import { createPhoto } from "../helpers/files";
+import { test } from "../helpers/fixtures";
+
+const ORGANIZATION_NAME = "Zomba Mission Hospital";
+
+test("an admin whom staff appoint publishes as a new organization", async ({
+  openPhone,
+  openWeb,
+}) => {
+  const admin = await createAccount({
+    displayName: "Tiyamike Kalua",
+    verification: "verified",
+  });
+  const staffUser = await createAccount({
+    displayName: "Sam Rivera",
+    isStaff: true,
+  });
+  const consolePage = await openWeb(staffUser, "/staff/organizations");
+  await getButton(consolePage, "New organization").click();
+  await fillField(consolePage, "Name", ORGANIZATION_NAME);
+  await chooseFiles(
+    consolePage,
+    "Upload a logo",
+    await createPhoto({ width: 200, height: 200 })
+  );
+  await expect(getButton(consolePage, "Change logo")).toBeVisible();
+  await getButton(consolePage, "Save").click();
+  await getButton(
+    consolePage.getByRole("row", { name: ORGANIZATION_NAME }),
+    "Add an admin"
+  ).click();
+  await consolePage
+    .getByRole("dialog")
+    .getByRole("searchbox")
+    .fill("tiyamike kal");
+  await getButton(consolePage, "Add Tiyamike Kalua").click();
+  await expect(getButton(consolePage, "Remove Tiyamike Kalua")).toBeVisible();
+  const page = await openPhone(admin, "/posts/new");
+
+  await getButton(page, "Post to: Your profile").click();
+  await page.getByRole("button", { name: ORGANIZATION_NAME }).click();
+  await fillField(page, "Your post", "Our second theatre opens on Monday.");
+  await getButton(page, "Post").click();
+
+  await expect(page.getByRole("article")).toContainText(ORGANIZATION_NAME);
+  await expect(page.getByRole("article").locator("img")).toHaveJSProperty(
+    "naturalWidth",
+    200
+  );
+});
+
+test("a joined organization appears in the user's list", async ({
+  openPhone,
+}) => {
+  const page = await openPhone(
+    await createAccount({ displayName: "Ruth Mwale" }),
+    "/groups"
+  );
+  await page.getByRole("radio", { name: "Organizations" }).click();
+  await getButton(page, "Find organizations").click();
+
+  await page.getByRole("searchbox").fill("lakes");
+  await getButton(page, "Join Lakeside Teaching Hospital").click();
+  await expect(getVisibleText(page, "Joined")).toBeVisible();
+
+  await page.goto("/groups");
+  await page.getByRole("radio", { name: "Organizations" }).click();
+  await expect(
+    page.getByRole("button", { name: "Lakeside Teaching Hospital" })
+  ).toBeVisible();
+});
