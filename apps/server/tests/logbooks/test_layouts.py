@@ -19,6 +19,8 @@ LOGBOOK_VARIANTS = {
     "Windows-1252 with CRLF": LOGBOOK.replace("\n", "\r\n").encode("cp1252"),
     "letter case": LOGBOOK.replace("Date,Procedure", "DATE,procedure").replace("Primary", "PRIMARY").encode(),
     "empty rows": LOGBOOK.replace("\n", "\n\n,,,,\n").encode(),
+    "no-break spaces": LOGBOOK.replace(" ", "\N{NO-BREAK SPACE}").encode(),
+    "full-width letters": LOGBOOK.replace("Primary", "Ｐｒｉｍａｒｙ").encode(),
     "padded cells": LOGBOOK.replace(",", " , ").encode(),
     "title": f"Logbook, 2026\nHospital;Lakeside\n\n{LOGBOOK.replace(',', ';')}".encode(),
     "repeated header": (LOGBOOK + LOGBOOK.splitlines()[0]).encode(),

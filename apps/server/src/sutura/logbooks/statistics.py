@@ -1,7 +1,8 @@
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, DateTime, Label, Select, and_, cast, func, select
+from sqlalchemy import ColumnElement, Date, DateTime, Integer, Label, Select, and_, cast, desc, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.case_reviews.models import CaseReview, CaseReviewStatus
@@ -13,7 +14,6 @@ from sutura.logbooks.schemas import (
     OverviewCounts,
     ReviewerSignOffs,
 )
-from sutura.schemas import ApiModel
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
 from sutura.users.visibility import build_user_visibility
@@ -23,10 +23,6 @@ TOP_PROCEDURE_COUNT = 5
 SIGN_OFF_JOIN = and_(CaseReview.case_id == CaseLog.id, CaseReview.status == CaseReviewStatus.SIGNED_OFF)
 IS_PRIMARY = CaseLog.role == CaseRole.PRIMARY
 MONTH = cast(func.date_trunc("month", cast(CaseLog.date, DateTime)), Date).label("month")
-# Spellings that differ only in letter case are one procedure.
-PROCEDURE_KEY = func.lower(CaseLog.procedure)
-# The C collation sorts capitals first.
-PROCEDURE_NAME = func.min(CaseLog.procedure.collate("C")).label("procedure")
 
 COUNTS_BY_FIELD: dict[str, ColumnElement[int]] = {
     "case_count": func.count(),
@@ -41,42 +37,59 @@ COUNTS_BY_FIELD: dict[str, ColumnElement[int]] = {
     },
 }
 
-
-def select_counts(group_label: Label[Any], counts_model: type[ApiModel]) -> Select[*tuple[Any, ...]]:
-    counts = [COUNTS_BY_FIELD[field].label(field) for field in counts_model.model_fields]
-    return select(group_label, *counts).select_from(CaseLog).outerjoin(CaseReview, SIGN_OFF_JOIN)
+Conditions = list[ColumnElement[bool]]
+CountStatement = Select[*tuple[Any, ...]]
 
 
-def sum_counts(rows: list[Any], counts_model: type[ApiModel]) -> dict[str, int]:
-    return {field: sum(getattr(row, field) for row in rows) for field in counts_model.model_fields}
-
-
-async def get_overview(
-    db_session: AsyncSession, conditions: list[ColumnElement[bool]]
-) -> LogbookOverviewResponse:
-    months = list(
-        await db_session.execute(
-            select_counts(MONTH, OverviewCounts).where(*conditions).group_by(MONTH).order_by(MONTH)
-        )
-    )
-    top_procedures = await db_session.execute(
-        select(PROCEDURE_NAME, func.count().label("case_count"))
+def select_counts(group_label: Label[Any], fields: Collection[str], conditions: Conditions) -> CountStatement:
+    return (
+        select(group_label, *(COUNTS_BY_FIELD[field].label(field) for field in fields))
+        .select_from(CaseLog)
+        .outerjoin(CaseReview, SIGN_OFF_JOIN)
         .where(*conditions)
-        .group_by(PROCEDURE_KEY)
-        .order_by(func.count().desc(), PROCEDURE_KEY)
-        .limit(TOP_PROCEDURE_COUNT)
+        .group_by(group_label)
+    )
+
+
+def select_procedure_counts(fields: Collection[str], conditions: Conditions) -> CountStatement:
+    """Spellings that differ only in letter case are one procedure.
+
+    Grouping by the exact text first runs lower() once per spelling instead of once per case.
+    """
+    spellings = select_counts(CaseLog.procedure.label("spelling"), fields, conditions).subquery().c
+    return select(
+        # The C collation sorts capitals first.
+        func.min(spellings.spelling.collate("C")).label("procedure"),
+        *(cast(func.sum(spellings[field]), Integer).label(field) for field in fields),
+    ).group_by(func.lower(spellings.spelling))
+
+
+async def fetch_records(db_session: AsyncSession, statement: CountStatement) -> list[dict[str, Any]]:
+    result = await db_session.execute(statement)
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]
+
+
+def sum_counts(records: list[dict[str, Any]], fields: Collection[str]) -> dict[str, int]:
+    return {field: sum(record[field] for record in records) for field in fields}
+
+
+async def get_overview(db_session: AsyncSession, conditions: Conditions) -> LogbookOverviewResponse:
+    fields = OverviewCounts.model_fields
+    months = await fetch_records(db_session, select_counts(MONTH, fields, conditions).order_by(MONTH))
+    top_procedures = await fetch_records(
+        db_session,
+        select_procedure_counts(["case_count"], conditions)
+        .order_by(desc("case_count"), "procedure")
+        .limit(TOP_PROCEDURE_COUNT),
     )
     return LogbookOverviewResponse.model_validate(
-        {
-            "totals": sum_counts(months, OverviewCounts),
-            "months": months,
-            "top_procedures": top_procedures.all(),
-        }
+        {"totals": sum_counts(months, fields), "months": months, "top_procedures": top_procedures}
     )
 
 
 async def list_sign_offs(
-    db_session: AsyncSession, conditions: list[ColumnElement[bool]], viewer_id: UUID
+    db_session: AsyncSession, conditions: Conditions, viewer_id: UUID
 ) -> list[ReviewerSignOffs]:
     rows = await db_session.execute(
         select(User, func.count(), func.max(CaseReview.decided_at))
@@ -97,17 +110,14 @@ async def list_sign_offs(
 
 
 async def get_report(
-    db_session: AsyncSession, conditions: list[ColumnElement[bool]], viewer_id: UUID
+    db_session: AsyncSession, conditions: Conditions, viewer_id: UUID
 ) -> LogbookReportResponse:
-    rows = list(
-        await db_session.execute(
-            select_counts(PROCEDURE_NAME, ConsolidationCounts)
-            .where(*conditions)
-            .group_by(PROCEDURE_KEY)
-            .order_by(PROCEDURE_KEY)
-        )
-    )
-    sign_offs = await list_sign_offs(db_session, conditions, viewer_id)
+    fields = ConsolidationCounts.model_fields
+    rows = await fetch_records(db_session, select_procedure_counts(fields, conditions))
     return LogbookReportResponse.model_validate(
-        {"totals": sum_counts(rows, ConsolidationCounts), "rows": rows, "sign_offs": sign_offs}
+        {
+            "totals": sum_counts(rows, fields),
+            "rows": sorted(rows, key=lambda row: row["procedure"].casefold()),
+            "sign_offs": await list_sign_offs(db_session, conditions, viewer_id),
+        }
     )

@@ -114,14 +114,17 @@ class LogbookParser:
 
     def _read_texts(self, row: SheetRow) -> RowTexts:
         texts: RowTexts = dict.fromkeys(CaseFields.model_fields, "")
-        notes = []
+        general_notes, labelled_notes = [], []
         for column, header_term, cell in zip(self.table.columns, self._header_terms, row.cells, strict=False):
-            if cell and column.field == ImportField.NOTES:
-                is_self_explanatory = not header_term or header_term in vocabulary.GENERAL_NOTES_HEADERS
-                notes.append(cell if is_self_explanatory else f"{column.header}: {cell}")
-            elif column.field:
+            if not (cell and column.field):
+                continue
+            if column.field != ImportField.NOTES:
                 texts[column.field] = cell
-        return texts | {ImportField.NOTES: "\n".join(notes)}
+            elif header_term and header_term not in vocabulary.GENERAL_NOTES_HEADERS:
+                labelled_notes.append(f"{column.header}: {cell}")
+            else:
+                general_notes.append(cell)
+        return texts | {ImportField.NOTES: "\n".join(general_notes + labelled_notes)}
 
     def _validate_row(
         self, texts: RowTexts, converted_values: dict[str, object]

@@ -1,4 +1,5 @@
 import tomllib
+import unicodedata
 from collections.abc import Callable
 from importlib.resources import files
 from typing import TypeVar
@@ -13,8 +14,8 @@ ValueT = TypeVar("ValueT")
 
 
 def normalize_term(text: str) -> str:
-    """Keep only letters and digits, in one letter case."""
-    return "".join(filter(str.isalnum, text[:MAX_TERM_LENGTH].casefold()))
+    """Keep only letters and digits, in one letter case and width."""
+    return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", text[:MAX_TERM_LENGTH]).casefold()))
 
 
 def load_terms(key: str) -> set[str]:

@@ -49,7 +49,7 @@ def collect_rows(cell_rows: Iterable[Iterable[str]]) -> list[SheetRow]:
     rows: list[SheetRow] = []
     for number, raw_cells in enumerate(cell_rows, start=1):
         require_at_most("stored_row_count", number, MAX_STORED_ROW_COUNT)
-        cells = [cell.strip() for cell in raw_cells]
+        cells = [cell.replace("\N{NO-BREAK SPACE}", " ").strip() for cell in raw_cells]
         if not any(cells):
             continue
         while not cells[-1]:
