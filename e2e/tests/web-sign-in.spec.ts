@@ -96,3 +96,21 @@ test("the web app signs out after 15 idle minutes", async ({ openWeb }) => {
   await expect(page.getByText("You were away for 15 minutes")).toBeVisible();
   await expect(page).toHaveURL("/sign-in?redirect=%2Freports");
 });
+
+test("input in another tab postpones the idle sign-out", async ({
+  openWeb,
+}) => {
+  const page = await openWeb(await createAccount(PROVIDER));
+  await page.clock.install();
+  await page.reload();
+  await expect(getHeading(page, "Overview")).toBeVisible();
+  const otherTab = await openOverviewTab(page);
+
+  await page.clock.fastForward("10:00");
+  await otherTab.getByRole("link", { name: "Cases" }).click();
+  await expect(getHeading(otherTab, "Cases")).toBeVisible();
+  await page.clock.fastForward("10:00");
+  await page.getByRole("link", { name: "Reports" }).click();
+
+  await expect(getHeading(page, "Reports")).toBeVisible();
+});

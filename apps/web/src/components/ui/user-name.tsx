@@ -25,7 +25,7 @@ export function UserName({ user, className }: UserNameProps) {
       {user?.isVerified ? (
         <Check
           aria-label="Verified provider"
-          className="size-4 shrink-0 rounded-full bg-primary stroke-3 p-0.75 text-primary-foreground"
+          className="size-4 shrink-0 rounded-full bg-primary stroke-3 p-0.75 text-primary-foreground [print-color-adjust:exact]"
           role="img"
         />
       ) : null}
@@ -35,17 +35,18 @@ export function UserName({ user, className }: UserNameProps) {
 
 interface UserRowProps {
   caption?: ReactNode;
+  textClassName?: string;
   user: Pick<
     Schemas["UserSummary"],
     "id" | "displayName" | "photoUrl" | "isVerified"
   > | null;
 }
 
-export function UserRow({ user, caption }: UserRowProps) {
+export function UserRow({ user, caption, textClassName }: UserRowProps) {
   return (
     <span className="flex min-w-0 items-center gap-3 text-left">
       <Avatar user={user} />
-      <span className="flex min-w-0 flex-col">
+      <span className={cn("flex min-w-0 flex-col", textClassName)}>
         <UserName user={user} />
         <span className="truncate text-caption text-muted-foreground">
           {caption}

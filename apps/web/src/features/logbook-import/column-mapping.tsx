@@ -1,6 +1,7 @@
 import type { Schemas } from "@sutura/api/types";
 import { formatCount } from "@sutura/domain/text";
 import { ShieldCheck } from "lucide-react";
+import { useState } from "react";
 import { Card, CardHeader } from "@/components/ui/card";
 import { buildOptions } from "@/components/ui/input";
 import { Notice } from "@/components/ui/notice";
@@ -24,6 +25,8 @@ export function ColumnMapping({
 }: PreviewSectionProps) {
   const fields =
     options.columnFields ?? preview.columns.map(({ field }) => field);
+  // A row stays in its first group, since moving it would drop the keyboard focus.
+  const [detectedFields] = useState(fields);
   const missingFields = REQUIRED_FIELDS.filter(
     (field) => !fields.includes(field)
   );
@@ -32,6 +35,9 @@ export function ColumnMapping({
   );
   const columns = preview.columns.filter(
     (column) => !column.isPatientData && (column.header || column.example)
+  );
+  const unrecognizedColumns = columns.filter(
+    ({ index }) => !detectedFields[index]
   );
   const unusedColumns = columns.filter(({ index }) => !fields[index]);
 
@@ -65,20 +71,24 @@ export function ColumnMapping({
           Choose where the {missingFields.join(" and the ")} should come from.
         </Notice>
       ) : null}
-      {columns.filter(({ index }) => fields[index]).map(renderColumn)}
-      {unusedColumns.length > 0 ? (
+      {columns.filter(({ index }) => detectedFields[index]).map(renderColumn)}
+      {unrecognizedColumns.length > 0 ? (
         <details
-          className="group mt-2 border-t pt-3"
-          open={missingFields.length > 0 || Boolean(options.columnFields)}
+          className="mt-2 border-t pt-3"
+          open={REQUIRED_FIELDS.some(
+            (field) => !detectedFields.includes(field)
+          )}
         >
           <summary className="cursor-pointer rounded-md font-medium">
-            {formatCount(unusedColumns.length, "column")} left out
-            <span className="wrap-anywhere mt-1 block font-normal text-caption text-muted-foreground group-open:hidden">
-              {unusedColumns.map(getColumnName).join(", ")}
-            </span>
+            {formatCount(unrecognizedColumns.length, "other column")}
           </summary>
-          {unusedColumns.map(renderColumn)}
+          {unrecognizedColumns.map(renderColumn)}
         </details>
+      ) : null}
+      {unusedColumns.length > 0 ? (
+        <Notice className="mt-3" tone="muted">
+          Left out: {unusedColumns.map(getColumnName).join(", ")}.
+        </Notice>
       ) : null}
       {patientColumns.length > 0 ? (
         <Notice className="mt-3" icon={ShieldCheck} tone="primary">

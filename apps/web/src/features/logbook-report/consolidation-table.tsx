@@ -54,7 +54,7 @@ function CountRow({ label, counts, className }: CountRowProps) {
   return (
     <tr className={cn("break-inside-avoid", className)}>
       <th
-        className="wrap-anywhere min-w-44 border-t px-3 py-2 [font-weight:inherit] print:min-w-36 print:px-1 print:py-1"
+        className="wrap-anywhere min-w-32 border-t px-1 py-2 [font-weight:inherit] xl:px-3 print:px-1 print:py-1"
         scope="row"
       >
         {label}
@@ -62,7 +62,7 @@ function CountRow({ label, counts, className }: CountRowProps) {
       {COUNT_COLUMNS.map((column) => (
         <TableCell
           className={cn(
-            "h-10 text-center print:h-auto print:p-1",
+            "h-10 px-1 text-center print:h-auto print:p-1",
             column.className
           )}
           key={column.field}
@@ -86,6 +86,8 @@ export function ConsolidationTable({
     <Table
       className="print:text-[8pt]"
       label="Procedures by role and supervision"
+      // With no focusable cell, the keyboard could not otherwise scroll the table.
+      tabIndex={0}
     >
       <thead>
         <tr>
@@ -99,7 +101,7 @@ export function ConsolidationTable({
           </TableHead>
           <td colSpan={TOTAL_COLUMNS.length} />
         </tr>
-        <tr className="print:*:px-1 print:*:text-[6.5pt]">
+        <tr className="max-xl:*:px-1 max-xl:*:text-[0.625rem] print:*:px-1 print:*:text-[7pt]">
           <TableHead>Procedure</TableHead>
           {COUNT_COLUMNS.map(({ field, label, className }) => (
             <TableHead

@@ -51,7 +51,7 @@ interface ReportDocumentProps {
 export function ReportDocument({ report, range }: ReportDocumentProps) {
   const currentUser = useCurrentUser();
   return (
-    <article className="flex flex-col gap-6 p-2 print:gap-4 print:p-0 print:text-xs">
+    <article className="flex flex-col gap-6 xl:p-2 print:gap-4 print:p-0 print:text-xs">
       <header className="flex items-start justify-between gap-6">
         <div className="min-w-0">
           <h2 className="mb-1 font-medium font-serif text-section">

@@ -49,7 +49,11 @@ export function AccountMenu() {
           className="shrink-0 rounded-tile p-1.5 transition-colors hover:bg-muted md:mt-auto"
           type="button"
         >
-          <UserRow caption={getRoleLabel(currentUser)} user={currentUser} />
+          <UserRow
+            caption={getRoleLabel(currentUser)}
+            textClassName="max-lg:hidden"
+            user={currentUser}
+          />
         </button>
       }
     >

@@ -9,25 +9,31 @@ function SidebarLink({ to, label, icon: Icon, Badge }: NavigationEntry) {
   return (
     <Link
       activeOptions={{ exact: to === "/", includeSearch: false }}
-      className="flex h-11 shrink-0 items-center gap-3 rounded-field px-3 transition-colors hover:bg-muted aria-[current=page]:bg-primary-soft aria-[current=page]:text-primary"
+      className="relative flex h-11 shrink-0 items-center justify-center gap-3 rounded-field px-3 transition-colors hover:bg-muted aria-[current=page]:bg-primary-soft aria-[current=page]:text-primary"
+      title={label}
       to={to}
     >
       <Icon className="size-4.5 shrink-0" />
-      <span className="flex-1">{label}</span>
-      {Badge ? <Badge /> : null}
+      <span className="flex-1 max-lg:sr-only">{label}</span>
+      {Badge ? (
+        <span className="-top-1 -right-1.5 flex max-lg:absolute max-lg:scale-80">
+          <Badge />
+        </span>
+      ) : null}
     </Link>
   );
 }
 
+/** Narrow windows get icons only. */
 function Sidebar() {
   const currentUser = useCurrentUser();
   const sections = NAVIGATION_SECTIONS.filter((section) =>
     section.isVisible(currentUser)
   );
   return (
-    <aside className="flex shrink-0 gap-5 overflow-auto bg-card p-3.5 max-md:items-center max-md:border-b md:sticky md:top-0 md:h-dvh md:w-54 md:flex-col md:border-r lg:w-58 print:hidden">
-      <div className="shrink-0 px-2 md:pt-2">
-        <Logo />
+    <aside className="flex shrink-0 gap-5 overflow-auto bg-card p-2 max-md:items-center max-md:border-b md:sticky md:top-0 md:h-dvh md:w-18.25 md:flex-col md:border-r lg:w-58 lg:p-3.5 print:hidden">
+      <div className="shrink-0 px-2.5 md:pt-4 lg:pt-2">
+        <Logo nameClassName="max-lg:hidden" />
       </div>
       {sections.map(({ title, entries }) => (
         <nav
@@ -36,7 +42,7 @@ function Sidebar() {
           key={title}
         >
           {sections.length > 1 ? (
-            <p className="px-3 pb-1 text-muted-foreground text-xs max-md:hidden">
+            <p className="px-3 pb-1 text-muted-foreground text-xs max-lg:hidden">
               {title}
             </p>
           ) : null}

@@ -25,6 +25,7 @@ interface CaseEditorProps {
 
 function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
   const [clientId] = useState(() => crypto.randomUUID());
+  const [hasFailed, setHasFailed] = useState(false);
   const form = useCaseForm(caseLog);
   const attachments = useAttachments(caseLog?.media);
   const requestClose = useDiscardGuard(
@@ -39,7 +40,7 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
       };
       return caseLog
         ? updateCase(caseLog, content)
-        : createCase(clientId, content);
+        : createCase(clientId, content, hasFailed);
     },
     async onSuccess(savedCase) {
       if (savedCase) {
@@ -52,8 +53,10 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
         onClose();
       }
     },
-    onError: (error) =>
-      showFormError(form, error, { case_date_in_future: "date" }),
+    onError(error) {
+      setHasFailed(true);
+      showFormError(form, error, { case_date_in_future: "date" });
+    },
     meta: { hasInlineError: true },
   });
 

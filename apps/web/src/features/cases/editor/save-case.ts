@@ -22,10 +22,25 @@ function submitCase(
   });
 }
 
-export function createCase(clientId: string, content: CaseContent) {
-  return submitCase(content, (body) =>
-    apiClient.POST("/cases", { body: { ...body, clientId } })
-  );
+function putCase({ id, version }: CaseLog, body: CaseContent) {
+  return apiClient.PUT("/cases/{case_id}", {
+    params: { path: { case_id: id } },
+    body: { ...body, version },
+  });
+}
+
+/** A failed attempt may have been saved with older values, so a retry also sends content as an edit. */
+export function createCase(
+  clientId: string,
+  content: CaseContent,
+  isRetry: boolean
+) {
+  return submitCase(content, async (body) => {
+    const response = await apiClient.POST("/cases", {
+      body: { ...body, clientId },
+    });
+    return isRetry && response.data ? putCase(response.data, body) : response;
+  });
 }
 
 function listMediaKeys(caseLog: CaseLog): string[] {
@@ -36,20 +51,15 @@ export async function updateCase(
   baseCase: CaseLog,
   content: CaseContent
 ): Promise<CaseLog | null> {
-  const params = { path: { case_id: baseCase.id } };
   try {
-    return await submitCase(content, (body) =>
-      apiClient.PUT("/cases/{case_id}", {
-        params,
-        body: { ...body, version: baseCase.version },
-      })
-    );
+    return await submitCase(content, (body) => putCase(baseCase, body));
   } catch (error) {
     if (!hasErrorCode(error, "case_version_conflict")) {
       throw error;
     }
   }
 
+  const params = { path: { case_id: baseCase.id } };
   const savedCase = await readData(
     apiClient.GET("/cases/{case_id}", { params })
   );
