@@ -32,3 +32,11 @@ export async function chooseRole(
   await page.getByRole("radio", { name: role }).click();
   await getButton(page, "Continue").click();
 }
+
+export async function finishProfileSetup(
+  page: Page,
+  displayName: string
+): Promise<void> {
+  await fillField(page, "Name", displayName);
+  await getButton(page, "Finish").click();
+}

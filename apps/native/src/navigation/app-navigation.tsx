@@ -1,24 +1,21 @@
 import { createStaticNavigation, DefaultTheme } from "@react-navigation/native";
+import { usePromptOnRefusal } from "@/features/verification/use-prompt-on-refusal";
 import { usePalette, useScheme } from "@/lib/theme/theme-scope";
-import { useIsSignedOut } from "./conditions";
 import { RootStack } from "./root-stack";
+import { useDeepLinks } from "./use-deep-links";
 
 const Navigation = createStaticNavigation(RootStack);
 
 export function AppNavigation() {
   const scheme = useScheme();
   const { background, card, foreground, border, primary } = usePalette();
-  // The screen that a deep link's screen is stacked on, so that Back always leads somewhere.
-  const initialRouteName = useIsSignedOut() ? "Welcome" : "Home";
+  const deepLinkProps = useDeepLinks();
+  usePromptOnRefusal();
 
   return (
     <Navigation
+      {...deepLinkProps}
       documentTitle={{ enabled: false }}
-      linking={{
-        enabled: true,
-        prefixes: ["sutura://"],
-        config: { initialRouteName },
-      }}
       theme={{
         ...DefaultTheme,
         dark: scheme === "dark",

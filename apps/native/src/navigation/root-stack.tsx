@@ -24,6 +24,11 @@ import {
   SURGICAL_SESSION_PROVIDER_SCREENS,
   SURGICAL_SESSION_SCREENS,
 } from "@/features/surgical-sessions/screens";
+import {
+  VERIFICATION_PROVIDER_SCREENS,
+  VERIFICATION_SCREENS,
+} from "@/features/verification/screens";
+import { VerificationGuard } from "@/features/verification/verification-prompt";
 import { useIsMember, useIsOnboarding, useIsSignedOut } from "./conditions";
 import { HomeNavigator } from "./home-navigator";
 
@@ -44,6 +49,7 @@ export const RootStack = createNativeStackNavigator({
         ...GROUP_SCREENS,
         ...ORGANIZATION_SCREENS,
         ...MENTOR_SCREENS,
+        ...VERIFICATION_SCREENS,
         ...SUPPORT_SCREENS,
         ...MODERATION_SCREENS,
         ...NOTIFICATION_SCREENS,
@@ -54,7 +60,11 @@ export const RootStack = createNativeStackNavigator({
     },
     VerifiedProvider: {
       if: useIsMember,
+      screenLayout: ({ children }) => (
+        <VerificationGuard>{children}</VerificationGuard>
+      ),
       screens: {
+        ...VERIFICATION_PROVIDER_SCREENS,
         ...GROUP_PROVIDER_SCREENS,
         ...SURGICAL_SESSION_PROVIDER_SCREENS,
         ...CALENDAR_SCREENS,

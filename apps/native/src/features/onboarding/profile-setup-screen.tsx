@@ -2,8 +2,11 @@ import { Button } from "@/components/ui/button";
 import { StepScreen } from "@/components/ui/step-screen";
 import { ProfileFields } from "@/features/profile/profile-fields";
 import { useProfileForm } from "@/features/profile/use-profile-form";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { formatStepNumber } from "./onboarding-steps";
 
 export function ProfileSetupScreen() {
+  const { role } = useCurrentUser();
   const profileForm = useProfileForm();
   return (
     <StepScreen
@@ -15,7 +18,7 @@ export function ProfileSetupScreen() {
           trailingIcon="arrow-right"
         />
       }
-      overline="Step 2 of 2"
+      overline={formatStepNumber("ProfileSetup", role)}
       title="Introduce yourself"
     >
       <ProfileFields profileForm={profileForm} />

@@ -7,24 +7,30 @@ import { StepScreen } from "@/components/ui/step-screen";
 import { Text } from "@/components/ui/text";
 import { useSignOut } from "@/features/auth/use-sign-out";
 import { updateCurrentUser, useCurrentUser } from "@/lib/auth/current-user";
+import { formatStepNumber, listReachedSteps } from "./onboarding-steps";
 import { RoleCard } from "./role-card";
 
 export function RoleChoiceScreen() {
   const navigation = useNavigation();
   const signOut = useSignOut();
-  const [initialRole] = useState(useCurrentUser().role);
-  const [role, setRole] = useState(initialRole);
+  const currentUser = useCurrentUser();
+  const [reachedSteps] = useState(() => listReachedSteps(currentUser));
+  const [role, setRole] = useState(currentUser.role);
+  const hasSubmittedLicence = currentUser.verification !== "none";
   const saveRole = useMutation({
     mutationFn: () => updateCurrentUser({ role }),
-    onSuccess: () => navigation.navigate("ProfileSetup"),
+    onSuccess: () =>
+      navigation.navigate(
+        role === "provider" ? "VerificationSetup" : "ProfileSetup"
+      ),
   });
 
   // Onboarding resumes where it was left.
   useEffect(() => {
-    if (initialRole) {
-      navigation.navigate("ProfileSetup");
+    for (const step of reachedSteps.slice(1)) {
+      navigation.navigate(step);
     }
-  }, [initialRole, navigation]);
+  }, [reachedSteps, navigation]);
 
   return (
     <StepScreen
@@ -40,7 +46,7 @@ export function RoleChoiceScreen() {
           trailingIcon="arrow-right"
         />
       }
-      overline="Step 1 of 2"
+      overline={formatStepNumber("RoleChoice", role)}
       title="How will you take part?"
     >
       <View aria-label="Role" className="gap-3" role="radiogroup">
@@ -51,16 +57,20 @@ export function RoleChoiceScreen() {
           onSelect={() => setRole("provider")}
           title="Provider"
         />
-        <RoleCard
-          description="You study, fund or champion surgery. Post, follow, chat and join groups."
-          icon="heart"
-          isSelected={role === "supporter"}
-          onSelect={() => setRole("supporter")}
-          title="Supporter"
-        />
+        {hasSubmittedLicence ? null : (
+          <RoleCard
+            description="You study, fund or champion surgery. Post, follow, chat and join groups."
+            icon="heart"
+            isSelected={role === "supporter"}
+            onSelect={() => setRole("supporter")}
+            title="Supporter"
+          />
+        )}
       </View>
       <Text className="text-center" color="muted-foreground" variant="caption">
-        A Supporter can become a Provider later.
+        {hasSubmittedLicence
+          ? "You’ve sent your licence, so you’re joining as a Provider."
+          : "A Supporter can become a Provider later."}
       </Text>
     </StepScreen>
   );

@@ -1,7 +1,9 @@
 import { ProfileSetupScreen } from "./profile-setup-screen";
 import { RoleChoiceScreen } from "./role-choice-screen";
+import { VerificationSetupScreen } from "./verification-setup-screen";
 
 export const ONBOARDING_SCREENS = {
   RoleChoice: { screen: RoleChoiceScreen },
+  VerificationSetup: { screen: VerificationSetupScreen },
   ProfileSetup: { screen: ProfileSetupScreen },
 };

@@ -31,7 +31,8 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError(error, _variables, _result, mutation) {
-      if (!mutation.meta?.hasInlineError) {
+      const opensPrompt = hasErrorCode(error, "verification_required");
+      if (!(mutation.meta?.hasInlineError || opensPrompt)) {
         showErrorToast(error);
       }
     },
