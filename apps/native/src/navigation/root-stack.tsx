@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { SheetHost } from "@/components/ui/sheet";
+import { ACCOUNT_SCREENS } from "@/features/account/screens";
 import { AUTH_SCREENS } from "@/features/auth/screens";
 import { CALENDAR_SCREENS } from "@/features/calendar/screens";
 import { CASE_REVIEW_SCREENS } from "@/features/case-reviews/screens";
@@ -45,6 +46,7 @@ export const RootStack = createNativeStackNavigator({
         Home: HomeNavigator,
         ...POST_SCREENS,
         ...PROFILE_SCREENS,
+        ...ACCOUNT_SCREENS,
         ...MEDIA_SCREENS,
         ...GROUP_SCREENS,
         ...ORGANIZATION_SCREENS,

@@ -5,8 +5,10 @@ import pytest
 
 from sutura.audit.models import AuditEvent
 from sutura.notifications.models import Notification
+from sutura.surgical_sessions.models import SurgicalSession
 from sutura.users.models import User
 from tests.helpers.http import build_auth_headers, get_error
+from tests.helpers.surgical_sessions import create_session
 
 EVENTS_BY_ACTION = {
     "approve": "verification_approved",
@@ -82,6 +84,15 @@ async def test_approving_own_request_returns_403(api):
     response = await api.decide_request(await api.create_request(api.reviewer), "approve")
 
     assert get_error(response) == (403, "forbidden")
+
+
+async def test_revocation_cancels_future_sessions(api, factory, applicant):
+    request = await create_decided_request(api, applicant, "approve")
+    await create_session(factory, applicant, [await factory.create_user()])
+
+    await api.decide_request(request, "revoke")
+
+    assert [session.status for session in await factory.list_rows(SurgicalSession)] == ["cancelled"]
 
 
 async def test_revocation_withdraws_the_mentoring_offer(api, factory, applicant):

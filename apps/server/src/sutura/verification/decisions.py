@@ -9,6 +9,7 @@ from sutura.clock import get_current_time
 from sutura.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from sutura.notifications.models import NotificationKind
 from sutura.notifications.service import notify_users
+from sutura.surgical_sessions.service import cancel_hosted_sessions
 from sutura.users.models import User, VerificationStatus
 from sutura.verification.models import VerificationRequest, VerificationRequestStatus
 
@@ -74,3 +75,4 @@ async def revoke_request(
     await db_session.execute(
         update(User).where(User.id == request.user_id).values(is_open_to_mentoring=False)
     )
+    await cancel_hosted_sessions(db_session, request.user_id)
