@@ -1,5 +1,6 @@
 import { CountBadge } from "@/components/ui/tag";
+import { useTicketSummary } from "./ticket-queries";
 
 export function SupportBadge() {
-  return <CountBadge count={undefined} />;
+  return <CountBadge count={useTicketSummary()?.openCount} />;
 }

@@ -1,5 +1,6 @@
 import { CountBadge } from "@/components/ui/tag";
+import { useVerificationSummary } from "./review-queries";
 
 export function VerificationsBadge() {
-  return <CountBadge count={undefined} />;
+  return <CountBadge count={useVerificationSummary()?.pendingCount} />;
 }

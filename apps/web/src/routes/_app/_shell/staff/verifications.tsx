@@ -1,8 +1,16 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { z } from "zod";
+import { VerificationsPage } from "@/features/verification/verifications-page";
+import { buildOptionalParam, textParamSchema } from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/staff/verifications")({
-  component: () => (
-    <PageHeader overline="Staff console" title="Verifications" />
-  ),
+  validateSearch: z.object({
+    status: buildOptionalParam(z.enum(["pending", "verified", "rejected"])),
+    flag: buildOptionalParam(
+      z.enum(["duplicate", "mismatch", "not_checked", "resubmitted", "match"])
+    ),
+    q: textParamSchema,
+    id: buildOptionalParam(z.guid()),
+  }),
+  component: VerificationsPage,
 });

@@ -1,0 +1,78 @@
+import { getMediaUrl } from "@sutura/domain/media";
+import { listTicketMessages, SUPPORT_TEAM_NAME } from "@sutura/domain/support";
+import { formatDateTime } from "@sutura/domain/time";
+import { AuthenticatedImage } from "@/components/ui/authenticated-image";
+import { presentDialog } from "@/components/ui/confirm";
+import { Dialog } from "@/components/ui/dialog";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { cn } from "@/lib/class-names";
+import type { StaffTicket } from "./ticket-queries";
+
+function ScreenshotButton({ url }: { url: string }) {
+  function enlargeScreenshot() {
+    presentDialog((close) => (
+      <Dialog className="max-w-3xl" onClose={close} title="Screenshot">
+        <AuthenticatedImage
+          alt="Screenshot"
+          className="h-[78dvh] w-full object-contain"
+          url={url}
+        />
+      </Dialog>
+    ));
+  }
+
+  return (
+    <button
+      className="overflow-hidden rounded-tile border bg-muted"
+      onClick={enlargeScreenshot}
+      type="button"
+    >
+      <AuthenticatedImage
+        alt="Open screenshot"
+        className="h-44 min-w-24 max-w-72 object-contain"
+        url={url}
+      />
+    </button>
+  );
+}
+
+export function TicketThread({ ticket }: { ticket: StaffTicket }) {
+  const { timezone } = useCurrentUser();
+  return (
+    // A reversed column starts scrolled to the latest message.
+    <div className="flex min-h-0 flex-1 flex-col-reverse overflow-y-auto">
+      <ol aria-label="Messages" className="mb-auto flex flex-col gap-4 p-1">
+        {listTicketMessages(ticket).map(({ id, by, text, at, screenshot }) => (
+          <li
+            className={cn(
+              "flex max-w-4/5 flex-col gap-1.5",
+              by === "staff" ? "items-end self-end" : "items-start"
+            )}
+            key={id}
+          >
+            <p className="px-1 text-muted-foreground text-xs">
+              <bdi>
+                {by === "staff" ? SUPPORT_TEAM_NAME : ticket.user.displayName}
+              </bdi>{" "}
+              · {formatDateTime(at, timezone)}
+            </p>
+            <p
+              className={cn(
+                "wrap-anywhere whitespace-pre-wrap rounded-tile px-4 py-3 leading-relaxed",
+                by === "staff"
+                  ? "bg-primary text-primary-foreground"
+                  : "bg-muted"
+              )}
+              dir="auto"
+            >
+              {text}
+            </p>
+            {screenshot ? (
+              <ScreenshotButton url={getMediaUrl(screenshot.key)} />
+            ) : null}
+          </li>
+        ))}
+      </ol>
+    </div>
+  );
+}

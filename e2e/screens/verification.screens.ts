@@ -1,0 +1,93 @@
+import { expect } from "@playwright/test";
+import { getSeededCredentials } from "../../dev/logins";
+import { getSeededAccount } from "../helpers/accounts";
+import { getButton, getVisibleText } from "../helpers/actions";
+import { captureScreen } from "../helpers/capture";
+import { test } from "../helpers/fixtures";
+import {
+  chooseRole,
+  confirmRegistration,
+  startRegistration,
+} from "../helpers/registration";
+import { fillVerificationForm } from "../helpers/verification";
+
+const LOGINS_BY_STATUS = {
+  pending: "pending",
+  verified: "provider",
+  rejected: "viktor",
+};
+
+for (const [status, login] of Object.entries(LOGINS_BY_STATUS)) {
+  test(`verification ${status}`, async ({ openPhone }) => {
+    const page = await openPhone(
+      await getSeededAccount(login),
+      "/verification"
+    );
+    await expect(getVisibleText(page, "Legal name")).toBeVisible();
+    await captureScreen(page, `verification-${status}`);
+  });
+}
+
+test("verification prompt and form", async ({ openPhone }) => {
+  const page = await openPhone(
+    await getSeededAccount("supporter"),
+    "/calendar"
+  );
+  await expect(getButton(page, "Get verified")).toBeVisible();
+  await captureScreen(page, "verification-prompt");
+
+  await getButton(page, "Get verified").click();
+  await expect(getButton(page, "Submit for review")).toBeVisible();
+  await captureScreen(page, "verification-form");
+  await getButton(page, "Submit for review").click();
+  await getVisibleText(page, "Add a photo or PDF")
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, "verification-form-invalid");
+});
+
+test("verification in onboarding", async ({ openPhone }) => {
+  const page = await openPhone(null);
+  await confirmRegistration(page, await startRegistration(page));
+  await chooseRole(page, "Provider");
+  await expect(getButton(page, "Skip for now")).toBeVisible();
+  await captureScreen(page, "verification-setup");
+
+  await fillVerificationForm(page, "1999999968");
+  await getButton(page, "Submit for review").click();
+  await expect(getButton(page, "Continue")).toBeVisible();
+  await captureScreen(page, "verification-setup-submitted");
+});
+
+test("verification queue", async ({ openWeb }) => {
+  const page = await openWeb(
+    getSeededCredentials("staff"),
+    "/staff/verifications"
+  );
+  const licencePage = page
+    .getByLabel("Licence document")
+    .locator("canvas, img");
+  await expect(licencePage).toBeVisible();
+  await captureScreen(page, "verifications");
+
+  await page.getByRole("button", { name: "Farah Rahman" }).click();
+  await expect(page.getByAltText("Photo of the licence")).toBeVisible();
+  await page.keyboard.type("tttz");
+  await captureScreen(page, "verifications-photo");
+
+  await page.getByRole("button", { name: "Peter Otieno" }).click();
+  await expect(page.getByText("The same number")).toBeVisible();
+  await getButton(page, "Reject with reason").click();
+  await captureScreen(page, "verifications-reject");
+  await getButton(page, "Cancel").click();
+
+  await page.setViewportSize({ width: 768, height: 1150 });
+  await page.getByRole("radio", { name: "Verified" }).click();
+  await expect(getButton(page, "Revoke verification")).toBeVisible();
+  await expect(licencePage).toBeVisible();
+  await captureScreen(page, "verifications-verified-768");
+
+  await page.getByRole("searchbox").fill("nobody");
+  await expect(page.getByText("No results")).toBeVisible();
+  await captureScreen(page, "verifications-empty-768");
+});

@@ -1,0 +1,74 @@
+import { expect } from "@playwright/test";
+import { readData } from "@sutura/api/client";
+import { createAccount } from "../helpers/accounts";
+import {
+  chooseFiles,
+  fillField,
+  getButton,
+  getVisibleText,
+} from "../helpers/actions";
+import { createPhoto } from "../helpers/files";
+import { test } from "../helpers/fixtures";
+import { createStaffAccount } from "../helpers/verification";
+
+test("acceptance 11: a submitted ticket is listed as open, and as answered after a staff reply", async ({
+  openPhone,
+  openWeb,
+}) => {
+  const member = await createAccount({ displayName: "Chikondi Banda" });
+  const message = `Mail to ${member.email} arrives late.`;
+  const phonePage = await openPhone(member, "/support");
+
+  await getButton(phonePage, "New ticket").click();
+  await fillField(phonePage, "Message", message);
+  await chooseFiles(phonePage, "Add a screenshot", await createPhoto());
+  await expect(getButton(phonePage, "Remove photo 1")).toBeVisible();
+  await getButton(phonePage, "Send ticket").click();
+  const ticketCard = phonePage.getByRole("button", { name: message });
+  await expect(ticketCard).toContainText("Open");
+
+  const staffPage = await openWeb(await createStaffAccount(), "/staff/support");
+  await staffPage.getByRole("button", { name: message }).click();
+  await expect(staffPage.getByAltText("Open screenshot")).toHaveJSProperty(
+    "naturalWidth",
+    1200
+  );
+  await fillField(staffPage, "Reply", "We have fixed the delay.");
+  await getButton(staffPage, "Send reply").click();
+  await expect(staffPage.getByText("Reply sent")).toBeVisible();
+
+  await phonePage.reload();
+  await expect(ticketCard).toContainText("Answered");
+  await expect(ticketCard).toContainText("We have fixed the delay.");
+});
+
+test("a member's reply reopens a ticket that staff closed", async ({
+  openPhone,
+  openWeb,
+}) => {
+  const member = await createAccount({ displayName: "Chikondi Banda" });
+  const ticket = await readData(
+    member.api.POST("/support-tickets", {
+      body: {
+        clientId: crypto.randomUUID(),
+        type: "help",
+        message: "How do I join a group?",
+      },
+    })
+  );
+  const staffPage = await openWeb(
+    await createStaffAccount(),
+    `/staff/support?id=${ticket.id}`
+  );
+  await getButton(staffPage, "Close ticket").click();
+  await expect(staffPage.getByText("Ticket closed.")).toBeVisible();
+  const phonePage = await openPhone(member, `/support/${ticket.id}`);
+  await expect(
+    getVisibleText(phonePage, "This ticket is closed.")
+  ).toBeVisible();
+
+  await fillField(phonePage, "Write a reply", "I still can’t find it.");
+  await getButton(phonePage, "Send").click();
+
+  await expect(phonePage.getByText("Open", { exact: true })).toBeVisible();
+});
