@@ -90,7 +90,7 @@ export function formatTimeRange(span: TimeSpan, timeZone: string): string {
   return `${formatCalendarDate(start.date, "EEE d MMM")}, ${start.time} – ${endText}`;
 }
 
-/** Returns "at 15:20", "tomorrow at 15:20" or "Tue 12 Jan at 15:20". */
+/** Returns "at 15:20", "tomorrow at 15:20" or "12 Jan at 15:20". */
 function formatUpcomingTime(
   instant: Instant,
   timeZone: string,
@@ -104,7 +104,7 @@ function formatUpcomingTime(
   if (dayCount === 0) {
     return `at ${time}`;
   }
-  return `${dayCount === 1 ? "tomorrow" : formatCalendarDate(date, "EEE d MMM")} at ${time}`;
+  return `${dayCount === 1 ? "tomorrow" : formatCalendarDate(date, "d MMM")} at ${time}`;
 }
 
 export function formatJoinOpening(

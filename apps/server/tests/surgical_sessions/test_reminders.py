@@ -55,6 +55,14 @@ async def test_cancelled_session_has_no_reminder(client, context, host, session)
     assert await deliver_reminders(context, days=3, minutes=-14) == []
 
 
+async def test_cancellation_discards_an_undelivered_reminder(client, context, host, session):
+    with advance_clock(days=3, minutes=-14):
+        await record_session_reminders(context)
+        await cancel_session(client, host, session)
+
+        assert await deliver_pushes(context) == []
+
+
 async def test_declined_invitee_is_not_reminded(client, context, invitee, session):
     await reply_to_session(client, invitee, session, "declined")
 

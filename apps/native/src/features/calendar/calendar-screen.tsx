@@ -3,6 +3,7 @@ import { formatZone } from "@sutura/domain/time";
 import { useState } from "react";
 import { View } from "react-native";
 import { showActionSheet } from "@/components/ui/action-sheet";
+import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -26,22 +27,23 @@ export function CalendarScreen() {
   const [view, setView] = useState("month");
   // Until the user picks a date, the selection follows today across midnight.
   const [pickedDate, setPickedDate] = useState<string>();
+  const selectedDate = (view === "month" && pickedDate) || today;
 
   function chooseEntryKind() {
-    const date = (view === "month" && pickedDate) || today;
     showActionSheet("Add to your calendar", [
       {
         icon: "video",
         label: "Surgical session",
         onPress: () =>
           navigation.navigate("NewSession", {
-            date: date < today ? today : date,
+            date: selectedDate < today ? today : selectedDate,
           }),
       },
       {
         icon: "lock",
         label: "Private event",
-        onPress: () => navigation.navigate("NewCalendarEvent", { date }),
+        onPress: () =>
+          navigation.navigate("NewCalendarEvent", { date: selectedDate }),
       },
     ]);
   }
@@ -50,13 +52,23 @@ export function CalendarScreen() {
     <Screen>
       <TabHeader
         action={
-          <IconButton
-            icon="plus"
-            isDisabled={!isOnline}
-            label="New session or event"
-            onPress={chooseEntryKind}
-            variant="primary"
-          />
+          <View className="flex-row items-center">
+            {selectedDate === today ? null : (
+              <Button
+                isCompact
+                label="Today"
+                onPress={() => setPickedDate(undefined)}
+                variant="link"
+              />
+            )}
+            <IconButton
+              icon="plus"
+              isDisabled={!isOnline}
+              label="New session or event"
+              onPress={chooseEntryKind}
+              variant="primary"
+            />
+          </View>
         }
         overline={formatZone(new Date(), timezone, " · ")}
         title="Calendar"
@@ -73,7 +85,7 @@ export function CalendarScreen() {
         <MonthView
           onAdd={chooseEntryKind}
           onSelect={setPickedDate}
-          selectedDate={pickedDate ?? today}
+          selectedDate={selectedDate}
         />
       ) : (
         <AgendaView />

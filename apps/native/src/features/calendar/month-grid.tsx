@@ -2,7 +2,6 @@ import { formatCount } from "@sutura/domain/text";
 import { formatCalendarDate } from "@sutura/domain/time";
 import { clsx } from "clsx";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
@@ -81,7 +80,6 @@ export function MonthGrid({
 }: MonthGridProps) {
   const today = useToday();
   const monthStart = getMonthStart(selectedDate);
-  const isCurrentMonth = monthStart === getMonthStart(today);
   const weeks = listMonthWeeks(monthStart);
 
   function selectMonth(monthOffset: number) {
@@ -95,14 +93,7 @@ export function MonthGrid({
         <Text aria-live="polite" className="flex-1" variant="section">
           {formatCalendarDate(monthStart, "MMMM yyyy")}
         </Text>
-        {isCurrentMonth ? null : (
-          <Button
-            isCompact
-            label="Today"
-            onPress={() => onSelect(today)}
-            variant="link"
-          />
-        )}
+
         <IconButton
           icon="chevron-left"
           label="Previous month"

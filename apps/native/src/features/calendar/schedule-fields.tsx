@@ -1,11 +1,13 @@
 import { getEndTime } from "@sutura/domain/surgical-sessions";
 import { formatTime, formatZone } from "@sutura/domain/time";
 import { isValid } from "date-fns";
+import { useEffect } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { DateField } from "@/components/ui/date-field";
 import { Field } from "@/components/ui/field";
 import { FormTextField } from "@/components/ui/text-field";
+import { showToast } from "@/components/ui/toast";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { getTimeSpan, type ScheduleValues } from "./schedule-values";
 
@@ -29,6 +31,13 @@ export function ScheduleFields() {
     timezone
   );
   const endTime = getEndTime(span);
+
+  // A picker cannot take focus, so the form does not scroll to its error.
+  useEffect(() => {
+    if (fieldState.error?.message) {
+      showToast(fieldState.error.message, "destructive");
+    }
+  }, [fieldState.error]);
 
   return (
     <>

@@ -45,9 +45,9 @@ export function InviteesField() {
 
   return (
     <Field
-      counter={`${participantCount} of ${MAX_PARTICIPANT_COUNT}`}
+      counter={`${participantCount} of ${MAX_PARTICIPANT_COUNT} people`}
       error={fieldState.error?.message}
-      hint="You can invite anyone on Sutura."
+      hint="Invite anyone on Sutura."
       label="Invitees"
     >
       <View>

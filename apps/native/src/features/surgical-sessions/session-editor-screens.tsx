@@ -17,6 +17,7 @@ import {
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { GroupField } from "./group-field";
 import { InviteesField } from "./invitees-field";
 import { SESSION_LIMITS } from "./session-form-values";
 import { useSessionQuery } from "./session-queries";
@@ -68,6 +69,7 @@ function SessionForm(options: SessionFormOptions) {
           />
         ) : null}
         <InviteesField />
+        <GroupField />
       </ScrollScreen>
     </FormProvider>
   );

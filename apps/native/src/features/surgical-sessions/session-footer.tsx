@@ -48,7 +48,7 @@ export function SessionFooter({ session }: { session: SurgicalSession }) {
             : openLabel
         }
         onPress={() =>
-          navigation.navigate("SessionDetail", { sessionId: session.id })
+          navigation.navigate("LiveSession", { sessionId: session.id })
         }
       />
     );

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { API_PATH_PREFIX } from "@sutura/api/client";
 import {
   formatTimeRange,
@@ -49,6 +50,7 @@ export function SessionOverview({
   status,
   isActive,
 }: SessionOverviewProps) {
+  const navigation = useNavigation();
   const { timezone } = useCurrentUser();
   const { groupId, groupName } = session;
 
@@ -73,7 +75,9 @@ export function SessionOverview({
         />
         {groupId && groupName ? (
           <ListRow
+            hasChevron
             leading={<IconTile icon="users" tone="info" />}
+            onPress={() => navigation.navigate("Group", { groupId })}
             subtitle="Group"
             title={groupName}
           />

@@ -38,7 +38,7 @@ export function UpcomingSessionBanner() {
   const attendance =
     session.ownResponse === "pending" && !isJoinOpen
       ? "Reply needed"
-      : `${session.participantCount} attending`;
+      : `${session.participantCount}\u00a0attending`;
   return (
     <View
       aria-label="Upcoming session"
@@ -54,7 +54,7 @@ export function UpcomingSessionBanner() {
               isDisabled={!isOnline}
               label="Join"
               onPress={() =>
-                navigation.navigate("SessionDetail", { sessionId: session.id })
+                navigation.navigate("LiveSession", { sessionId: session.id })
               }
             />
           ) : null

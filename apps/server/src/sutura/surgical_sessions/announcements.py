@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.clock import get_current_time
 from sutura.notifications.models import Notification, NotificationKind
 from sutura.notifications.service import notify_users
+from sutura.push.models import PendingPush
 from sutura.realtime.events import SessionUpdatedEvent
 from sutura.realtime.publisher import queue_event
 from sutura.surgical_sessions.models import SessionInvite, SessionMail, SessionMailKind, SurgicalSession
@@ -24,6 +25,14 @@ async def publish_session_update(db_session: AsyncSession, session: SurgicalSess
         select(SessionInvite.user_id).where(SessionInvite.session_id == session.id)
     )
     queue_event(db_session, [session.host_id, *invitee_ids], SessionUpdatedEvent(session_id=session.id))
+
+
+async def discard_pending_reminders(db_session: AsyncSession, session: SurgicalSession) -> None:
+    # A locked push is being sent, and waiting for it would let the relay delay the request.
+    push_ids = (
+        select(PendingPush.id).where(PendingPush.target_id == session.id).with_for_update(skip_locked=True)
+    )
+    await db_session.execute(delete(PendingPush).where(PendingPush.id.in_(push_ids)))
 
 
 def record_mails(

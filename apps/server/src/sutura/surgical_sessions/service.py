@@ -12,7 +12,11 @@ from sutura.groups.models import Group
 from sutura.groups.visibility import select_joined_group_ids
 from sutura.live_sessions.rooms import queue_room_closure
 from sutura.patient_identifiers.service import require_no_identifiers
-from sutura.surgical_sessions.announcements import notify_invitees, publish_session_update
+from sutura.surgical_sessions.announcements import (
+    discard_pending_reminders,
+    notify_invitees,
+    publish_session_update,
+)
 from sutura.surgical_sessions.invites import add_invitees, list_invitee_ids, remove_invitees, reset_responses
 from sutura.surgical_sessions.models import SessionInvite, SessionMailKind, SessionStatus, SurgicalSession
 from sutura.surgical_sessions.schemas import SessionCreateRequest, SessionUpdateRequest
@@ -90,6 +94,7 @@ async def reset_for_new_start(db_session: AsyncSession, session: SurgicalSession
     session.status = SessionStatus.SCHEDULED
     session.reminded_at = None
     await reset_responses(db_session, session)
+    await discard_pending_reminders(db_session, session)
     await queue_room_closure(db_session, session.id)
 
 
@@ -148,4 +153,5 @@ async def apply_cancellation(db_session: AsyncSession, session: SurgicalSession)
     invitee_ids = await list_invitee_ids(db_session, session, IS_ATTENDING)
     await notify_invitees(db_session, session, invitee_ids, SessionMailKind.CANCELLED)
     await publish_session_update(db_session, session)
+    await discard_pending_reminders(db_session, session)
     await queue_room_closure(db_session, session.id)
