@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { getSeededCredentials } from "../../dev/logins";
-import { getSeededAccount } from "../helpers/accounts";
+import { createAccount, getSeededAccount } from "../helpers/accounts";
 import { fillField, getButton, getVisibleText } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
@@ -99,4 +99,29 @@ test("organizations in the staff console", async ({ openWeb }) => {
     "ownerless-groups",
     "Theatre Equipment Repair"
   );
+});
+
+test("mentors", async ({ openPhone }) => {
+  const page = await openPhone(await getSeededAccount("provider"), "/mentors");
+  await captureLoadedScreen(page, "mentors", "Anna Müller");
+  await getButton(page, "Filters").click();
+  await getButton(page, "Specialty: Choose").click();
+  await page.getByRole("radio", { name: "Breast surgery" }).click();
+  await captureScreen(page, "mentor-filters");
+  await getButton(page, "Show mentors").click();
+  await captureLoadedScreen(page, "mentors-empty", "No mentors match");
+  await getButton(page, "Offer to mentor").click();
+  await captureLoadedScreen(page, "profile-mentoring", "English");
+});
+
+test("first group", async ({ openPhone }) => {
+  const page = await openPhone(
+    await createAccount({ displayName: "Ruth Mwale" }),
+    "/groups"
+  );
+  await captureLoadedScreen(page, "groups-empty", "Surgical Skills Lab");
+  await getButton(page, "Back").click();
+  await captureLoadedScreen(page, "feed-suggestions", "Surgical Skills Lab");
+  await getButton(page, "Join Surgical Skills Lab").click();
+  await captureLoadedScreen(page, "feed-group-post", "This month’s drill");
 });

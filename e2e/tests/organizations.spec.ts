@@ -8,6 +8,7 @@ import {
 } from "../helpers/actions";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
+import { createGroup } from "../helpers/groups";
 
 const ORGANIZATION_NAME = "Zomba Mission Hospital";
 
@@ -75,5 +76,47 @@ test("a joined organization appears in the user's list", async ({
   await page.getByRole("radio", { name: "Organizations" }).click();
   await expect(
     page.getByRole("button", { name: "Lakeside Teaching Hospital" })
+  ).toBeVisible();
+});
+
+test("staff assign an owner to the group of a suspended member", async ({
+  openPhone,
+  openWeb,
+}) => {
+  const owner = await createAccount({
+    displayName: "Chikondi Banda",
+    verification: "verified",
+  });
+  const successor = await createAccount({
+    displayName: "Limbani Tembo",
+    verification: "verified",
+  });
+  const staffUser = await createAccount({
+    displayName: "Sam Rivera",
+    isStaff: true,
+  });
+  await createGroup(owner, { name: "Burns Outreach", visibility: "private" });
+  await staffUser.api.PUT("/staff/members/{user_id}/suspension", {
+    params: { path: { user_id: owner.userId } },
+  });
+  const consolePage = await openWeb(
+    staffUser,
+    "/staff/organizations?view=groups"
+  );
+
+  await getButton(
+    consolePage.getByRole("row", { name: "Burns Outreach" }),
+    "Assign an owner"
+  ).click();
+  await consolePage.getByRole("searchbox").fill("limbani tem");
+  await getButton(consolePage, "Choose Limbani Tembo").click();
+  await getButton(consolePage, "Make owner").click();
+  await expect(
+    getVisibleText(consolePage, "Owner assigned.").first()
+  ).toBeVisible();
+
+  const page = await openPhone(successor, "/groups");
+  await expect(
+    page.getByRole("button", { name: "Burns Outreach" })
   ).toBeVisible();
 });

@@ -1,1 +1,5 @@
-export const MENTOR_SCREENS = {};
+import { MentorsScreen } from "./mentors-screen";
+
+export const MENTOR_SCREENS = {
+  Mentors: { screen: MentorsScreen, linking: "mentors" },
+};
