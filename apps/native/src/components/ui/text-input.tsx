@@ -22,6 +22,7 @@ export function TextInput({
   isInvalid,
   isRound,
   className,
+  style,
   onFocus,
   onBlur,
   ...inputProps
@@ -46,7 +47,7 @@ export function TextInput({
       {leading}
       <NativeTextInput
         className={clsx(
-          "min-h-12 min-w-0 flex-1 py-3 font-sans text-[15px] text-foreground outline-none placeholder:text-muted-foreground",
+          "min-h-12 min-w-0 flex-1 py-3 font-sans text-[15px] outline-none",
           className
         )}
         keyboardAppearance={useScheme()}
@@ -60,6 +61,7 @@ export function TextInput({
         }}
         placeholderTextColor={palette["muted-foreground"]}
         selectionColor={palette.accent}
+        style={[{ color: palette.foreground }, style]}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         {...inputProps}
       />
