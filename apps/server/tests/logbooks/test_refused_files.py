@@ -5,6 +5,7 @@ import pytest
 
 from sutura.logbooks.spreadsheets.sheets import MAX_CASE_ROW_COUNT, MAX_FILE_SIZE_BYTES, SizeLimitError
 from sutura.logbooks.spreadsheets.xlsx_reader import read_workbook
+from sutura.logbooks.spreadsheets.xlsx_writer import build_workbook
 from tests.helpers.files import create_jpeg
 from tests.helpers.http import get_error
 from tests.helpers.logbooks import create_csv, create_xlsx, post_logbook, preview_logbook
@@ -64,6 +65,13 @@ async def test_file_is_refused_with_its_reason(client, owner, file_name):
 def test_oversized_worksheet_is_refused(variant_name):
     with pytest.raises(SizeLimitError):
         read_workbook(create_workbook_with_rows(OVERSIZED_ROWS_XML[variant_name]))
+
+
+def test_workbook_that_repeats_a_long_shared_string_is_refused():
+    rows = [["Date", "Notes"], *[["2026-01-08", "a" * 30_000]] * 400]
+
+    with pytest.raises(SizeLimitError):
+        read_workbook(build_workbook(iter(rows)))
 
 
 def test_logbook_at_the_row_limit_is_accepted():

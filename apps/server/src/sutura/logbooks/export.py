@@ -95,8 +95,9 @@ async def export_cases(
 ) -> bytes:
     is_csv = export_format == ExportFormat.CSV
     encode_rows = encode_csv if is_csv else encode_json_lines
+    output = io.BytesIO()
     # Excel reads a CSV file as UTF-8 only when it starts with a byte-order mark.
-    chunks = [codecs.BOM_UTF8 if is_csv else b"", encode_rows([HEADER])]
+    output.writelines([codecs.BOM_UTF8 if is_csv else b"", encode_rows([HEADER])])
 
     result = await db_session.stream(
         SELECT_EXPORTED_COLUMNS.outerjoin(
@@ -104,11 +105,8 @@ async def export_cases(
         ).where(*conditions)
     )
     async for rows in result.partitions(BATCH_SIZE):
-        chunks.append(
-            await asyncio.to_thread(encode_rows, (format_cells(cipher, owner, row) for row in rows))
-        )
+        output.write(await asyncio.to_thread(encode_rows, (format_cells(cipher, owner, row) for row in rows)))
 
     record_audit_event(db_session, AuditAction.CASES_EXPORTED, actor_id=owner.id)
     await commit_transaction(db_session)
-    content = b"".join(chunks)
-    return content if is_csv else await write_workbook(content)
+    return output.getvalue() if is_csv else await write_workbook(output.getvalue())

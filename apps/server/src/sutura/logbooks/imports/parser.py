@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
@@ -25,6 +26,7 @@ from sutura.logbooks.spreadsheets.sheets import SheetRow
 from sutura.patient_identifiers.detector import find_patient_identifiers
 
 MAX_EXCERPT_LENGTH = 60
+IDENTIFIER_CACHE_SIZE = 4096
 
 RowTexts = dict[str, str]
 # The field, what is wrong with it, and the text concerned.
@@ -75,6 +77,8 @@ class LogbookParser:
         }
         self._today = today
         self._is_confirmed = options.confirm_no_identifiers
+        # Procedures, supervisors and hospitals repeat throughout a logbook.
+        self._find_identifiers = lru_cache(IDENTIFIER_CACHE_SIZE)(find_patient_identifiers)
         self._header_terms = [normalize_header(column.header) for column in table.columns]
 
         date_texts = dict.fromkeys(table.list_cells(ImportField.DATE))
@@ -148,7 +152,7 @@ class LogbookParser:
         if fields.date > self._today:
             yield ImportField.DATE, RowProblemCode.FUTURE_DATE, fields.date.isoformat()
         for field, text in fields.get_free_texts().items():
-            matches = find_patient_identifiers(text) if text else []
+            matches = self._find_identifiers(text)
             match = max(matches, key=lambda match: match.is_definite, default=None)
             if match and match.is_definite:
                 yield field, RowProblemCode.DEFINITE_IDENTIFIER, text[match.start : match.end]

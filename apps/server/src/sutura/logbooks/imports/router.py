@@ -46,7 +46,7 @@ async def read_uploaded_logbook(
     await commit_transaction(db_session)
     await context.rate_limiter.enforce_limit(UPLOAD_LIMIT, current_user.id)
     options = options or ImportOptions()
-    table = await asyncio.to_thread(build_table, await read_sheets(await file.read()), options)
+    table = await asyncio.to_thread(build_table, await read_sheets(file), options)
     return await asyncio.to_thread(LogbookParser, table, options, get_local_date(current_user))
 
 

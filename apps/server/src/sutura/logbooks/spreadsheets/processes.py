@@ -4,22 +4,27 @@ The API process then holds neither their 35 MiB nor a file's parse tree, and a t
 """
 
 import asyncio
+import os
+import signal
 import subprocess
 import sys
+from collections import defaultdict
 from concurrent.futures import ThreadPoolExecutor
+from typing import BinaryIO
 
+from fastapi import UploadFile
 from pydantic_core import from_json
 
 from sutura.errors import ContentTooLargeError, ErrorCode, InvalidInputError
 from sutura.logbooks.spreadsheets.sheets import (
     MAX_CASE_ROW_COUNT,
     MAX_FILE_SIZE_BYTES,
+    PROCESS_TIMEOUT_SECONDS,
     ReaderExitCode,
     Sheet,
     SheetRow,
 )
 
-PROCESS_TIMEOUT_SECONDS = 60
 ZIP_SIGNATURE = b"PK\x03\x04"
 
 # The pool's size bounds the number of concurrent processes.
@@ -34,35 +39,42 @@ class LogbookTooLargeError(ContentTooLargeError):
         )
 
 
-async def run_module(module_name: str, standard_input: bytes) -> bytes:
+def build_command(module_name: str) -> list[str]:
     # openpyxl's warnings quote cell values, which must stay out of the logs.
-    command = [sys.executable, "-W", "ignore", "-m", f"{__package__}.{module_name}"]
-    return await asyncio.get_running_loop().run_in_executor(
-        process_executor,
-        lambda: subprocess.check_output(command, input=standard_input, timeout=PROCESS_TIMEOUT_SECONDS),
-    )
+    return [sys.executable, "-W", "ignore", "-m", f"{__package__}.{module_name}"]
 
 
-async def read_sheets(content: bytes) -> list[Sheet]:
-    """Return the non-empty sheets of a CSV or XLSX file. Its content decides the format, not its name."""
-    if len(content) > MAX_FILE_SIZE_BYTES:
+def run_reader_process(file: BinaryIO) -> list[Sheet]:
+    is_workbook = os.pread(file.fileno(), len(ZIP_SIGNATURE), 0) == ZIP_SIGNATURE
+    command = build_command("xlsx_reader" if is_workbook else "csv_reader")
+    rows_by_sheet_name: defaultdict[str, list[SheetRow]] = defaultdict(list)
+    # file.seek can move only within Python's buffer, and the process reads from the descriptor's offset.
+    os.lseek(file.fileno(), 0, os.SEEK_SET)
+    with subprocess.Popen(command, stdin=file, stdout=subprocess.PIPE) as process:
+        for sheet_name, rows in map(from_json, process.stdout or []):
+            rows_by_sheet_name[sheet_name].extend(SheetRow(*row) for row in rows)
+
+    if process.returncode in (ReaderExitCode.TOO_LARGE, -signal.SIGALRM):
         raise LogbookTooLargeError
-    if not content:
+    if process.returncode == ReaderExitCode.UNREADABLE:
+        raise InvalidInputError(ErrorCode.LOGBOOK_UNREADABLE, "file must be valid CSV or XLSX")
+    if process.returncode != 0:
+        raise subprocess.CalledProcessError(process.returncode, command)
+    return [Sheet(name, rows) for name, rows in rows_by_sheet_name.items()]
+
+
+async def read_sheets(upload: UploadFile) -> list[Sheet]:
+    """Return the non-empty sheets of a CSV or XLSX file. Its content decides the format, not its name."""
+    if not upload.size:
         return []
-    try:
-        output = await run_module(
-            "xlsx_reader" if content.startswith(ZIP_SIGNATURE) else "csv_reader", content
-        )
-    except subprocess.TimeoutExpired as error:
-        raise LogbookTooLargeError from error
-    except subprocess.CalledProcessError as error:
-        if error.returncode == ReaderExitCode.TOO_LARGE:
-            raise LogbookTooLargeError from error
-        if error.returncode == ReaderExitCode.UNREADABLE:
-            raise InvalidInputError(ErrorCode.LOGBOOK_UNREADABLE, "file must be valid CSV or XLSX") from error
-        raise
-    return [Sheet(name, [SheetRow(*row) for row in rows]) for name, rows in from_json(output)]
+    if upload.size > MAX_FILE_SIZE_BYTES:
+        raise LogbookTooLargeError
+    return await asyncio.get_running_loop().run_in_executor(process_executor, run_reader_process, upload.file)
 
 
 async def write_workbook(json_lines: bytes) -> bytes:
-    return await run_module("xlsx_writer", json_lines)
+    command = build_command("xlsx_writer")
+    return await asyncio.get_running_loop().run_in_executor(
+        process_executor,
+        lambda: subprocess.check_output(command, input=json_lines, timeout=PROCESS_TIMEOUT_SECONDS),
+    )

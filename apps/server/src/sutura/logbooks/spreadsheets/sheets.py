@@ -1,6 +1,7 @@
 """What the API shares with its reader processes. It imports only the standard library, to start quickly."""
 
 import json
+import signal
 import sys
 from collections.abc import Callable, Iterable
 from enum import IntEnum
@@ -14,6 +15,8 @@ MAX_ROW_COUNT = MAX_CASE_ROW_COUNT + MAX_LEADING_ROW_COUNT
 # Includes empty rows, which spreadsheets store when they are formatted.
 MAX_STORED_ROW_COUNT = 100_000
 MAX_COLUMN_COUNT = 64
+PROCESS_TIMEOUT_SECONDS = 60
+OUTPUT_BATCH_SIZE = 500
 
 
 class SheetRow(NamedTuple):
@@ -60,12 +63,17 @@ def collect_rows(cell_rows: Iterable[Iterable[str]]) -> list[SheetRow]:
 
 
 def run_reader(read_sheets: Callable[[bytes], list[Sheet]]) -> None:
-    """Read a file from standard input, and write its non-empty sheets to standard output as JSON."""
+    """Read a file from standard input, and write JSON lines, each with a sheet's name and a batch of rows."""
+    signal.alarm(PROCESS_TIMEOUT_SECONDS)
     try:
-        sheets = [sheet for sheet in read_sheets(sys.stdin.buffer.read()) if sheet.rows]
+        sheets = read_sheets(sys.stdin.buffer.read())
+        require_at_most("row_count", sum(len(sheet.rows) for sheet in sheets), MAX_ROW_COUNT)
     except SizeLimitError:
         sys.exit(ReaderExitCode.TOO_LARGE)
     except Exception:
         # A damaged file makes the parsers raise many types, with messages that can quote its cells.
         sys.exit(ReaderExitCode.UNREADABLE)
-    sys.stdout.buffer.write(json.dumps(sheets, ensure_ascii=False).encode(errors="replace"))
+    for name, rows in sheets:
+        for start_index in range(0, len(rows), OUTPUT_BATCH_SIZE):
+            line = json.dumps([name, rows[start_index : start_index + OUTPUT_BATCH_SIZE]], ensure_ascii=False)
+            sys.stdout.buffer.write(line.encode(errors="replace") + b"\n")
