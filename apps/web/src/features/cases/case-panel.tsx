@@ -8,7 +8,6 @@ import { Dialog } from "@/components/ui/dialog";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { showToast } from "@/components/ui/toast";
 import { api } from "@/lib/api/client";
-import { queryClient } from "@/lib/api/query-client";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { CaseDetails } from "./case-details";
 import { getCaseQuery, invalidateCases } from "./case-queries";
@@ -29,7 +28,6 @@ export function CasePanel({ caseId }: CasePanelProps) {
     async onSuccess() {
       await invalidateCases();
       await closePanel();
-      queryClient.removeQueries(getCaseQuery(caseId));
       showToast("Case deleted.");
     },
   });
