@@ -72,11 +72,12 @@ test("verification queue", async ({ openWeb }) => {
 
   await page.getByRole("button", { name: "Farah Rahman" }).click();
   await expect(page.getByAltText("Photo of the licence")).toBeVisible();
-  await page.keyboard.type("tttz");
+  await page.keyboard.type("tz");
   await captureScreen(page, "verifications-photo");
 
   await page.getByRole("button", { name: "Peter Otieno" }).click();
   await expect(page.getByText("The same number")).toBeVisible();
+  await expect(licencePage).toBeVisible();
   await getButton(page, "Reject with reason").click();
   await captureScreen(page, "verifications-reject");
   await getButton(page, "Cancel").click();

@@ -29,10 +29,9 @@ test("acceptance 11: a submitted ticket is listed as open, and as answered after
 
   const staffPage = await openWeb(await createStaffAccount(), "/staff/support");
   await staffPage.getByRole("button", { name: message }).click();
-  await expect(staffPage.getByAltText("Open screenshot")).toHaveJSProperty(
-    "naturalWidth",
-    1200
-  );
+  await expect(
+    getButton(staffPage, "Open Photo 1").locator("img")
+  ).toHaveJSProperty("naturalWidth", 720);
   await fillField(staffPage, "Reply", "We have fixed the delay.");
   await getButton(staffPage, "Send reply").click();
   await expect(staffPage.getByText("Reply sent")).toBeVisible();

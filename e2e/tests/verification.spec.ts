@@ -59,7 +59,9 @@ test("acceptance 2: after a staff approval, one refresh shows the badge, Calenda
   await expect(staffPage.getByText("No results")).toBeVisible();
   await phonePage.reload();
 
-  await expect(getButton(phonePage, "Create group")).toBeVisible();
+  await expect(
+    phonePage.getByRole("heading", { name: "Create group" })
+  ).toBeVisible();
   await getButton(phonePage, "Back").click();
   await expect(phonePage.getByRole("tab", { name: "Calendar" })).toBeVisible();
   await expect(phonePage.getByRole("tab", { name: "Cases" })).toBeVisible();

@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { getLocales } from "expo-localization";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
+import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/features/drafts/use-draft";
 import { useAttachmentUpload } from "@/features/media/use-attachment-upload";
 import { apiClient } from "@/lib/api/client";
@@ -19,6 +20,8 @@ import {
   type VerificationValues,
   verificationSchema,
 } from "./verification-schema";
+
+const MISSING_DOCUMENT_MESSAGE = "Add a photo or PDF of your licence.";
 
 // Android can end the process while the camera photographs the licence, so each change is saved.
 const useSavedFormStore = createUserStore<{
@@ -113,13 +116,16 @@ export function useVerificationForm(
       onRemove: removeAttachment,
       error:
         form.formState.isSubmitted && !hasDocument
-          ? "Add a photo or PDF of your licence."
+          ? MISSING_DOCUMENT_MESSAGE
           : undefined,
     },
     isSubmitting: submission.isPending,
     submitForm: form.handleSubmit((values) => {
       if (hasDocument) {
         submission.mutate(values);
+      } else {
+        // The field cannot take focus, and may be scrolled out of view.
+        showToast(MISSING_DOCUMENT_MESSAGE, "destructive");
       }
     }),
   };

@@ -10,7 +10,7 @@ import { useCurrentUser } from "@/lib/auth/current-user";
 import { useIsVerifiedProvider } from "@/navigation/conditions";
 import { ProviderFeatures } from "./provider-features";
 
-const PROMPT_TITLE = "For verified Providers";
+const PROMPT_TITLE = "For Providers";
 
 const PROMPT_TEXTS = {
   none: {

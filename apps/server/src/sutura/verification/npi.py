@@ -1,8 +1,6 @@
-import re
-import unicodedata
-
 from sutura.errors import ErrorCode, InvalidInputError
 from sutura.integrations.npi_registry import NpiRecord, NpiStatus, PersonName
+from sutura.search.normalization import APOSTROPHE, fold_text, split_words
 
 # The card issuer prefix for US health applications, over which the check digit is also computed.
 LUHN_PREFIX = "80840"
@@ -18,8 +16,8 @@ def validate_check_digit(npi: str) -> None:
 
 def split_name(name: str) -> list[str]:
     """Return the words of name without case, accents, apostrophes, titles and degrees."""
-    folded_name = re.sub("['’\u0300-\u036f]", "", unicodedata.normalize("NFKD", name.casefold()))
-    return [word for word in re.findall(r"\w+", folded_name) if word not in NAME_AFFIXES]
+    words = split_words(fold_text(name).replace(APOSTROPHE, ""))
+    return [word for word in words if word not in NAME_AFFIXES]
 
 
 def is_same_name(legal_name: str, registered_name: PersonName) -> bool:

@@ -1,20 +1,20 @@
-import { hasErrorCode } from "@sutura/api/api-error";
 import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import { getErrorMessage } from "@sutura/domain/error-messages";
-import { describeMatches } from "@sutura/domain/patient-identifiers";
 import { buildTextSchema } from "@sutura/domain/text";
+import { useMutation } from "@tanstack/react-query";
 import { Send } from "lucide-react";
 import { useRef, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Textarea } from "@/components/ui/input";
 import { showToast } from "@/components/ui/toast";
+import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checked-texts";
 import { ShortcutHints } from "@/features/review-queue/queue-layout";
 import {
   submitOnModifiedEnter,
   useShortcut,
 } from "@/features/review-queue/use-shortcut";
-import { api } from "@/lib/api/client";
+import { api, apiClient } from "@/lib/api/client";
 import { refreshTickets, type StaffTicket } from "./ticket-queries";
 
 const replySchema = buildTextSchema(
@@ -35,12 +35,6 @@ export interface TicketReplyFormProps {
   ticket: StaffTicket;
 }
 
-function describeFailure(error: unknown): string {
-  return hasErrorCode(error, "patient_identifier_detected")
-    ? `Your reply seems to include ${describeMatches(error.details.identifierMatches)}. Remove it, unless it identifies no patient.`
-    : getErrorMessage(error);
-}
-
 export function TicketReplyForm({
   ticket,
   draft,
@@ -51,19 +45,27 @@ export function TicketReplyForm({
   const textareaRef = useRef<HTMLTextAreaElement>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  const reply = api.useMutation(
-    "post",
-    "/staff/support-tickets/{ticket_id}/replies",
-    {
-      onSuccess() {
+  const reply = useMutation({
+    mutationFn: ({ text, clientId }: ReplyDraft) =>
+      submitCheckedTexts({
+        texts: { text },
+        submitVerb: "send",
+        submit: (fields) =>
+          apiClient.POST("/staff/support-tickets/{ticket_id}/replies", {
+            params,
+            body: { ...fields, clientId },
+          }),
+      }),
+    async onSuccess(response) {
+      if (response) {
         onDraftChange(undefined);
         showToast(`Reply sent to ${ticket.user.displayName}.`);
-        return refreshTickets();
-      },
-      onError: (error) => setErrorMessage(describeFailure(error)),
-      meta: { hasInlineError: true },
-    }
-  );
+        await refreshTickets();
+      }
+    },
+    onError: (error) => setErrorMessage(getErrorMessage(error)),
+    meta: { hasInlineError: true },
+  });
   const closure = api.useMutation(
     "post",
     "/staff/support-tickets/{ticket_id}/close",
@@ -74,13 +76,8 @@ export function TicketReplyForm({
       },
     }
   );
-  const needsConfirmation = hasErrorCode(
-    reply.error,
-    "patient_identifier_detected"
-  );
 
   function changeText(text: string) {
-    reply.reset();
     setErrorMessage(undefined);
     onDraftChange({ text, clientId: crypto.randomUUID() });
   }
@@ -90,10 +87,13 @@ export function TicketReplyForm({
       ?.issues[0]?.message;
     setErrorMessage(validationMessage);
     if (draft && !validationMessage) {
-      reply.mutate(
-        { params, body: { ...draft, confirmNoIdentifiers: needsConfirmation } },
-        { onSuccess: ticket.status === "answered" ? undefined : onStatusChange }
-      );
+      reply.mutate(draft, {
+        onSuccess(response) {
+          if (response && ticket.status !== "answered") {
+            onStatusChange();
+          }
+        },
+      });
     }
   }
 
@@ -135,7 +135,7 @@ export function TicketReplyForm({
             </Button>
           )}
           <Button icon={Send} isLoading={reply.isPending} type="submit">
-            {needsConfirmation ? "Send anyway" : "Send reply"}
+            Send reply
           </Button>
         </div>
       </div>

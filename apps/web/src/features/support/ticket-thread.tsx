@@ -1,40 +1,9 @@
-import { getMediaUrl } from "@sutura/domain/media";
 import { listTicketMessages, SUPPORT_TEAM_NAME } from "@sutura/domain/support";
 import { formatDateTime } from "@sutura/domain/time";
-import { AuthenticatedImage } from "@/components/ui/authenticated-image";
-import { presentDialog } from "@/components/ui/confirm";
-import { Dialog } from "@/components/ui/dialog";
+import { AttachmentList } from "@/features/cases/attachment-list";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { cn } from "@/lib/class-names";
 import type { StaffTicket } from "./ticket-queries";
-
-function ScreenshotButton({ url }: { url: string }) {
-  function enlargeScreenshot() {
-    presentDialog((close) => (
-      <Dialog className="max-w-3xl" onClose={close} title="Screenshot">
-        <AuthenticatedImage
-          alt="Screenshot"
-          className="h-[78dvh] w-full object-contain"
-          url={url}
-        />
-      </Dialog>
-    ));
-  }
-
-  return (
-    <button
-      className="overflow-hidden rounded-tile border bg-muted"
-      onClick={enlargeScreenshot}
-      type="button"
-    >
-      <AuthenticatedImage
-        alt="Open screenshot"
-        className="h-44 min-w-24 max-w-72 object-contain"
-        url={url}
-      />
-    </button>
-  );
-}
 
 export function TicketThread({ ticket }: { ticket: StaffTicket }) {
   const { timezone } = useCurrentUser();
@@ -67,9 +36,7 @@ export function TicketThread({ ticket }: { ticket: StaffTicket }) {
             >
               {text}
             </p>
-            {screenshot ? (
-              <ScreenshotButton url={getMediaUrl(screenshot.key)} />
-            ) : null}
+            {screenshot ? <AttachmentList media={[screenshot]} /> : null}
           </li>
         ))}
       </ol>

@@ -35,7 +35,7 @@ interface DocumentViewerProps {
 function DocumentPage({
   media,
   ...pdfProps
-}: DocumentViewerProps & Omit<PdfPageProps, "file">) {
+}: DocumentViewerProps & Omit<PdfPageProps, "file" | "skeleton">) {
   const url = getMediaUrl(media.key);
   const fileQuery = useFileQuery(url);
 
@@ -53,7 +53,11 @@ function DocumentPage({
   }
   return (
     <Suspense fallback={LOADING_SKELETON}>
-      <PdfPage file={fileQuery.data} {...pdfProps} />
+      <PdfPage
+        file={fileQuery.data}
+        skeleton={LOADING_SKELETON}
+        {...pdfProps}
+      />
     </Suspense>
   );
 }
@@ -111,6 +115,7 @@ export function DocumentViewer({ media }: DocumentViewerProps) {
                 media={media}
                 onLoad={setPageCount}
                 pageNumber={pageNumber}
+                zoom={zoom}
               />
             ) : null}
           </div>

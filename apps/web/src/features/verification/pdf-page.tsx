@@ -2,7 +2,7 @@ import { FileX } from "lucide-react";
 import workerUrl from "pdfjs-dist/build/pdf.worker.min.mjs?url";
 import jbig2DecoderUrl from "pdfjs-dist/wasm/jbig2.wasm?url";
 import jpeg2000DecoderUrl from "pdfjs-dist/wasm/openjpeg.wasm?url";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { Document, Page, pdfjs } from "react-pdf";
 import { EmptyState } from "@/components/ui/empty-state";
 
@@ -25,16 +25,29 @@ class DecoderLoader {
   }
 }
 
-const DOCUMENT_OPTIONS = { BinaryDataFactory: DecoderLoader };
+const DOCUMENT_OPTIONS = {
+  BinaryDataFactory: DecoderLoader,
+  // PDF.js would otherwise start a worker for each request in the queue.
+  worker: new pdfjs.PDFWorker(),
+};
+const CANVAS_WIDTH_PX = 800;
 
 export interface PdfPageProps {
   file: Blob;
   onLoad: (pageCount: number) => void;
   pageNumber: number;
+  skeleton: ReactNode;
+  zoom: number;
 }
 
 /** Draws one page on a canvas that is scaled to fit its parent. */
-export function PdfPage({ file, pageNumber, onLoad }: PdfPageProps) {
+export function PdfPage({
+  file,
+  pageNumber,
+  zoom,
+  skeleton,
+  onLoad,
+}: PdfPageProps) {
   const [isUnreadable, setIsUnreadable] = useState(false);
   const markUnreadable = () => setIsUnreadable(true);
 
@@ -52,7 +65,7 @@ export function PdfPage({ file, pageNumber, onLoad }: PdfPageProps) {
     <Document
       className="size-full"
       file={file}
-      loading={null}
+      loading={skeleton}
       onLoadError={markUnreadable}
       onLoadSuccess={({ numPages }) => onLoad(numPages)}
       onPassword={markUnreadable}
@@ -61,12 +74,12 @@ export function PdfPage({ file, pageNumber, onLoad }: PdfPageProps) {
     >
       <Page
         className="size-full min-h-0! min-w-0! bg-transparent! *:size-full! *:object-contain *:drop-shadow-md"
-        loading={null}
+        loading={skeleton}
         onLoadError={markUnreadable}
         pageNumber={pageNumber}
         renderAnnotationLayer={false}
         renderTextLayer={false}
-        width={1400}
+        width={CANVAS_WIDTH_PX * zoom}
       />
     </Document>
   );
