@@ -17,6 +17,8 @@ const NETWORK_FAILURE_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
 interface Fixtures {
+  /** Console errors that the tests of a file cause on purpose. */
+  expectedErrorPattern: RegExp | null;
   /** Opens a page in a browser context of its own. The test fails if the page logs an error. */
   openPage: (url: string, options: BrowserContextOptions) => Promise<Page>;
   /** Opens the phone app, signed in as account unless that is null. */
@@ -45,7 +47,9 @@ function buildSignedInState({ userId, accessToken, refreshToken }: Account) {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  async openPage({ browser }, use) {
+  expectedErrorPattern: [null, { option: true }],
+
+  async openPage({ browser, expectedErrorPattern }, use) {
     const contexts: BrowserContext[] = [];
     const errorMessages: string[] = [];
 
@@ -61,7 +65,8 @@ export const test = baseTest.extend<Fixtures>({
       page.on("console", (message) => {
         if (
           message.type() === "error" &&
-          !NETWORK_FAILURE_PATTERN.test(message.text())
+          !NETWORK_FAILURE_PATTERN.test(message.text()) &&
+          !expectedErrorPattern?.test(message.text())
         ) {
           errorMessages.push(message.text());
         }
