@@ -2,6 +2,7 @@ import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import type { Schemas } from "@sutura/api/types";
 import { z } from "zod";
 import { buildTextSchema } from "./text";
+import { formatCalendarDate } from "./time";
 
 export type CaseLog = Schemas["CaseResponse"];
 
@@ -133,4 +134,40 @@ export function getCaseFormValues(caseLog: CaseLog): CaseFormValues {
     hospital: caseLog.hospital,
     notes: caseLog.notes,
   };
+}
+
+const CASE_FIELDS = buildCaseFormSchema(MIN_CASE_DATE).keyof().options;
+
+export const CASE_FIELD_LABELS: Record<keyof CaseFormValues, string> = {
+  date: "Date",
+  procedure: "Procedure",
+  diagnosisCode: "Diagnosis",
+  role: "Role",
+  outcome: "Outcome",
+  supervisionLevel: "Supervision",
+  supervisor: "Supervisor",
+  hospital: "Hospital",
+  notes: "Notes",
+};
+
+/** Returns each value in the user's words. An optional field without a value is empty. */
+export function formatCaseValues(
+  values: CaseFormValues
+): Record<keyof CaseFormValues, string> {
+  return {
+    ...values,
+    date: formatCalendarDate(values.date),
+    role: CASE_ROLE_LABELS[values.role],
+    outcome: getOutcomeLabel(values.outcome),
+    supervisionLevel: values.supervisionLevel
+      ? SUPERVISION_LEVEL_LABELS[values.supervisionLevel]
+      : "",
+  };
+}
+
+export function listChangedFields(
+  first: CaseFormValues,
+  second: CaseFormValues
+): (keyof CaseFormValues)[] {
+  return CASE_FIELDS.filter((field) => first[field] !== second[field]);
 }

@@ -10,16 +10,21 @@ async def get_suggestions(client, owner):
     return (await client.get("/case-suggestions", headers=build_auth_headers(owner))).json()
 
 
-async def test_totals_use_month_of_owner_time_zone(client, factory):
+async def test_summary_uses_month_of_owner_time_zone(client, factory, settings):
     with time_machine.travel(datetime(2026, 1, 31, 20, tzinfo=UTC)):
         owner = await factory.create_verified_provider(timezone="Asia/Tokyo")
         await create_case(client, owner, date="2026-02-01")
         await create_case(client, owner, date="2026-01-31")
         await create_case(client, owner, date="2026-01-31", role="assistant")
 
-        response = await client.get("/case-totals", headers=build_auth_headers(owner))
+        response = await client.get("/case-summary", headers=build_auth_headers(owner))
 
-    assert response.json() == {"caseCount": 3, "currentMonthCount": 1, "primaryCount": 2}
+    assert response.json() == {
+        "caseCount": 3,
+        "currentMonthCount": 1,
+        "primaryCount": 2,
+        "dashboardUrl": settings.web_app_url,
+    }
 
 
 async def test_most_frequent_procedure_is_suggested_first(client, owner):

@@ -3,6 +3,10 @@ import {
   getMatchExcerpt,
   type IdentifierMatch,
 } from "@sutura/domain/patient-identifiers";
+import type {
+  IdentifierDecision,
+  IdentifierWarningOptions,
+} from "@sutura/domain/submit-checked-texts";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -10,16 +14,6 @@ import { presentSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 
 const MAX_EXCERPT_COUNT = 3;
-
-export interface IdentifierWarningOptions {
-  /** Cases cannot be saved with a definite match. */
-  isCase?: boolean;
-  matches: IdentifierMatch[];
-  /** The verb of the interrupted action, such as "post". */
-  submitVerb: string;
-  /** The submitted texts, keyed by their field in the request. */
-  texts: Record<string, string>;
-}
 
 function MatchExcerpt({
   text,
@@ -46,13 +40,12 @@ function MatchExcerpt({
   );
 }
 
-/** Resolves with the user's decision, or undefined when they want to edit the text themselves. */
 export function warnAboutIdentifiers({
   texts,
   matches,
   submitVerb,
   isCase = false,
-}: IdentifierWarningOptions): Promise<"remove" | "confirm" | undefined> {
+}: IdentifierWarningOptions): Promise<IdentifierDecision> {
   const canConfirm = !(isCase && matches.some((match) => match.isDefinite));
   return presentSheet({
     title: "This may identify a patient",

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
 from sutura.cases.models import CaseLog, CaseRole
-from sutura.cases.schemas import CaseSuggestionsResponse, CaseTotalsResponse
+from sutura.cases.schemas import CaseSuggestionsResponse, CaseSummaryResponse
 from sutura.cases.service import get_local_date
 from sutura.users.models import User
 
@@ -15,7 +15,7 @@ MAX_PROCEDURE_COUNT = 200
 MAX_NAME_COUNT = 30
 
 
-async def get_case_totals(db_session: AsyncSession, owner: User) -> CaseTotalsResponse:
+async def get_case_summary(db_session: AsyncSession, owner: User, dashboard_url: str) -> CaseSummaryResponse:
     month_start = get_local_date(owner).replace(day=1)
     result = await db_session.execute(
         select(
@@ -24,7 +24,7 @@ async def get_case_totals(db_session: AsyncSession, owner: User) -> CaseTotalsRe
             func.count().filter(CaseLog.role == CaseRole.PRIMARY).label("primary_count"),
         ).where(CaseLog.owner_id == owner.id)
     )
-    return CaseTotalsResponse.model_validate(result.one())
+    return CaseSummaryResponse(**result.mappings().one(), dashboard_url=dashboard_url)
 
 
 async def list_frequent_values(

@@ -14,7 +14,7 @@ from sutura.cases.schemas import (
     CaseResponse,
     CaseSort,
     CaseSuggestionsResponse,
-    CaseTotalsResponse,
+    CaseSummaryResponse,
     CaseUpdateRequest,
     DiagnosisCodeResponse,
 )
@@ -81,9 +81,11 @@ async def delete_case(case_id: UUID, current_user: CurrentUser, db_session: Data
     await service.delete_case(db_session, current_user, case_id)
 
 
-@router.get("/case-totals")
-async def get_case_totals(current_user: VerifiedProvider, db_session: DatabaseSession) -> CaseTotalsResponse:
-    return await history.get_case_totals(db_session, current_user)
+@router.get("/case-summary")
+async def get_case_summary(
+    current_user: VerifiedProvider, context: Context, db_session: DatabaseSession
+) -> CaseSummaryResponse:
+    return await history.get_case_summary(db_session, current_user, context.settings.web_app_url)
 
 
 @router.get("/case-suggestions")

@@ -97,10 +97,11 @@ class CaseSort(StrEnum):
     OUTCOME = auto()
 
 
-class CaseTotalsResponse(ApiModel):
+class CaseSummaryResponse(ApiModel):
     case_count: int
     current_month_count: int
     primary_count: int
+    dashboard_url: str = Field(description="Where the web app shows the full figures.")
 
 
 class CaseSuggestionsResponse(ApiModel):

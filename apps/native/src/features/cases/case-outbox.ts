@@ -1,0 +1,125 @@
+import { ApiError, type ErrorCode } from "@sutura/api/api-error";
+import { create } from "zustand";
+import { type Attachment, deleteAttachment } from "@/features/media/attachment";
+import { isTransientError } from "@/lib/api/transient-error";
+import { createUserStore } from "@/lib/storage/user-stores";
+import type { FileService } from "@/services/file-service";
+import type { CaseDraft } from "./case-draft";
+import { setCachedCase } from "./case-queries";
+import { sendCase } from "./send-case";
+
+// Base64 adds a third, and Android cannot read an AsyncStorage value over 2 MB.
+const MAX_OUTBOX_SIZE_BYTES = 900_000;
+
+export interface QueuedCase extends CaseDraft {
+  /** Set when the server refused the case, which then waits for the user. */
+  refusalCode?: ErrorCode;
+}
+
+const useCaseOutbox = createUserStore<{ cases: QueuedCase[] }>({
+  name: "case-outbox",
+  initialState: { cases: [] },
+  countUnsentItems: ({ cases }) => cases.length,
+});
+
+export const useSendingCaseId = create<string | null>(() => null);
+
+const pausedCaseIds = new Set<string>();
+
+export function useQueuedCases(): QueuedCase[] {
+  return useCaseOutbox(({ cases }) => cases);
+}
+
+export function getQueuedCases(): QueuedCase[] {
+  return useCaseOutbox.getState().cases;
+}
+
+export function findQueuedCase(caseId: string): QueuedCase | undefined {
+  return getQueuedCases().find(({ id }) => id === caseId);
+}
+
+/** Keeps the outbox from sending a case that is being edited. Returns the function that resumes it. */
+export function pauseQueuedCase(caseId: string): () => void {
+  pausedCaseIds.add(caseId);
+  return () => {
+    pausedCaseIds.delete(caseId);
+  };
+}
+
+/** Deletes those of the files that no queued case needs. */
+export function deleteUnqueuedFiles(
+  files: FileService,
+  attachments: Attachment[]
+): void {
+  const queuedFiles = getQueuedCases().flatMap((item) => item.attachments);
+  for (const attachment of attachments) {
+    if (!queuedFiles.some(({ path }) => path === attachment.path)) {
+      deleteAttachment(files, attachment);
+    }
+  }
+}
+
+/** Adds the draft, in place of an earlier one of the same case. Returns false when the outbox is full. */
+export function enqueueCase(draft: CaseDraft): boolean {
+  const cases = [
+    ...getQueuedCases().filter(({ id }) => id !== draft.id),
+    { ...draft, refusalCode: undefined },
+  ];
+  const sizeBytes = new TextEncoder().encode(JSON.stringify(cases)).length;
+  if (sizeBytes > MAX_OUTBOX_SIZE_BYTES) {
+    return false;
+  }
+  useCaseOutbox.setState({ cases });
+  return true;
+}
+
+export function dequeueCase(files: FileService, caseId: string): void {
+  const attachments = findQueuedCase(caseId)?.attachments ?? [];
+  useCaseOutbox.setState(({ cases }) => ({
+    cases: cases.filter(({ id }) => id !== caseId),
+  }));
+  deleteUnqueuedFiles(files, attachments);
+}
+
+function markRefused(caseId: string, refusalCode: ErrorCode): void {
+  useCaseOutbox.setState(({ cases }) => ({
+    cases: cases.map((item) =>
+      item.id === caseId ? { ...item, refusalCode } : item
+    ),
+  }));
+}
+
+function findNextCase(): QueuedCase | undefined {
+  return getQueuedCases().find(
+    ({ id, refusalCode }) => !(refusalCode || pausedCaseIds.has(id))
+  );
+}
+
+/** Sends the queued cases in order. A refused case does not block the rest; a transient failure ends the run. */
+export async function flushCaseOutbox(
+  files: FileService,
+  onRefusal: () => void
+): Promise<void> {
+  if (useSendingCaseId.getState() !== null) {
+    return;
+  }
+  for (let item = findNextCase(); item; item = findNextCase()) {
+    useSendingCaseId.setState(item.id);
+    try {
+      // The row leaves the outbox only once the list has the case, so that it never disappears.
+      await setCachedCase(await sendCase(item, { files }));
+      dequeueCase(files, item.id);
+    } catch (error) {
+      if (isTransientError(error)) {
+        return;
+      }
+      markRefused(
+        item.id,
+        error instanceof ApiError ? error.code : "internal_error"
+      );
+      onRefusal();
+    } finally {
+      useSendingCaseId.setState(null);
+    }
+  }
+}

@@ -1,0 +1,95 @@
+import { type CaseLog, isDiagnosisCode } from "@sutura/domain/cases";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { api } from "@/lib/api/client";
+import { type PagedData, updatePageItems } from "@/lib/api/pagination";
+import { invalidateRoutes, queryClient } from "@/lib/api/query-client";
+
+const CASE_LIST_FILTER = { queryKey: ["get", "/cases"] };
+// The server describes codes of up to four characters, such as K35.8.
+const DESCRIBED_CODE_LENGTH = 5;
+
+export const CASE_SUMMARY_QUERY = api.queryOptions(
+  "get",
+  "/case-summary",
+  undefined,
+  { meta: { isPersisted: true } }
+);
+
+export const CASE_SUGGESTIONS_QUERY = api.queryOptions(
+  "get",
+  "/case-suggestions",
+  undefined,
+  { meta: { isPersisted: true } }
+);
+
+function getCaseQueryOptions(caseId: string) {
+  return api.queryOptions("get", "/cases/{case_id}", {
+    params: { path: { case_id: caseId } },
+  });
+}
+
+function findListedCase(caseId: string): CaseLog | undefined {
+  return queryClient
+    .getQueriesData<PagedData<CaseLog>>(CASE_LIST_FILTER)
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+    .find((caseLog) => caseLog.id === caseId);
+}
+
+/** Starts from the copy in a list, so that a case opens at once, and offline too. */
+export function useCaseQuery(caseId: string) {
+  return useQuery({
+    ...getCaseQueryOptions(caseId),
+    initialData: () => findListedCase(caseId),
+    staleTime: 0,
+  });
+}
+
+export function useDiagnosisSearch(text: string) {
+  const q = text.trim();
+  const isEnabled = q.length >= 2;
+  const { data } = api.useQuery(
+    "get",
+    "/diagnosis-codes",
+    { params: { query: { q } } },
+    { enabled: isEnabled, placeholderData: keepPreviousData }
+  );
+  return isEnabled ? data : undefined;
+}
+
+export function useDiagnosisDescription(text: string): string | undefined {
+  const code = isDiagnosisCode(text)
+    ? text.slice(0, DESCRIBED_CODE_LENGTH).toUpperCase()
+    : "";
+  return useDiagnosisSearch(code)?.find((item) => item.code === code)
+    ?.description;
+}
+
+function updateListedCases(update: (cases: CaseLog[]) => CaseLog[]): void {
+  queryClient.setQueriesData<PagedData<CaseLog>>(CASE_LIST_FILTER, (data) =>
+    updatePageItems(data, update)
+  );
+}
+
+/** Refetches the lists and counts that a change of any case can affect. */
+export function refetchCaseLists(): Promise<void> {
+  return invalidateRoutes(
+    "/cases",
+    "/case-summary",
+    "/case-suggestions",
+    "/case-reviews",
+    "/case-reviews/pending-count"
+  );
+}
+
+export function setCachedCase(caseLog: CaseLog): Promise<void> {
+  queryClient.setQueryData(getCaseQueryOptions(caseLog.id).queryKey, caseLog);
+  updateListedCases((cases) =>
+    cases.map((listed) => (listed.id === caseLog.id ? caseLog : listed))
+  );
+  return refetchCaseLists();
+}
+
+export function removeCachedCase(caseId: string): Promise<void> {
+  updateListedCases((cases) => cases.filter(({ id }) => id !== caseId));
+  return refetchCaseLists();
+}

@@ -1,0 +1,56 @@
+import type { Schemas } from "@sutura/api/types";
+import { useMutation } from "@tanstack/react-query";
+import { MessageBar } from "@/components/ui/message-bar";
+import { type Draft, useDraft } from "@/features/drafts/use-draft";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { submitCheckedTexts } from "./submit-checked-texts";
+
+interface CheckedMessageBarProps {
+  characterLimit: number;
+  draftKey: string;
+  isCase?: boolean;
+  label: string;
+  onSent: () => Promise<void>;
+  submit: (body: Schemas["CommentCreateRequest"]) => Promise<object>;
+}
+
+/** A MessageBar that keeps its draft, and shows the identifier warning when it sends. */
+export function CheckedMessageBar({
+  draftKey,
+  isCase,
+  submit,
+  onSent,
+  ...barProps
+}: CheckedMessageBarProps) {
+  const isOnline = useIsOnline();
+  const { draft, setText, discardDraft } = useDraft(draftKey);
+  const send = useMutation({
+    mutationFn: ({ text, clientId }: Draft) =>
+      submitCheckedTexts({
+        texts: { text },
+        submitVerb: "send",
+        isCase,
+        submit: (fields) => submit({ ...fields, clientId }),
+      }),
+    async onSuccess(response, sentDraft) {
+      if (!response) {
+        return;
+      }
+      // Text that was typed while the request ran stays in the field.
+      if (sentDraft.clientId === draft.clientId) {
+        discardDraft();
+      }
+      await onSent();
+    },
+  });
+
+  return (
+    <MessageBar
+      {...barProps}
+      isSendDisabled={!(isOnline && draft.text.trim()) || send.isPending}
+      onChange={setText}
+      onSend={() => send.mutate(draft)}
+      text={draft.text}
+    />
+  );
+}
