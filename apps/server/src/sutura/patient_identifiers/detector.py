@@ -1,6 +1,10 @@
 import re
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from enum import StrEnum, auto
+
+from sutura.patient_identifiers import birth_dates, record_numbers
+from sutura.patient_identifiers.pattern_parts import fold_text
 
 
 class IdentifierKind(StrEnum):
@@ -18,15 +22,75 @@ class IdentifierMatch:
     is_definite: bool
 
 
-PATTERNS_BY_KIND = {
-    IdentifierKind.BIRTH_DATE: re.compile(r"\bDOB:? ?\d{1,2}[./-]\d{1,2}[./-]\d{2,4}", re.IGNORECASE),
-    IdentifierKind.RECORD_NUMBER: re.compile(r"\bMRN:? ?\d{4,12}", re.IGNORECASE),
-}
+@dataclass(frozen=True)
+class Rule:
+    pattern: re.Pattern[str]
+    # None for text that identifies no patient, which later rules then cannot match.
+    kind: IdentifierKind | None
+    min_digit_count: int
+    is_definite: bool = False
+    check_digits: Callable[[str], bool] | None = None
+
+
+NON_DIGITS = re.compile(r"\D+")
+CAPITALIZED_WORD = r"(?!(?:MRN|DOB|NHS|SSN)\b)[^\W\d_a-z][\w'’-]{1,30}"
+LABELLED_PATIENT_NAME = re.compile(
+    r"\b(?i:(?:patient|pt)(?:['’]s)? (?:(?:full )?name|named|(?:is )?called)|name of (?:the )?patient"
+    r"|nombre del? (?:la )?paciente|nom du patient|nome d[oa] paciente)(?: is| was)?[ :=-]{1,5}"
+    r"(?!(?i:withheld|removed|redacted|unknown|anonym|not\b|xx))"
+    rf"{CAPITALIZED_WORD}(?: {CAPITALIZED_WORD}){{0,3}}"
+)
+NAME_RULE = Rule(LABELLED_PATIENT_NAME, IdentifierKind.PATIENT_NAME, min_digit_count=0)
+
+# Of two overlapping matches, the earlier rule's is kept. A vaguer label needs a longer number.
+NUMBER_RULES = [
+    Rule(birth_dates.LABELLED_BIRTH_DATE, IdentifierKind.BIRTH_DATE, 1, is_definite=True),
+    Rule(birth_dates.DATE_AFTER_BIRTH_VERB, IdentifierKind.BIRTH_DATE, 1, is_definite=True),
+    Rule(birth_dates.DATE_BEFORE_LABEL, IdentifierKind.BIRTH_DATE, 3, is_definite=True),
+    Rule(record_numbers.LABELLED_SSN, IdentifierKind.SOCIAL_SECURITY_NUMBER, 9, is_definite=True),
+    Rule(record_numbers.LABELLED_RECORD_NUMBER, IdentifierKind.RECORD_NUMBER, 3, is_definite=True),
+    Rule(record_numbers.NUMBER_AFTER_CLINICAL_NOUN, IdentifierKind.RECORD_NUMBER, 4, is_definite=True),
+    Rule(record_numbers.NUMBER_BEFORE_LABEL, IdentifierKind.RECORD_NUMBER, 5, is_definite=True),
+    Rule(record_numbers.NON_PATIENT_NUMBER, None, 5),
+    Rule(record_numbers.NUMBER_AFTER_AMBIGUOUS_LABEL, IdentifierKind.RECORD_NUMBER, 5, is_definite=True),
+    Rule(birth_dates.AMBIGUOUSLY_LABELLED_DATE, IdentifierKind.BIRTH_DATE, 5),
+    Rule(record_numbers.UNLABELLED_SSN, IdentifierKind.SOCIAL_SECURITY_NUMBER, 9),
+    Rule(record_numbers.UNLABELLED_NUMBER, IdentifierKind.RECORD_NUMBER, 6),
+    Rule(
+        record_numbers.UNLABELLED_NHS_NUMBER,
+        IdentifierKind.RECORD_NUMBER,
+        10,
+        check_digits=record_numbers.has_nhs_check_digit,
+    ),
+]
+
+
+def find_candidates(text: str) -> Iterator[tuple[Rule, re.Match[str]]]:
+    """Yield every rule's matches, in order of priority."""
+    if digit_count := len(NON_DIGITS.sub("", text)):
+        folded_text = fold_text(text)
+        for rule in NUMBER_RULES:
+            if digit_count < rule.min_digit_count:
+                continue
+            for match in rule.pattern.finditer(folded_text):
+                digits = NON_DIGITS.sub("", match.group())
+                if len(digits) >= rule.min_digit_count and (
+                    not rule.check_digits or rule.check_digits(digits)
+                ):
+                    yield rule, match
+    # Only capital letters tell where a name ends, so this rule reads the original text.
+    for match in NAME_RULE.pattern.finditer(text):
+        yield NAME_RULE, match
 
 
 def find_patient_identifiers(text: str) -> list[IdentifierMatch]:
-    return [
-        IdentifierMatch(start=match.start(), end=match.end(), kind=kind, is_definite=True)
-        for kind, pattern in PATTERNS_BY_KIND.items()
-        for match in pattern.finditer(text)
-    ]
+    """Return matches that do not overlap, in text order. A span counts code points and includes its label."""
+    matches = []
+    matched_indexes: set[int] = set()
+    for rule, match in find_candidates(text):
+        indexes = range(*match.span())
+        if matched_indexes.isdisjoint(indexes):
+            matched_indexes.update(indexes)
+            if rule.kind:
+                matches.append(IdentifierMatch(match.start(), match.end(), rule.kind, rule.is_definite))
+    return sorted(matches, key=lambda identifier_match: identifier_match.start)
