@@ -1,5 +1,7 @@
 import { CountBadge } from "@/components/ui/tag";
+import { api } from "@/lib/api/client";
 
 export function ReviewsBadge() {
-  return <CountBadge count={undefined} />;
+  const { data } = api.useQuery("get", "/case-reviews/pending-count");
+  return <CountBadge count={data?.count} />;
 }

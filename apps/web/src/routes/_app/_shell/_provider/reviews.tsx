@@ -1,6 +1,12 @@
 import { createFileRoute } from "@tanstack/react-router";
-import { PageHeader } from "@/components/ui/page-header";
+import { z } from "zod";
+import { ReviewsPage } from "@/features/case-reviews/reviews-page";
+import { buildOptionalParam, pageSearchSchema } from "@/lib/search-params";
 
 export const Route = createFileRoute("/_app/_shell/_provider/reviews")({
-  component: () => <PageHeader overline="Your logbook" title="Reviews" />,
+  validateSearch: pageSearchSchema.extend({
+    list: buildOptionalParam(z.enum(["pending", "decided"])),
+    caseId: buildOptionalParam(z.uuid()),
+  }),
+  component: ReviewsPage,
 });

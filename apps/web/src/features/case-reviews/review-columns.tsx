@@ -1,0 +1,48 @@
+import type { Schemas } from "@sutura/api/types";
+import { formatCalendarDate } from "@sutura/domain/time";
+import { Link } from "@tanstack/react-router";
+import {
+  createTableColumnHelper,
+  ROW_LINK_CLASSES,
+} from "@/components/ui/data-table";
+import { UserRow } from "@/components/ui/user-name";
+import { RoleTag } from "@/features/cases/case-tags";
+import { ReviewStatusTag } from "./review-status-tag";
+
+const helper = createTableColumnHelper<Schemas["AssignedCaseResponse"]>();
+
+export const REVIEW_COLUMNS = helper.columns([
+  helper.accessor("owner", {
+    header: "From",
+    meta: { className: "max-w-64" },
+    cell: ({ getValue }) => (
+      <UserRow caption={getValue().headline} user={getValue()} />
+    ),
+  }),
+  helper.accessor("procedure", {
+    header: "Procedure",
+    cell: ({ row }) => (
+      <Link
+        className={ROW_LINK_CLASSES}
+        from="/reviews"
+        resetScroll={false}
+        search={(search) => ({ ...search, caseId: row.id })}
+      >
+        {row.original.procedure}
+      </Link>
+    ),
+  }),
+  helper.accessor("date", {
+    header: "Date",
+    meta: { className: "whitespace-nowrap" },
+    cell: ({ getValue }) => formatCalendarDate(getValue()),
+  }),
+  helper.accessor("role", {
+    header: "Role",
+    cell: ({ getValue }) => <RoleTag role={getValue()} />,
+  }),
+  helper.accessor("status", {
+    header: "Status",
+    cell: ({ getValue }) => <ReviewStatusTag status={getValue()} />,
+  }),
+]);
