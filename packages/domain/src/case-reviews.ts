@@ -43,6 +43,13 @@ export const REVIEW_LISTS = {
   },
 };
 
+export const REVIEW_LIST_OPTIONS = (["pending", "decided"] as const).map(
+  (value) => ({
+    value,
+    label: REVIEW_LISTS[value].label,
+  })
+);
+
 const REVIEW_EVENT_LABELS: Record<CaseReview["status"], string> = {
   requested: "Asked",
   signed_off: "Signed",

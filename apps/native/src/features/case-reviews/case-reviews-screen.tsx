@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { REVIEW_LISTS } from "@sutura/domain/case-reviews";
+import { REVIEW_LIST_OPTIONS, REVIEW_LISTS } from "@sutura/domain/case-reviews";
 import { useState } from "react";
 import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
@@ -13,11 +13,6 @@ import { CaseCard, CaseCardSkeletons } from "@/features/cases/case-card";
 import { api } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { ReviewStatusTag } from "./review-status-tag";
-
-const LIST_OPTIONS = (["pending", "decided"] as const).map((value) => ({
-  value,
-  label: REVIEW_LISTS[value].label,
-}));
 
 export function CaseReviewsScreen() {
   const navigation = useNavigation();
@@ -44,7 +39,7 @@ export function CaseReviewsScreen() {
           <SegmentedControl
             label="Reviews"
             onChange={setList}
-            options={LIST_OPTIONS}
+            options={REVIEW_LIST_OPTIONS}
             value={list}
           />
         }

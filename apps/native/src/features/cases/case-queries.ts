@@ -1,6 +1,7 @@
 import { type CaseLog, isDiagnosisCode } from "@sutura/domain/cases";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { api } from "@/lib/api/client";
+import { replaceListedRecord } from "@/lib/api/list-cache";
 import { type PagedData, updatePageItems } from "@/lib/api/pagination";
 import { invalidateRoutes, queryClient } from "@/lib/api/query-client";
 
@@ -64,12 +65,6 @@ export function useDiagnosisDescription(text: string): string | undefined {
     ?.description;
 }
 
-function updateListedCases(update: (cases: CaseLog[]) => CaseLog[]): void {
-  queryClient.setQueriesData<PagedData<CaseLog>>(CASE_LIST_FILTER, (data) =>
-    updatePageItems(data, update)
-  );
-}
-
 /** Refetches the lists and counts that a change of any case can affect. */
 export function refetchCaseLists(): Promise<void> {
   return invalidateRoutes(
@@ -83,13 +78,11 @@ export function refetchCaseLists(): Promise<void> {
 
 export function setCachedCase(caseLog: CaseLog): Promise<void> {
   queryClient.setQueryData(getCaseQueryOptions(caseLog.id).queryKey, caseLog);
-  updateListedCases((cases) =>
-    cases.map((listed) => (listed.id === caseLog.id ? caseLog : listed))
-  );
+  replaceListedRecord(["/cases"], caseLog);
   return refetchCaseLists();
 }
 
 export function removeCachedCase(caseId: string): Promise<void> {
-  updateListedCases((cases) => cases.filter(({ id }) => id !== caseId));
+  queryClient.setQueriesData<PagedData<CaseLog>>(CASE_LIST_FILTER, (data) => updatePageItems(data, (cases) => cases.filter(({ id }) => id !== caseId)));
   return refetchCaseLists();
 }

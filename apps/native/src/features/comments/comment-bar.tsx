@@ -1,10 +1,6 @@
 import { FIELD_LIMITS } from "@sutura/api/limits.gen";
-import { useMutation } from "@tanstack/react-query";
-import { MessageBar } from "@/components/ui/message-bar";
-import { type Draft, useDraft } from "@/features/drafts/use-draft";
-import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checked-texts";
+import { CheckedMessageBar } from "@/features/patient-identifiers/checked-message-bar";
 import { apiClient } from "@/lib/api/client";
-import { useIsOnline } from "@/lib/api/connectivity";
 import { applyCommentChange } from "./comment-queries";
 
 interface CommentBarProps {
@@ -13,40 +9,18 @@ interface CommentBarProps {
 }
 
 export function CommentBar({ postId, onSent }: CommentBarProps) {
-  const isOnline = useIsOnline();
-  const { draft, setText, discardDraft } = useDraft(`comment:${postId}`);
-  const send = useMutation({
-    mutationFn: ({ text, clientId }: Draft) =>
-      submitCheckedTexts({
-        texts: { text },
-        submitVerb: "send",
-        submit: (fields) =>
-          apiClient.POST("/posts/{post_id}/comments", {
-            params: { path: { post_id: postId } },
-            body: { ...fields, clientId },
-          }),
-      }),
-    async onSuccess(response, sentDraft) {
-      if (!response) {
-        return;
-      }
-      // Text that was typed while the request ran stays in the field.
-      if (sentDraft.clientId === draft.clientId) {
-        discardDraft();
-      }
-      await applyCommentChange(postId, 1);
-      onSent();
-    },
-  });
-
   return (
-    <MessageBar
+    <CheckedMessageBar
       characterLimit={FIELD_LIMITS.CommentCreateRequest.text.maxLength}
-      isSendDisabled={!(isOnline && draft.text.trim()) || send.isPending}
+      draftKey={`comment:${postId}`}
       label="Add a comment"
-      onChange={setText}
-      onSend={() => send.mutate(draft)}
-      text={draft.text}
+      onSent={() => applyCommentChange(postId, 1).then(onSent)}
+      submit={(body) =>
+        apiClient.POST("/posts/{post_id}/comments", {
+          params: { path: { post_id: postId } },
+          body,
+        })
+      }
     />
   );
 }

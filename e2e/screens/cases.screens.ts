@@ -1,0 +1,150 @@
+import { expect } from "@playwright/test";
+import { getSeededCredentials } from "../../dev/logins";
+import { createAccount, getSeededAccount } from "../helpers/accounts";
+import {
+  chooseFiles,
+  fillField,
+  getButton,
+  getVisibleText,
+} from "../helpers/actions";
+import { captureScreen } from "../helpers/capture";
+import {
+  createCase,
+  editCaseNotes,
+  getCaseCard,
+  PROCEDURE,
+} from "../helpers/cases";
+import { createPdf } from "../helpers/files";
+import { test } from "../helpers/fixtures";
+import { failRequests, stallRequests } from "../helpers/network";
+
+function createProvider() {
+  return createAccount({ displayName: "Ruth Mwale", verification: "verified" });
+}
+
+test("cases", async ({ openPhone }) => {
+  const page = await openPhone(await getSeededAccount("provider"), "/cases");
+  await expect(getButton(page, "2 to review")).toBeVisible();
+  await captureScreen(page, "cases");
+
+  await getCaseCard(page).first().click();
+  await expect(getButton(page, "Withdraw access")).toBeVisible();
+  await captureScreen(page, "case");
+  await getVisibleText(page, "I divided the lateral").scrollIntoViewIfNeeded();
+  await captureScreen(page, "case-comments");
+  await getButton(page, "Back").click();
+
+  await getCaseCard(page, "Caesarean section").first().click();
+  await getButton(page, "Case options").click();
+  await getButton(page, "Edit").click();
+  await captureScreen(page, "case-edit-signed");
+});
+
+test("case editor", async ({ openPhone }) => {
+  const page = await openPhone(
+    await getSeededAccount("provider"),
+    "/cases/new"
+  );
+  await expect(getButton(page, PROCEDURE)).toBeVisible();
+  await captureScreen(page, "case-editor");
+
+  await fillField(page, "Diagnosis (optional)", "obstructed labour");
+  await getButton(page, "Save case").click();
+  await expect(page.getByRole("button", { name: "O66.9" })).toBeVisible();
+  await captureScreen(page, "case-editor-invalid");
+
+  await getButton(page, PROCEDURE).click();
+  await fillField(page, "Diagnosis (optional)", "K35.80");
+  await fillField(
+    page,
+    "Notes",
+    "Perforated at the base. MRN 4471902. Washout and drain."
+  );
+  await getButton(page, "Add supervision and hospital").click();
+  await getButton(page, "Add a photo or PDF").click();
+  await chooseFiles(page, "PDF", await createPdf("Operation note.pdf"));
+  await expect(getButton(page, "Remove Operation note.pdf")).toBeVisible();
+  await getVisibleText(page, "The full dashboard").scrollIntoViewIfNeeded();
+  await captureScreen(page, "case-editor-details");
+
+  await getButton(page, "Save case").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen(page, "case-identifier-warning");
+});
+
+test("unsynced cases", async ({ openPhone }) => {
+  const owner = await createProvider();
+  const caseLog = await createCase(owner);
+  await createCase(owner, { procedure: "Fasciotomy", notes: "Two incisions." });
+  const page = await openPhone(owner, "/cases");
+  await expect(getCaseCard(page)).toBeVisible();
+  await page.context().setOffline(true);
+
+  await getCaseCard(page).click();
+  await expect(getVisibleText(page, "You’re offline.")).toBeVisible();
+  await getButton(page, "Case options").click();
+  await getButton(page, "Edit").click();
+  await fillField(page, "Notes", "Wound infection on day 4.");
+  await page.getByRole("radio", { name: "Complication" }).click();
+  await getButton(page, "Save case").click();
+  await captureScreen(page, "case-offline");
+  await getButton(page, "Back").click();
+  await captureScreen(page, "cases-offline");
+
+  await editCaseNotes(owner, caseLog, "Home on day 2.");
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, "Needs your attention")).toBeVisible();
+  await captureScreen(page, "cases-refused");
+  await getCaseCard(page).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen(page, "case-conflict");
+});
+
+test("cases without content", async ({ openPhone }) => {
+  const page = await openPhone(await createProvider(), "/reviews");
+  await expect(getVisibleText(page, "Nothing to review")).toBeVisible();
+  await captureScreen(page, "case-reviews-empty");
+
+  await stallRequests(page, "/case*");
+  await page.goto("/cases");
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "cases-loading");
+
+  await failRequests(page, "/case*");
+  await page.reload();
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await captureScreen(page, "cases-error");
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(getButton(page, "Log your first case")).toBeVisible();
+  await captureScreen(page, "cases-empty");
+});
+
+test("case reviews on the phone", async ({ openPhone }) => {
+  const page = await openPhone(await getSeededAccount("provider"), "/reviews");
+  await expect(getCaseCard(page, "Chest drain")).toBeVisible();
+  await captureScreen(page, "case-reviews");
+
+  await getCaseCard(page, "Chest drain").click();
+  await expect(getVisibleText(page, "Logged this case")).toBeVisible();
+  await captureScreen(page, "case-review");
+});
+
+test("case reviews on the web", async ({ openWeb }) => {
+  const page = await openWeb(getSeededCredentials("mentor"), "/reviews");
+  await expect(page.getByRole("link", { name: PROCEDURE })).toBeVisible();
+  await captureScreen(page, "case-reviews");
+
+  await page.getByRole("link", { name: PROCEDURE }).click();
+  await expect(getVisibleText(page, "I divided the lateral")).toBeVisible();
+  await getButton(page, "Send comment").scrollIntoViewIfNeeded();
+  await captureScreen(page, "case-review");
+
+  await page.goto("/cases");
+  await page.getByRole("link", { name: "Rotation flap" }).click();
+  await getButton(page, "Ask for a review").click();
+  await page.getByRole("searchbox", { name: "Search people" }).fill("ma");
+  await expect(page.getByRole("button", { name: "Mariam" })).toBeVisible();
+  await captureScreen(page, "case-reviewer-picker");
+});
