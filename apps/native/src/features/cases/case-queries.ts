@@ -83,6 +83,8 @@ export function setCachedCase(caseLog: CaseLog): Promise<void> {
 }
 
 export function removeCachedCase(caseId: string): Promise<void> {
-  queryClient.setQueriesData<PagedData<CaseLog>>(CASE_LIST_FILTER, (data) => updatePageItems(data, (cases) => cases.filter(({ id }) => id !== caseId)));
+  queryClient.setQueriesData<PagedData<CaseLog>>(CASE_LIST_FILTER, (data) =>
+    updatePageItems(data, (cases) => cases.filter(({ id }) => id !== caseId))
+  );
   return refetchCaseLists();
 }

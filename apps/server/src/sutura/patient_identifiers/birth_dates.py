@@ -1,6 +1,7 @@
 from sutura.patient_identifiers.pattern_parts import (
     LABEL_END,
     PUNCTUATION,
+    WORD_START,
     YEAR,
     compile_pattern,
     join_phrases,
@@ -8,14 +9,16 @@ from sutura.patient_identifiers.pattern_parts import (
 
 BIRTH_DATE_LABEL = join_phrases(
     "d o b|date (?:and time )?of birth|birth (?:date|dt)|(?:fn|dn)(?=:)",
-    "f(?:echa)? (?:de )?nac(?:imiento)?|d(?:ata|t)? (?:de )?nasc(?:imento)?|data di nascita",
+    "f(?:ec|echa)? (?:de )?nac(?:imiento)?|d(?:ata|t)? (?:de )?nasc(?:imento)?|data di nascita",
+    "(?:nas?cimi?ento|naissance|nascita|lahir|出生)(?= :)",
     "date de naissance|ddn|geb(?:urts)? datum|geboortedatum|födelsedatum|fødselsdato|syntymäaika",
     "data urodzenia|datum narození|data nașterii|doğum tarihi|дата рождения|дата народження",
     "(?:tanggal|tgl|tarikh) lahir|ngày sinh|tarehe ya kuzaliwa",
     "出生日期|出生年月日?|生年月日|생년월일|تاريخ الميلاد|تاريخ الولادة|تاریخ تولد|תאריך לידה|जन्म तिथि",
 )
 BIRTH_VERB = join_phrases(
-    r"born|née? le|né\(e\) le|nacid[oa]|nació|nascid[oa]|nasceu|nat[oa] il|geb(?:oren)?|родил(?:ся|ась)|生于"
+    r"born|née? le|né\(e\) le|nacid[oa]|nació|nascid[oa]|nasceu|nat[oa] (?:a [a-z]{2,20} )?il",
+    "geb(?:oren)?|родил(?:ся|ась)|生于",
 )
 # These also precede ordinary dates, as in "plan B. 10 May 2027", so they count only with an early year.
 AMBIGUOUS_LABEL = join_phrases(r"b\.|b d|fn|dn|birth|birthday|b'?day")
@@ -57,9 +60,14 @@ DATE_FORMATS = [
 ]
 DATE = rf"(?:{'|'.join(DATE_FORMATS)})(?!\d)"
 MONTH_AND_YEAR = rf"(?:{MONTH_NUMBER}[./-]|{MONTH_NAME}{NAME_SEPARATOR}){YEAR}(?!\d)"
-HAS_EARLY_YEAR = r"(?=.{0,16}?(?:19\d|20[01])\d)"
+EARLY_YEAR = r"(?:19\d|20[01])\d"
+EARLY_DATE = rf"(?:(?={EARLY_YEAR}){DATE}|{DATE}(?<={EARLY_YEAR}))"
 
 LABELLED_BIRTH_DATE = compile_pattern(BIRTH_DATE_LABEL, LINK, f"(?:{DATE}|{MONTH_AND_YEAR})")
+# Any words can stand between the label and a date that is too early to be that of the patient's care.
+EARLY_DATE_NEAR_LABEL = compile_pattern(
+    BIRTH_DATE_LABEL, LABEL_END, r"[^.,;\n]{1,40}?", WORD_START, EARLY_DATE
+)
 DATE_AFTER_BIRTH_VERB = compile_pattern(BIRTH_VERB, BIRTH_CIRCUMSTANCE, LINK, DATE)
 DATE_BEFORE_LABEL = compile_pattern(r"(?=\d)", DATE, rf" ?(?:\({BIRTH_DATE_LABEL}\.?\)|出生|生まれ|г\. ?р\.)")
-AMBIGUOUSLY_LABELLED_DATE = compile_pattern(AMBIGUOUS_LABEL, LINK, HAS_EARLY_YEAR, DATE)
+AMBIGUOUSLY_LABELLED_DATE = compile_pattern(AMBIGUOUS_LABEL, LINK, EARLY_DATE)

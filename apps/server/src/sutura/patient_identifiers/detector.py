@@ -33,9 +33,11 @@ class Rule:
 
 
 NON_DIGITS = re.compile(r"\D+")
+# From a digit to the end of its word, and on through any words that start with a digit.
+NUMBER_SEQUENCE = re.compile(r"\d\S*+(?:\s\d\S*+)*+")
 CAPITALIZED_WORD = r"(?!(?:MRN|DOB|NHS|SSN)\b)[^\W\d_a-z][\w'’-]{1,30}"
 LABELLED_PATIENT_NAME = re.compile(
-    r"\b(?i:(?:patient|pt)(?:['’]s)? (?:(?:full )?name|named|(?:is )?called)|name of (?:the )?patient"
+    r"\b(?i:(?:patient|pt)(?:['’]s)? (?:(?:full )?name|named|is called)|name of (?:the )?patient"
     r"|nombre del? (?:la )?paciente|nom du patient|nome d[oa] paciente)(?: is| was)?[ :=-]{1,5}"
     r"(?!(?i:withheld|removed|redacted|unknown|anonym|not\b|xx))"
     rf"{CAPITALIZED_WORD}(?: {CAPITALIZED_WORD}){{0,3}}"
@@ -46,15 +48,18 @@ NAME_RULE = Rule(LABELLED_PATIENT_NAME, IdentifierKind.PATIENT_NAME, min_digit_c
 NUMBER_RULES = [
     Rule(birth_dates.LABELLED_BIRTH_DATE, IdentifierKind.BIRTH_DATE, 1, is_definite=True),
     Rule(birth_dates.DATE_AFTER_BIRTH_VERB, IdentifierKind.BIRTH_DATE, 1, is_definite=True),
-    Rule(birth_dates.DATE_BEFORE_LABEL, IdentifierKind.BIRTH_DATE, 3, is_definite=True),
+    Rule(birth_dates.DATE_BEFORE_LABEL, IdentifierKind.BIRTH_DATE, 4, is_definite=True),
     Rule(record_numbers.LABELLED_SSN, IdentifierKind.SOCIAL_SECURITY_NUMBER, 9, is_definite=True),
     Rule(record_numbers.LABELLED_RECORD_NUMBER, IdentifierKind.RECORD_NUMBER, 3, is_definite=True),
     Rule(record_numbers.NUMBER_AFTER_CLINICAL_NOUN, IdentifierKind.RECORD_NUMBER, 4, is_definite=True),
     Rule(record_numbers.NUMBER_BEFORE_LABEL, IdentifierKind.RECORD_NUMBER, 5, is_definite=True),
+    Rule(birth_dates.EARLY_DATE_NEAR_LABEL, IdentifierKind.BIRTH_DATE, 4, is_definite=True),
+    Rule(record_numbers.NUMBER_NEAR_LABEL, IdentifierKind.RECORD_NUMBER, 5, is_definite=True),
     Rule(record_numbers.NON_PATIENT_NUMBER, None, 5),
     Rule(record_numbers.NUMBER_AFTER_AMBIGUOUS_LABEL, IdentifierKind.RECORD_NUMBER, 5, is_definite=True),
-    Rule(birth_dates.AMBIGUOUSLY_LABELLED_DATE, IdentifierKind.BIRTH_DATE, 5),
+    Rule(birth_dates.AMBIGUOUSLY_LABELLED_DATE, IdentifierKind.BIRTH_DATE, 4),
     Rule(record_numbers.UNLABELLED_SSN, IdentifierKind.SOCIAL_SECURITY_NUMBER, 9),
+    Rule(record_numbers.NUMBER_AFTER_UNKNOWN_LABEL, IdentifierKind.RECORD_NUMBER, 5),
     Rule(record_numbers.UNLABELLED_NUMBER, IdentifierKind.RECORD_NUMBER, 6),
     Rule(
         record_numbers.UNLABELLED_NHS_NUMBER,
@@ -65,9 +70,14 @@ NUMBER_RULES = [
 ]
 
 
+def count_longest_number_digits(text: str) -> int:
+    return max((len(NON_DIGITS.sub("", number)) for number in NUMBER_SEQUENCE.findall(text)), default=0)
+
+
 def find_candidates(text: str) -> Iterator[tuple[Rule, re.Match[str]]]:
     """Yield every rule's matches, in order of priority."""
-    if digit_count := len(NON_DIGITS.sub("", text)):
+    # Most texts have no number that is long enough for most rules.
+    if digit_count := count_longest_number_digits(text):
         folded_text = fold_text(text)
         for rule in NUMBER_RULES:
             if digit_count < rule.min_digit_count:

@@ -34,5 +34,10 @@ def join_phrases(*alternatives: str) -> str:
     return "(?:" + fold_text("|".join(alternatives)).replace(" ", r"[\s._/-]{0,3}") + ")"
 
 
+def allow_dots(abbreviations: str) -> str:
+    """Let each of the |-separated abbreviations also match with dots, as in N.H.S."""
+    return re.sub(r"(?<=[a-z])(?=[a-z])", r"\\.?", abbreviations)
+
+
 def compile_pattern(*parts: str) -> re.Pattern[str]:
     return re.compile(WORD_START + "".join(parts))

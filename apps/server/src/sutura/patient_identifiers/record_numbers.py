@@ -2,6 +2,7 @@ from sutura.patient_identifiers.pattern_parts import (
     LABEL_END,
     WORD_END,
     YEAR,
+    allow_dots,
     compile_pattern,
     join_phrases,
 )
@@ -11,15 +12,18 @@ NUMBER_OF = "(?:número|num|n o|n°|nro) (?:de |do |d['’]|di )?"
 
 # A label that means a patient's record wherever it stands.
 RECORD_LABEL = join_phrases(
-    "m r n|uhid|(?:medical|med|health) rec(?:ord)? (?:number|num|no|#|id)",
+    allow_dots("mrn|uhid"),
+    "(?:medical|med|health) rec(?:ord)? (?:number|num|no|#|id)",
     f"{NUMBER_OF}(?:historia(?: clínica)?|expediente|paciente|patient|dossier|prontuário|utente|cartella)",
     "(?:patienten|pat|fall|versicherten|dossier) (?:nummer|nr|id)|(?:protokol|dosya|hasta) no",
     "no rm|rekam medis|истори[яи] болезни|номер карты|mã bệnh nhân",
-    "(?:住院|病历|病歷|病案|门诊)[号號]碼?|(?:患者|カルテ)(?:id|番号)|(?:등록|환자)번호|رقم (?:الملف|السجل)(?: الطبي)?",
+    "(?:住院|病历|病歷|病案|门诊)[号號]碼?|(?:患者|カルテ)(?:id|番号)|(?:등록|환자)번호",
+    "رقم (?:الملف|السجل)(?: الطبي)?",
 )
 # A label that also has another meaning. With NUMBER_WORD or a long value it means a record.
 SHORT_RECORD_LABEL = join_phrases(
-    "urn|ur|mr|emr|ehr|hrn|hn|pid|csn|fin|nhs|chi|h&c|hcn|nhi|ihi|phn|ohip|nhif|nhis|mbi|abha|ipd|opd",
+    allow_dots("urn|ur|mrd|mr|emr|ehr|mpi|hrn|crn|hn|pid|csn|fin|ipd|opd"),
+    allow_dots("nhs|chi|h&c|hcn|nhi|ihi|phn|ohip|nhif|nhis|mbi|abha|cnic"),
     "medicare|medicaid|(?:medical|health) record|chart|folder|national id|emirates id|aadhaa?r|nric",
     "nhc|historia clínica|expediente|prontuário|cartão sus|cpf|dni|curp|ipp|dossier|cartella clinica(?: n)?",
     "codice fiscale|pesel|bsn|personnummer",
@@ -27,7 +31,8 @@ SHORT_RECORD_LABEL = join_phrases(
 # These mean a record only with NUMBER_WORD.
 CLINICAL_NOUN = join_phrases(
     "hospital|hosp|unit|(?:in |out )?patient(?:['’]s)?|pt|record|case (?:notes?|sheet)|admission|clinic",
-    "ip|op|cr|insurance|health (?:card|plan)|medical aid|beneficiary",
+    allow_dots("ip|op|cr"),
+    "insurance|health (?:card|plan)|medical aid|beneficiary",
 )
 GENERAL_NOUN = join_phrases(
     "case|file|card|reg|regn|registration|encounter|episode|visit|accession|specimen|account|acct",
@@ -36,13 +41,15 @@ GENERAL_NOUN = join_phrases(
 SOCIAL_SECURITY_LABEL = join_phrases("s s n|ss(?= #)|soc(?:ial)? sec(?:urity)?")
 
 UNIT = join_phrases(
-    "units?|iu|ml|mg|mcg|kg|mm|cm|copies|cells|cfu|per|%|hours?|days?|weeks?|years?|digits?",
+    "units?|m?iu|ml|[mnp]g|mcg|kg|mm|cm|copies|cells|cfu|per|%|hours?|days?|weeks?|years?|digits?",
     "patients|cases|people|operations|procedures|admissions|beds|dollars|usd|eur|gbp",
 )
 NOT_QUANTITY = rf"(?!\d[\d,.]{{0,15}}[ /-]?{UNIT}(?![a-z]))"
 NOT_YEAR = rf"(?!{YEAR}(?:[-/](?:19|20)?\d\d)?(?![-/.]?[a-z0-9]| \d))"
 NOT_DATE = rf"(?!(?:\d\d?[./-]\d\d?[./-]{YEAR}|\d\d?/\d\d?/\d\d|{YEAR}-\d\d-\d\d){WORD_END})"
 NOT_ROUND_NUMBER = rf"(?!\d{{1,12}}000{WORD_END})"
+NOT_COMPACT_DATE = r"(?!20[2-9]\d(?:0\d|1[0-2])[0-3]\d(?!\d))"
+NOT_ARTICLE_NUMBER = r"(?!e\d)"
 NOT_DECIMAL = r"(?!\d{1,3}\.\d{1,3}(?![.\d]))"
 
 SEPARATOR = r"[\s:=#.*_\"'“”(\[|>-]{0,40}+"
@@ -66,14 +73,23 @@ NUMBER_AFTER_CLINICAL_NOUN = compile_pattern(
 NUMBER_AFTER_AMBIGUOUS_LABEL = compile_pattern(
     f"(?:{SHORT_RECORD_LABEL}|{GENERAL_NOUN}{NUMBER_WORD})", LINK, NOT_DATE, NOT_ROUND_NUMBER, VALUE
 )
+# As in "the MRN on her band is 4471902" and "her hospital number, 4471902".
+NUMBER_NEAR_LABEL = compile_pattern(
+    f"(?:{RECORD_LABEL}|(?:{SHORT_RECORD_LABEL}|{CLINICAL_NOUN}){NUMBER_WORD})",
+    r"(?:,|(?: [a-z'’]{1,15}){1,5}?(?: is| was| be| as| reads|:)) ",
+    NOT_DATE,
+    NOT_ROUND_NUMBER,
+    VALUE,
+)
 NUMBER_BEFORE_LABEL = compile_pattern(JOINED_GROUPS, rf" ?\({RECORD_LABEL}\)")
 
 NON_PATIENT_LABEL = join_phrases(
     "pmids?|pubmed|pmc(?:id)?|isbn|issn|orcid|nct|isrctn|crd|pactr|actrn|eudract|trial|study|abstract|poster",
     "snomed(?: ct)?|sctid|loinc|omim|code|rs|nm|grant|irb|ethics|approval|protocol|version|firmware|img",
     "gmc|nmc|npi|licen[cs]e|council|course|conference|membership|meeting|webinar|zoom|passcode|ticket",
-    "lot|batch|serial|ref|model|part|cat|catalog(?:ue)?|product|order|invoice|tracking|bank",
+    "lot|batch|serial|s/n|ref|model|part|cat|catalog(?:ue)?|product|order|invoice|tracking|bank",
     "phone|tel|telephone|mobile|cell|fax|whatsapp|call|ring|pager|bleep|ext",
+    "cochrane|n(?= =)|total|population|count|load|about|over",
 )
 NON_PATIENT_NUMBER = compile_pattern(
     r"(?:(?:https?://|www\.|10\.\d{4,9}/)\S{1,500}",
@@ -85,8 +101,16 @@ NON_PATIENT_NUMBER = compile_pattern(
 ALONE_START = r"(?=[a-z]{0,3}\d)(?<![a-z0-9][.,:/_-])"
 ALONE_END = r"(?![a-z0-9]|[.,:/_-][a-z0-9])"
 UNLABELLED_NUMBER = compile_pattern(
-    ALONE_START, NOT_QUANTITY, NOT_ROUND_NUMBER, r"(?:\d{7,12}|[a-z]{1,3}\d{6,10})", ALONE_END
+    ALONE_START,
+    NOT_QUANTITY,
+    NOT_ROUND_NUMBER,
+    NOT_COMPACT_DATE,
+    NOT_ARTICLE_NUMBER,
+    r"(?:\d{7,12}|[a-z]{1,3}\d{6,10})",
+    ALONE_END,
 )
+# Hospitals have labels of their own, which only the word for "number" gives away.
+NUMBER_AFTER_UNKNOWN_LABEL = compile_pattern(r"(?:number|no[.:]|id)", LINK, NOT_DATE, NOT_ROUND_NUMBER, VALUE)
 UNLABELLED_NHS_NUMBER = compile_pattern(ALONE_START, r"\d{3}[ -]\d{3}[ -]", NOT_QUANTITY, r"\d{4}", ALONE_END)
 UNLABELLED_SSN = compile_pattern(ALONE_START, r"\d{3}-\d\d-\d{4}", ALONE_END)
 
