@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.groups.models import Group
 from sutura.groups.queries import SELECT_GROUP_ROWS, build_group_response
 from sutura.groups.schemas import GroupResponse
+from sutura.media.urls import build_media_url
 from sutura.organizations.models import Organization
 from sutura.organizations.queries import SELECT_ORGANIZATION_ROWS, build_organization_response
 from sutura.organizations.schemas import OrganizationResponse
@@ -14,21 +15,36 @@ from sutura.search.matching import fetch_matches, select_matches
 from sutura.search.models import SearchTargetType
 from sutura.users.models import User, VerificationStatus
 from sutura.users.schemas import UserSummary
-from sutura.users.summaries import LOAD_USER_SUMMARY
 from sutura.users.visibility import build_user_visibility
 
+IS_VERIFIED = User.verification == VerificationStatus.VERIFIED
+
+# This runs as people type, and columns cost a third less CPU than User entities.
 SELECT_MATCHING_USERS = select_matches(
-    select(User)
-    .where(~User.is_staff, build_user_visibility(bindparam("viewer_id", type_=Uuid())))
-    .options(LOAD_USER_SUMMARY),
+    select(User.id, User.display_name, User.headline, User.photo_key, IS_VERIFIED, User.timezone).where(
+        ~User.is_staff, build_user_visibility(bindparam("viewer_id", type_=Uuid()))
+    ),
     SearchTargetType.USER,
     User.id,
 )
-SELECT_MATCHING_VERIFIED_USERS = SELECT_MATCHING_USERS.where(User.verification == VerificationStatus.VERIFIED)
+SELECT_MATCHING_VERIFIED_USERS = SELECT_MATCHING_USERS.where(IS_VERIFIED)
 SELECT_MATCHING_GROUPS = select_matches(SELECT_GROUP_ROWS, SearchTargetType.GROUP, Group.id)
 SELECT_MATCHING_ORGANIZATIONS = select_matches(
     SELECT_ORGANIZATION_ROWS, SearchTargetType.ORGANIZATION, Organization.id
 )
+
+
+def build_user_match(
+    user_id: UUID, display_name: str, headline: str, photo_key: UUID | None, is_verified: bool, timezone: str
+) -> UserSummary:
+    return UserSummary(
+        id=user_id,
+        display_name=display_name,
+        headline=headline,
+        photo_url=build_media_url(photo_key),
+        is_verified=is_verified,
+        timezone=timezone,
+    )
 
 
 async def search_users(
@@ -45,7 +61,7 @@ async def search_users(
         page_request,
         query=query,
         parameters={"viewer_id": viewer_id},
-        build_item=UserSummary.model_validate,
+        build_item=build_user_match,
     )
 
 
