@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { formatCount } from "@sutura/domain/text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Tag } from "@/components/ui/tag";
 import { useIsOnline } from "@/lib/api/connectivity";
 import type { Group } from "./group-queries";
 import { GroupRow } from "./group-row";
-import { ManagerTag } from "./manager-tag";
+import { getRoleLabel } from "./role-label";
 import { useGroupMembership } from "./use-group-membership";
 
 function MembershipControl({ group }: { group: Group }) {
@@ -16,11 +17,21 @@ function MembershipControl({ group }: { group: Group }) {
   if (membership?.status === "requested") {
     return <Tag label="Requested" tone="warning" />;
   }
-  if (membership?.role === "manager") {
-    return <ManagerTag group={group} managerId={membership.userId} />;
+  if (group.joinRequestCount > 0) {
+    return (
+      <Tag
+        label={formatCount(group.joinRequestCount, "request")}
+        tone="warning"
+      />
+    );
   }
   if (membership) {
-    return <Tag label="Joined" />;
+    const roleLabel = getRoleLabel(group, membership.userId);
+    return roleLabel ? (
+      <Tag label={roleLabel} tone="info" />
+    ) : (
+      <Tag label="Joined" />
+    );
   }
   return (
     <Button

@@ -103,7 +103,7 @@ export function GroupForm({
       <FormTextField
         characterLimit={LIMITS.description.maxLength}
         control={form.control}
-        hint="Everyone on Sutura can see the name and description."
+        hint="The name and description are always public."
         label="Description"
         multiline
         name="description"

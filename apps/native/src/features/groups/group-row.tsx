@@ -12,16 +12,15 @@ interface GroupRowProps {
 }
 
 export function GroupRow({ group, ...rowProps }: GroupRowProps) {
-  const facts = [
-    group.visibility === "private" && "Private",
-    formatCount(group.memberCount, "member"),
-    group.joinRequestCount > 0 &&
-      formatCount(group.joinRequestCount, "request"),
-  ];
+  const memberCountText = formatCount(group.memberCount, "member");
   return (
     <ListRow
       leading={<IconTile icon="users" tone={getIdentityTone(group.id)} />}
-      subtitle={facts.filter(Boolean).join(" · ")}
+      subtitle={
+        group.visibility === "private"
+          ? `Private · ${memberCountText}`
+          : memberCountText
+      }
       title={group.name}
       {...rowProps}
     />

@@ -9,8 +9,8 @@ import {
   refreshGroupHeader,
   useGroupMembersQuery,
 } from "./group-queries";
-import { ManagerTag } from "./manager-tag";
 import { MemberMenuButton } from "./member-menu-button";
+import { getRoleLabel } from "./role-label";
 
 interface MemberListProps {
   group: Group;
@@ -40,11 +40,9 @@ export function MemberList({ group, header, searchQuery }: MemberListProps) {
           action={
             <MemberMenuButton group={group} key={member.id} member={member} />
           }
-          trailing={
-            member.role === "manager" ? (
-              <ManagerTag group={group} managerId={member.id} />
-            ) : null
-          }
+          subtitle={[getRoleLabel(group, member.id), member.user?.headline]
+            .filter(Boolean)
+            .join(" · ")}
           user={member.user}
         />
       )}

@@ -12,7 +12,7 @@ const OPTIONS = [
   {
     visibility: "public",
     icon: "globe",
-    description: "Everyone on Sutura can read and join.",
+    description: "Everyone can read and join.",
   },
   {
     visibility: "private",

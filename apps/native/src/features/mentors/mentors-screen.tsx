@@ -54,7 +54,7 @@ export function MentorsScreen() {
         header={
           <>
             <HeaderCard
-              description="Verified colleagues who have offered their time."
+              description="Verified colleagues with time to teach."
               title="Find a mentor"
             >
               <FilterButton filters={filters} onChange={setFilters} />

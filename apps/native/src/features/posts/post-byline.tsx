@@ -8,6 +8,7 @@ import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { UserRow } from "@/components/ui/user-row";
 import { GroupContext } from "@/features/groups/group-context";
+import { getRoleLabel } from "@/features/groups/role-label";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import type { Post } from "./post-cache";
 
@@ -47,7 +48,7 @@ export function PostByline({ post, action }: PostBylineProps) {
   const age = formatAge(post.createdAt, useCurrentUser().timezone);
   const subtitle = [
     isNews && "News",
-    post.author && openGroup?.managerIds.includes(post.author.id) && "Manager",
+    post.author && openGroup && getRoleLabel(openGroup, post.author.id),
     age,
     post.editedAt && "Edited",
   ]

@@ -45,7 +45,7 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
             name="isOpenToMentoring"
             render={({ field }) => (
               <SwitchRow
-                description="Colleagues can find you under Find a mentor."
+                description="Appear in Find a mentor."
                 isOn={field.value}
                 label="Open to mentoring"
                 onChange={field.onChange}

@@ -4,7 +4,7 @@ import {
   useNavigation,
 } from "@react-navigation/native";
 import { SHORT_QUERY_HINT } from "@sutura/domain/search";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { HeaderCard } from "@/components/ui/header-card";
 import { Screen } from "@/components/ui/screen";
@@ -29,6 +29,8 @@ const SEGMENTS = [
   },
 ] as const;
 
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 type SearchParams =
   | { segment: "users" | "groups" | "organizations" }
   | undefined;
@@ -36,6 +38,9 @@ type SearchParams =
 export function SearchScreen({ route }: StaticScreenProps<SearchParams>) {
   const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { fontScale } = useWindowDimensions();
+  // The header does not scroll, so beside a keyboard or large text it would leave no room for results.
+  const isHeaderHidden = isKeyboardVisible || fontScale > MAX_HEADER_FONT_SCALE;
   const { searchText, setSearchText, searchQuery, isTooShort } =
     useSearchText();
   const { value: selectedSegment, Results } =
@@ -58,8 +63,7 @@ export function SearchScreen({ route }: StaticScreenProps<SearchParams>) {
   return (
     <Screen>
       <View className="gap-3 px-4 py-2">
-        {/* Above the keyboard, a small phone needs this space for results. */}
-        {isKeyboardVisible ? null : (
+        {isHeaderHidden ? null : (
           <HeaderCard
             description="Find colleagues, groups and organizations."
             title="Search"
