@@ -7,6 +7,7 @@ import { confirmAction } from "@/components/ui/confirm";
 import { Dialog } from "@/components/ui/dialog";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { showToast } from "@/components/ui/toast";
+import { CaseReviewPanel } from "@/features/case-reviews/case-review-panel";
 import { api } from "@/lib/api/client";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { CaseDetails } from "./case-details";
@@ -81,7 +82,10 @@ export function CasePanel({ caseId }: CasePanelProps) {
         </div>
       ) : null}
       {caseLog ? (
-        <CaseDetails caseLog={caseLog} />
+        <>
+          <CaseDetails caseLog={caseLog} />
+          <CaseReviewPanel caseLog={caseLog} />
+        </>
       ) : (
         <QueryFallback query={caseQuery} />
       )}
