@@ -1,3 +1,4 @@
+import { openURL } from "expo-linking";
 import {
   type SheetAction,
   showActionSheet,
@@ -8,6 +9,7 @@ import { reportContent } from "@/features/moderation/report-content";
 import { apiClient } from "@/lib/api/client";
 import { copyText } from "@/lib/copy-text";
 import { refetchRoute } from "@/lib/realtime/refetch-route";
+import { findLinks } from "./find-links";
 import type { Message } from "./thread";
 import { MESSAGES_PATH } from "./thread-cache";
 
@@ -41,11 +43,20 @@ export function buildCopyAction(text: string | null): SheetAction | false {
     : false;
 }
 
+function buildLinkAction(url: string): SheetAction {
+  return {
+    icon: "external-link",
+    label: `Open ${url}`,
+    onPress: () => openURL(url).catch(showErrorToast),
+  };
+}
+
 export function showMessageActions(
   message: Message,
   isOwn: boolean
 ): Promise<void> {
   return showActionSheet("Message", [
+    ...findLinks(message.text ?? "").map(buildLinkAction),
     buildCopyAction(message.text),
     isOwn
       ? {

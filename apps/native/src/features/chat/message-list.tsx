@@ -73,7 +73,7 @@ export function MessageList({
         ref={listRef}
         renderItem={renderRow}
       />
-      {isOnline && threadQuery.failureCount > 0 && !threadQuery.isFetching ? (
+      {isOnline && thread.hasCatchUpFailed ? (
         <Button
           className="px-4"
           isCompact

@@ -27,6 +27,19 @@ interface RowOptions {
   unreadSince: string | null;
 }
 
+// Each new message rebuilds all rows, and Intl formatting is a native call on Hermes.
+const sentDates = new WeakMap<Message, { timeZone: string; date: string }>();
+
+function getSentDate(message: Message, timeZone: string): string {
+  const cachedEntry = sentDates.get(message);
+  if (cachedEntry?.timeZone === timeZone) {
+    return cachedEntry.date;
+  }
+  const { date } = getWallClock(message.sentAt, timeZone);
+  sentDates.set(message, { timeZone, date });
+  return date;
+}
+
 /** A saved message holds its sender as they were then, so the member list, which knows of blocks, comes first. */
 function getSenderName(
   { senderId, sender }: Message,
@@ -49,7 +62,7 @@ export function buildThreadRows(
       isGroup && message.senderId !== currentUser.id
         ? getSenderName(message, members)
         : null,
-    date: getWallClock(message.sentAt, currentUser.timezone).date,
+    date: getSentDate(message, currentUser.timezone),
   }));
   const unsentEntries = outboxItems.map((item) => ({
     entry: item,

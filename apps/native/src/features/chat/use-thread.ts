@@ -43,9 +43,10 @@ export function useThread(conversation: Conversation) {
     }
   }, [lastMessage]);
 
-  const isCaughtUp =
-    threadQuery.isSuccess && threadQuery.fetchStatus === "idle";
-  useReadMarker(conversation, isCaughtUp ? messages : []);
+  // A live message sets the query's status to success, so only failureCount remembers a failed catch-up.
+  const isIdle = threadQuery.fetchStatus === "idle";
+  const hasCatchUpFailed = isIdle && threadQuery.failureCount > 0;
+  useReadMarker(conversation, isIdle && !hasCatchUpFailed ? messages : []);
 
   const isGroup = conversation.kind === "group";
   const unreadSince = unreadCount > 0 ? lastReadAt : null;
@@ -65,6 +66,7 @@ export function useThread(conversation: Conversation) {
     rows,
     threadQuery,
     olderPage,
+    hasCatchUpFailed,
     isLoaded: thread.since !== null,
     hasOlderMessages: thread.olderBoundary !== null,
   };
