@@ -11,6 +11,22 @@ import type { SecureStorage } from "@/services/secure-storage";
 const ENCRYPTION_KEY_NAME = "storage_encryption_key";
 const ITEM_KEY_PREFIX = "encrypted/";
 
+function getUserPrefix(userId: string): string {
+  return `${ITEM_KEY_PREFIX}${userId}/`;
+}
+
+async function deleteItemsByPrefix(prefix: string): Promise<void> {
+  const itemKeys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    itemKeys.filter((itemKey) => itemKey.startsWith(prefix))
+  );
+}
+
+/** Deletes everything that is stored for the user, unsent items included. */
+export function deleteEncryptedItems(userId: string): Promise<void> {
+  return deleteItemsByPrefix(getUserPrefix(userId));
+}
+
 /** Loads the device's key. Without one, as after a device restore, earlier items are unreadable and are deleted. */
 export async function loadEncryptionKey(
   secureStorage: SecureStorage
@@ -19,10 +35,7 @@ export async function loadEncryptionKey(
   if (storedKey) {
     return AESEncryptionKey.import(storedKey, "hex");
   }
-  const itemKeys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(
-    itemKeys.filter((itemKey) => itemKey.startsWith(ITEM_KEY_PREFIX))
-  );
+  await deleteItemsByPrefix(ITEM_KEY_PREFIX);
   const encryptionKey = await AESEncryptionKey.generate();
   await secureStorage.setItem(
     ENCRYPTION_KEY_NAME,
@@ -53,7 +66,7 @@ export async function openEncryptedStorage(
   userId: string
 ): Promise<SecureStorage> {
   const encryptionKey = await loadEncryptionKey(secureStorage);
-  const getItemKey = (name: string) => `${ITEM_KEY_PREFIX}${userId}/${name}`;
+  const getItemKey = (name: string) => getUserPrefix(userId) + name;
 
   return {
     async getItem(name) {
