@@ -52,6 +52,7 @@ async def seed_report(seeder: Seeder, seed: ReportSeed, target_id: UUID) -> None
         await decide_report(
             seeder.db_session, seed.decision, report_id=report.id, staff_id=seeder.users["staff"].id
         )
+        report.decided_at = get_past_time(hours=seed.age_hours - 2)
 
 
 async def seed_reports(seeder: Seeder) -> None:

@@ -79,6 +79,15 @@ async def test_queue_lists_patient_identifiers_before_older_reports(client, fact
     assert get_item_values(last_page, "reason") == ["harassment"]
 
 
+async def test_queue_is_filtered_by_reason(client, factory, author, staff):
+    for reason in ["spam", "harassment"]:
+        await create_report(client, await factory.create_user(), "user", author.id, reason=reason)
+
+    response = await client.get("/staff/reports?reason=harassment", headers=build_auth_headers(staff))
+
+    assert get_item_values(response, "reason") == ["harassment"]
+
+
 async def test_queue_takes_two_queries(client, factory, reporter, staff):
     for _ in range(3):
         await create_report(client, reporter, "user", (await factory.create_user()).id)

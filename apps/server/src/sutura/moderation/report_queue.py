@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
 from sutura.encryption import Cipher
-from sutura.moderation.models import IS_OPEN_REPORT, Report
+from sutura.moderation.models import IS_OPEN_REPORT, Report, ReportReason
 from sutura.moderation.reports import get_report
 from sutura.moderation.schemas import ReportDetailResponse, ReporterStatement, ReportStatus, ReportSummary
 from sutura.moderation.targets import load_reported_content
@@ -32,15 +32,20 @@ async def count_open_reports(db_session: AsyncSession) -> int:
 
 
 async def list_reports(
-    db_session: AsyncSession, page_request: PageRequest, status: ReportStatus
+    db_session: AsyncSession, page_request: PageRequest, status: ReportStatus, reason: ReportReason | None
 ) -> Page[ReportSummary]:
     """List open reports by priority, then oldest first, and decided ones latest first."""
     is_open = status == ReportStatus.OPEN
-    return await fetch_page(
-        db_session,
+    statement = (
         select(Report, User)
         .outerjoin(User, User.id == Report.author_id)
-        .where(IS_OPEN_REPORT if is_open else ~IS_OPEN_REPORT),
+        .where(IS_OPEN_REPORT if is_open else ~IS_OPEN_REPORT)
+    )
+    if reason:
+        statement = statement.where(Report.reason == reason)
+    return await fetch_page(
+        db_session,
+        statement,
         page_request,
         sort_columns=QUEUE_SORT_COLUMNS if is_open else (Report.decided_at, Report.id),
         is_descending=not is_open,

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, status
 from sutura.auth.dependencies import CurrentUser, StaffUser
 from sutura.context import Context, DatabaseSession
 from sutura.moderation import blocks, members, report_queue, reports
+from sutura.moderation.models import ReportReason
 from sutura.moderation.schemas import (
     BlockedUserResponse,
     MemberAccountResponse,
@@ -57,8 +58,9 @@ async def list_reports(
     page_request: PageQuery,
     db_session: DatabaseSession,
     report_status: Annotated[ReportStatus, Query(alias="status")] = ReportStatus.OPEN,
+    reason: ReportReason | None = None,
 ) -> Page[ReportSummary]:
-    return await report_queue.list_reports(db_session, page_request, report_status)
+    return await report_queue.list_reports(db_session, page_request, report_status, reason)
 
 
 @staff_router.get("/reports/count")

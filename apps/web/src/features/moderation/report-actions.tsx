@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { confirmAction } from "@/components/ui/confirm";
 import { showToast } from "@/components/ui/toast";
 import { SUSPENSION_CONSEQUENCE } from "@/features/members/suspension-button";
+import { ShortcutHints } from "@/features/review-queue/queue-layout";
 import { apiClient } from "@/lib/api/client";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import type { Report } from "./report-queries";
@@ -38,14 +39,13 @@ export function ReportActions({ report, onDecided }: ReportActionsProps) {
       }),
     onSuccess: (_response, decision) => showToast(SUCCESS_MESSAGES[decision]),
     // A refusal can mean that a colleague decided first, so the queue is refetched then too.
-    onSettled() {
+    onSettled: () =>
       invalidateRoutes(
         "/staff/reports",
         "/staff/reports/count",
         "/staff/reports/{report_id}",
         "/staff/members"
-      );
-    },
+      ),
   });
   const pendingDecision =
     decisionMutation.isPending && decisionMutation.variables;
@@ -81,11 +81,11 @@ export function ReportActions({ report, onDecided }: ReportActionsProps) {
   return (
     <fieldset
       aria-label="Decision"
-      className="flex flex-wrap justify-end gap-3"
+      className="flex flex-wrap items-center justify-end gap-3"
       disabled={decisionMutation.isPending}
     >
+      <ShortcutHints actionsByKey={{}} />
       <Button
-        className="mr-auto"
         isLoading={pendingDecision === "dismiss"}
         onClick={() => submitDecision("dismiss")}
         variant="secondary"

@@ -1,106 +1,128 @@
+import { REPORT_TARGET_NAMES } from "@sutura/domain/reports";
 import { formatNumber } from "@sutura/domain/text";
-import { getRouteApi, Navigate } from "@tanstack/react-router";
+import { formatAge } from "@sutura/domain/time";
+import { getRouteApi } from "@tanstack/react-router";
 import { Flag } from "lucide-react";
-import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { buildOptions } from "@/components/ui/input";
+import { buildOptions, Select } from "@/components/ui/input";
 import { PageHeader } from "@/components/ui/page-header";
-import { Pagination } from "@/components/ui/pagination";
-import { QueryFallback } from "@/components/ui/query-fallback";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { UserRow } from "@/components/ui/user-name";
+import { QueueLayout } from "@/features/review-queue/queue-layout";
+import { QUEUE_QUERY_OPTIONS } from "@/features/review-queue/queue-query-options";
+import { useReviewQueue } from "@/features/review-queue/use-review-queue";
 import { api } from "@/lib/api/client";
+import { useCurrentUser } from "@/lib/auth/current-user";
 import { useUpdateFilters } from "@/lib/search-params";
 import { ReportDetail } from "./report-detail";
-import { ReportList } from "./report-list";
-import { type Report, useOpenReportCount } from "./report-queries";
+import {
+  REASON_OPTIONS,
+  type Report,
+  useOpenReportCount,
+} from "./report-queries";
+import { DecisionTag, ReasonTag } from "./report-tags";
 
 const route = getRouteApi("/_app/_shell/staff/reports");
 
 const STATUS_OPTIONS = buildOptions({ open: "Open", decided: "Decided" });
-const EMPTY_STATE_TEXTS = {
-  open: {
-    title: "No open reports",
-    message:
-      "What members report appears here, with patient identifiers first.",
-  },
-  decided: {
-    title: "No decisions yet",
-    message: "Reports move here once a reviewer has decided on them.",
-  },
-};
+
+function ReportRow({ report }: { report: Report }) {
+  const { timezone } = useCurrentUser();
+  return (
+    <>
+      <UserRow
+        caption={
+          <>
+            <span className="capitalize">
+              {REPORT_TARGET_NAMES[report.targetType]}
+            </span>
+            {` · ${formatAge(report.decidedAt ?? report.createdAt, timezone)}`}
+          </>
+        }
+        user={report.author}
+      />
+      {report.decision ? (
+        <DecisionTag decision={report.decision} />
+      ) : (
+        <ReasonTag reason={report.reason} />
+      )}
+    </>
+  );
+}
 
 export function ReportQueuePage() {
-  const { status = "open", cursor, reportId } = route.useSearch();
-  const navigate = route.useNavigate();
+  const { id, status = "open", reason } = route.useSearch();
   const updateFilters = useUpdateFilters();
   const openCount = useOpenReportCount();
-  const reportsQuery = api.useQuery("get", "/staff/reports", {
-    params: { query: { status, cursor } },
-  });
-  const reports = reportsQuery.data?.items ?? [];
-  const [firstReport] = reports;
+  const queue = useReviewQueue(
+    api.useInfiniteQuery(
+      "get",
+      "/staff/reports",
+      { params: { query: { status, reason } } },
+      QUEUE_QUERY_OPTIONS
+    ),
+    id
+  );
 
-  function selectNextReport(decidedReport: Report) {
-    const nextReport = reports
-      .slice(reports.findIndex(({ id }) => id === decidedReport.id) + 1)
-      .find(({ targetId }) => targetId !== decidedReport.targetId);
-    navigate({
-      search: { status, cursor, reportId: nextReport?.id },
-      replace: true,
-      state: true,
-    });
+  // A decision also closes the other reports of its target.
+  function selectNextTarget(decidedReport: Report) {
+    const isStillOpen = (report: Report) =>
+      report.targetId !== decidedReport.targetId;
+    const laterReports = queue.items.slice(
+      queue.items.findIndex((report) => report.id === id) + 1
+    );
+    queue.selectItem(
+      laterReports.find(isStillOpen) ?? queue.items.find(isStillOpen)
+    );
   }
 
   return (
-    <div className="flex flex-col gap-4 lg:h-[calc(100dvh-3rem)]">
-      {/* The selection is fixed in the URL, so that a new urgent report never replaces the one being read. */}
-      {!reportId && firstReport && !reportsQuery.isFetching ? (
-        <Navigate
-          replace
-          search={{ status, cursor, reportId: firstReport.id }}
-          state
-          to="/staff/reports"
-        />
-      ) : null}
-      <PageHeader
-        overline={
-          openCount
-            ? `${formatNumber(openCount)} open · patient identifiers first`
-            : "Staff console"
-        }
-        title="Reports"
-      >
-        <SegmentedControl
-          label="Status"
-          onChange={(nextStatus) =>
-            updateFilters({ status: nextStatus, reportId: undefined })
+    <QueueLayout
+      emptyState={
+        <EmptyState
+          icon={Flag}
+          message={
+            reason
+              ? "Choose another reason to see the rest."
+              : "Members can report posts, comments, messages, profiles and groups."
           }
-          options={STATUS_OPTIONS}
-          value={status}
+          title={`No ${status} reports`}
         />
-      </PageHeader>
-      <div className="flex min-h-0 flex-1 gap-4 max-lg:flex-col">
-        <Card className="flex flex-2 flex-col p-2.5 max-lg:not-only:max-h-80">
-          {reportsQuery.data ? null : <QueryFallback query={reportsQuery} />}
-          {reportsQuery.data && !firstReport ? (
-            <EmptyState icon={Flag} {...EMPTY_STATE_TEXTS[status]} />
-          ) : null}
-          {firstReport ? <ReportList reports={reports} /> : null}
-          <Pagination nextCursor={reportsQuery.data?.nextCursor} />
-        </Card>
-        {reportId ? (
-          <Card
-            aria-label="Selected report"
-            className="flex flex-3 flex-col gap-4"
-          >
-            <ReportDetail
-              key={reportId}
-              onDecided={selectNextReport}
-              reportId={reportId}
-            />
-          </Card>
-        ) : null}
-      </div>
-    </div>
+      }
+      filters={
+        <Select
+          aria-label="Reason"
+          emptyLabel="All reasons"
+          onChange={(value) => updateFilters({ reason: value, id: undefined })}
+          options={REASON_OPTIONS}
+          value={reason}
+        />
+      }
+      header={
+        <PageHeader
+          overline={
+            openCount
+              ? `${formatNumber(openCount)} open · patient identifiers first`
+              : "Staff console"
+          }
+          title="Reports"
+        >
+          <SegmentedControl
+            label="Status"
+            onChange={(value) =>
+              updateFilters({ status: value, id: undefined })
+            }
+            options={STATUS_OPTIONS}
+            value={status}
+          />
+        </PageHeader>
+      }
+      label="Reports"
+      queue={queue}
+      renderDetails={(reportId) => (
+        <ReportDetail onDecided={selectNextTarget} reportId={reportId} />
+      )}
+      renderItem={(report) => <ReportRow report={report} />}
+    />
   );
 }
