@@ -1,6 +1,7 @@
 import { getFirstName } from "@sutura/domain/text";
 import { formatTime } from "@sutura/domain/time";
 import { TabHeader } from "@/components/ui/tab-header";
+import { NotificationBell } from "@/features/notifications/notification-bell";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { useCurrentTime } from "@/lib/hooks/use-current-time";
 
@@ -16,6 +17,7 @@ export function FeedHeader() {
   const greeting = getGreeting(formatTime(useCurrentTime(), timezone));
   return (
     <TabHeader
+      action={<NotificationBell />}
       overline={`${greeting}, ${getFirstName(displayName)}`}
       title="Feed"
     />

@@ -30,7 +30,7 @@ export function ReportReasonList({
   return (
     <View>
       <Text className="mt-1 mb-3" color="muted-foreground">
-        What’s wrong? Only Sutura’s reviewers will know that you reported it.
+        What’s wrong? Only Sutura’s reviewers will see your report.
       </Text>
       {REASON_OPTIONS.map(({ reason, description }) => (
         <View key={reason}>

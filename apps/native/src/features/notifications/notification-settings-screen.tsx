@@ -47,7 +47,7 @@ export function NotificationSettingsScreen() {
       </Text>
       <Card className="px-4">
         <SettingSwitch
-          description="You can also mute one chat in its details."
+          description="Except in chats you’ve muted."
           label="New messages"
           name="isMessagePushEnabled"
         />

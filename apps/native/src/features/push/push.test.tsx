@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { Button } from "@/components/ui/button";
 import { useAuthStore } from "@/lib/auth/auth-store";
@@ -34,8 +34,7 @@ function renderWithPush(Component, permission = "granted") {
 }
 
 async function pressButton(name: string) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
+  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("token registration", () => {

@@ -1,0 +1,63 @@
+import { expect } from "@playwright/test";
+import { getSeededCredentials } from "../../dev/logins";
+import { createAccount, getSeededAccount } from "../helpers/accounts";
+import { getButton, getVisibleText } from "../helpers/actions";
+import { captureScreen } from "../helpers/capture";
+import { test } from "../helpers/fixtures";
+
+test("report and block", async ({ openPhone }) => {
+  const { userId } = await getSeededAccount("mentor");
+  const page = await openPhone(
+    await getSeededAccount("provider"),
+    `/users/${userId}`
+  );
+  await getButton(page, "Profile options").click();
+  await captureScreen(page, "profile-options");
+  await getButton(page, "Block").click();
+  await captureScreen(page, "block-confirmation");
+  await getButton(page, "Cancel").click();
+
+  await getButton(page, "Report post").first().click();
+  await captureScreen(page, "report-reasons");
+  await page.getByRole("button", { name: "Patient identifiers" }).click();
+  await captureScreen(page, "report-note");
+
+  await page.goto("/blocked-users");
+  await expect(page.getByRole("button", { name: "Unblock" })).toBeVisible();
+  await captureScreen(page, "blocked-users");
+});
+
+test("no blocked users", async ({ openPhone }) => {
+  const page = await openPhone(
+    await createAccount({ displayName: "Ruth Mwale" }),
+    "/blocked-users"
+  );
+  await expect(getVisibleText(page, "Nobody is blocked")).toBeVisible();
+  await captureScreen(page, "blocked-users-empty");
+});
+
+test("console reports", async ({ openWeb }) => {
+  const page = await openWeb(getSeededCredentials("staff"), "/staff/reports");
+  await expect(page.getByAltText("Reported photo")).toBeVisible();
+  await captureScreen(page, "staff-reports");
+  await getButton(page, "Suspend member").click();
+  await captureScreen(page, "staff-reports-suspend");
+  await getButton(page, "Cancel").click();
+
+  await page.getByRole("radio", { name: "Decided" }).click();
+  await expect(page.getByText("only while its report is open")).toBeVisible();
+  await captureScreen(page, "staff-reports-decided");
+});
+
+test("console members and audit log", async ({ openWeb }) => {
+  const page = await openWeb(getSeededCredentials("staff"), "/staff/members");
+  await expect(page.getByRole("table", { name: "Members" })).toBeVisible();
+  await captureScreen(page, "staff-members");
+  await page.getByRole("searchbox").fill("zzz");
+  await expect(page.getByText("No results")).toBeVisible();
+  await captureScreen(page, "staff-members-empty");
+
+  await page.getByRole("link", { name: "Audit log" }).click();
+  await expect(page.getByRole("table", { name: "Audit events" })).toBeVisible();
+  await captureScreen(page, "staff-audit-log");
+});
