@@ -94,6 +94,7 @@ def list_matches(text):
         ("b. 24 July 1951", "birth_date", False),
         ("943 476 5870", "record_number", False),
         ("No. 551209", "record_number", False),
+        ("NHI: ZAC5361", "record_number", False),
         ("44719023", "record_number", False),
         ("Patient name: Jane Roe", "patient_name", False),
     ],

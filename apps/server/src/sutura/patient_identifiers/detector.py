@@ -57,6 +57,7 @@ NUMBER_RULES = [
     Rule(record_numbers.NUMBER_NEAR_LABEL, IdentifierKind.RECORD_NUMBER, 5, is_definite=True),
     Rule(record_numbers.NON_PATIENT_NUMBER, None, 5),
     Rule(record_numbers.NUMBER_AFTER_AMBIGUOUS_LABEL, IdentifierKind.RECORD_NUMBER, 5, is_definite=True),
+    Rule(record_numbers.CODE_AFTER_AMBIGUOUS_LABEL, IdentifierKind.RECORD_NUMBER, 4),
     Rule(birth_dates.AMBIGUOUSLY_LABELLED_DATE, IdentifierKind.BIRTH_DATE, 4),
     Rule(record_numbers.UNLABELLED_SSN, IdentifierKind.SOCIAL_SECURITY_NUMBER, 9),
     Rule(record_numbers.NUMBER_AFTER_UNKNOWN_LABEL, IdentifierKind.RECORD_NUMBER, 5),

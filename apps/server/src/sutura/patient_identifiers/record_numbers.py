@@ -7,7 +7,9 @@ from sutura.patient_identifiers.pattern_parts import (
     join_phrases,
 )
 
-NUMBER_WORD = join_phrases(r" (?:(?:id|identification) )?(?:number|numero|num|no|nr|n°|№|#|identifier|id)")
+NUMBER_WORD = join_phrases(
+    r" (?:(?:id|identification) )?(?:number|numero|num|no|nr|n°|№|#|identifier|id|reference|ref)"
+)
 NUMBER_OF = "(?:número|num|n o|n°|nro) (?:de |do |d['’]|di )?"
 
 # A label that means a patient's record wherever it stands.
@@ -57,7 +59,7 @@ LINKING_WORD = join_phrases(r"is|was|reads|es|est|ist|为|是|は|[a-z][a-z\s]{0
 LINK = rf"{LABEL_END}\)?{SEPARATOR}(?:{LINKING_WORD}{LABEL_END}{SEPARATOR})?"
 
 # A site's letters before the digits, as in KBTH/2291 or RX 441209.
-SITE_PREFIX = r"(?:(?:[a-z]{1,5}[-/]){1,3}|(?!of|in|to|for|at|by|and|on|or|has)[a-z]{1,3} (?=\d{5}))?"
+SITE_PREFIX = r"(?:(?:[a-z]{1,5}[-/]){1,3}|(?!of|in|to|for|at|by|and|on|or|has)[a-z]{1,3} (?=(?:\d ?){5}))?"
 CODE_GROUP = r"[a-z]{0,6}\d[a-z0-9]{0,30}+"
 JOINED_GROUPS = rf"{CODE_GROUP}(?:[-/.](?:[a-z]{{1,5}}[-/])?{CODE_GROUP}){{0,6}}"
 SPACED_GROUPS = rf"[a-z]{{0,3}}\d{{1,4}}(?: {NOT_QUANTITY}\d{{1,7}}(?![a-z0-9]|[./-]\d)){{1,4}}"
@@ -70,8 +72,10 @@ LABELLED_RECORD_NUMBER = compile_pattern(RECORD_LABEL, f"{NUMBER_WORD}?", LINK, 
 NUMBER_AFTER_CLINICAL_NOUN = compile_pattern(
     f"(?:{SHORT_RECORD_LABEL}|{CLINICAL_NOUN})", f"(?: {GENERAL_NOUN})?", NUMBER_WORD, LINK, VALUE
 )
-NUMBER_AFTER_AMBIGUOUS_LABEL = compile_pattern(
-    f"(?:{SHORT_RECORD_LABEL}|{GENERAL_NOUN}{NUMBER_WORD})", LINK, NOT_DATE, NOT_ROUND_NUMBER, VALUE
+AMBIGUOUS_LABEL = f"(?:{SHORT_RECORD_LABEL}|{GENERAL_NOUN}{NUMBER_WORD})"
+NUMBER_AFTER_AMBIGUOUS_LABEL = compile_pattern(AMBIGUOUS_LABEL, LINK, NOT_DATE, NOT_ROUND_NUMBER, VALUE)
+CODE_AFTER_AMBIGUOUS_LABEL = compile_pattern(
+    AMBIGUOUS_LABEL, LINK, r"[a-z]{1,3}[-/]?", NOT_YEAR, r"\d{4}", WORD_END
 )
 # As in "the MRN on her band is 4471902" and "her hospital number, 4471902".
 NUMBER_NEAR_LABEL = compile_pattern(
