@@ -5,8 +5,10 @@ import {
   getCaseFormValues,
 } from "@sutura/domain/cases";
 import { formatCalendarDate } from "@sutura/domain/time";
+import { View } from "react-native";
 import { Card } from "@/components/ui/card";
-import { HeaderCard } from "@/components/ui/header-card";
+import { Stitch } from "@/components/ui/stitch";
+import { Text } from "@/components/ui/text";
 import { MediaGallery } from "@/features/media/media-gallery";
 import { CaseTags } from "./case-card";
 import { useDiagnosisDescription } from "./case-queries";
@@ -33,12 +35,19 @@ export function CaseDetails({ caseLog }: { caseLog: CaseLog }) {
 
   return (
     <>
-      <HeaderCard
-        overline={formatCalendarDate(caseLog.date, "EEE d MMM yyyy")}
-        title={caseLog.procedure}
-      >
-        <CaseTags outcome={caseLog.outcome} role={caseLog.role} />
-      </HeaderCard>
+      {/* HeaderCard's larger title would break words such as "haemorrhoidectomy". */}
+      <View className="gap-1.5 rounded-header bg-primary p-5">
+        <Text color="primary-foreground" variant="overline">
+          {formatCalendarDate(caseLog.date, "EEEE d MMMM yyyy")}
+        </Text>
+        <Text color="primary-foreground" variant="section">
+          {caseLog.procedure}
+        </Text>
+        <Stitch />
+        <View className="mt-2 flex-row flex-wrap gap-2">
+          <CaseTags outcome={caseLog.outcome} role={caseLog.role} />
+        </View>
+      </View>
       {filledFields.length > 0 || caseLog.media.length > 0 ? (
         <Card className="gap-3 p-4">
           {filledFields.map((field) => (

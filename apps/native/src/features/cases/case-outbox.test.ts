@@ -76,6 +76,17 @@ describe("the case outbox", () => {
     expect(getQueuedCases()).toEqual([{ ...refusedDraft, refusalCode }]);
   });
 
+  it("continues past a case whose upload fails", async () => {
+    mockApi({ "GET /health": {}, "POST /cases": buildSavedCase });
+    files.uploadFile.mockRejectedValueOnce(new Error("file not found"));
+    queueCaseWithFile();
+    queueCase();
+
+    await flushOutbox();
+
+    expect(getQueuedCases()).toMatchObject([{ attachments: [{}] }]);
+  });
+
   it("skips a case that is being edited", async () => {
     const requests = mockApi({ "POST /cases": buildSavedCase });
     pauseQueuedCase(queueCase().id);

@@ -1,4 +1,5 @@
 import { ApiError, type ErrorCode } from "@sutura/api/api-error";
+import { onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 import { type Attachment, deleteAttachment } from "@/features/media/attachment";
 import { isTransientError } from "@/lib/api/transient-error";
@@ -89,13 +90,30 @@ function markRefused(caseId: string, refusalCode: ErrorCode): void {
   }));
 }
 
-function findNextCase(): QueuedCase | undefined {
-  return getQueuedCases().find(
-    ({ id, refusalCode }) => !(refusalCode || pausedCaseIds.has(id))
-  );
+async function sendQueuedCase(
+  files: FileService,
+  queuedCase: QueuedCase,
+  onRefusal: () => void
+): Promise<void> {
+  useSendingCaseId.setState(queuedCase.id);
+  try {
+    // The row leaves the outbox only once the list has the case, so that it never disappears.
+    await setCachedCase(await sendCase(queuedCase, { files }));
+    dequeueCase(files, queuedCase.id);
+  } catch (error) {
+    if (!isTransientError(error)) {
+      markRefused(
+        queuedCase.id,
+        error instanceof ApiError ? error.code : "internal_error"
+      );
+      onRefusal();
+    }
+  } finally {
+    useSendingCaseId.setState(null);
+  }
 }
 
-/** Sends the queued cases in order. A refused case does not block the rest; a transient failure ends the run. */
+/** Tries each waiting case once, in order. A case that fails does not block the rest. */
 export async function flushCaseOutbox(
   files: FileService,
   onRefusal: () => void
@@ -103,23 +121,11 @@ export async function flushCaseOutbox(
   if (useSendingCaseId.getState() !== null) {
     return;
   }
-  for (let item = findNextCase(); item; item = findNextCase()) {
-    useSendingCaseId.setState(item.id);
-    try {
-      // The row leaves the outbox only once the list has the case, so that it never disappears.
-      await setCachedCase(await sendCase(item, { files }));
-      dequeueCase(files, item.id);
-    } catch (error) {
-      if (isTransientError(error)) {
-        return;
-      }
-      markRefused(
-        item.id,
-        error instanceof ApiError ? error.code : "internal_error"
-      );
-      onRefusal();
-    } finally {
-      useSendingCaseId.setState(null);
+  for (const { id } of getQueuedCases()) {
+    // The user can edit or discard a case while an earlier one is being sent.
+    const queuedCase = pausedCaseIds.has(id) ? undefined : findQueuedCase(id);
+    if (queuedCase && !queuedCase.refusalCode && onlineManager.isOnline()) {
+      await sendQueuedCase(files, queuedCase, onRefusal);
     }
   }
 }

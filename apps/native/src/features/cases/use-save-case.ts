@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { hasErrorCode } from "@sutura/api/api-error";
 import type { CaseLog } from "@sutura/domain/cases";
 import { onlineManager, useMutation } from "@tanstack/react-query";
@@ -38,6 +39,7 @@ function saveToOutbox(draft: CaseDraft): boolean {
 
 /** Saves to the server, or to the outbox when that is unreachable. The result is false when nothing was saved. */
 export function useSaveCase() {
+  const navigation = useNavigation();
   const { files } = useServices();
   const [progressByPath, setProgressByPath] = useState<Record<string, number>>(
     {}
@@ -93,7 +95,8 @@ export function useSaveCase() {
       return caseLog !== null;
     } catch (error) {
       if (isTransientError(error)) {
-        return saveToOutbox(draft);
+        // Leaving the editor during the request discards the draft and deletes its files.
+        return navigation.isFocused() && saveToOutbox(draft);
       }
       throw error;
     }
