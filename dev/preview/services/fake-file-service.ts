@@ -22,6 +22,13 @@ function sendMultipart(
   });
 }
 
+function saveBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+}
+
 /** Keeps files in IndexedDB, so that they survive a reload as they survive a restart on a phone. */
 export async function createFakeFileService(): Promise<FileService> {
   const urisByPath = new Map(
@@ -53,11 +60,14 @@ export async function createFakeFileService(): Promise<FileService> {
         }
       }
     },
-    openFile({ bytes, fileName, mime }) {
-      const link = document.createElement("a");
-      link.href = URL.createObjectURL(new Blob([bytes], { type: mime }));
-      link.download = fileName;
-      return Promise.resolve(link.click());
+    openFile: ({ bytes, fileName, mime }) =>
+      Promise.resolve(saveBlob(new Blob([bytes], { type: mime }), fileName)),
+    async shareRemoteFile({ url, headers, fileName }) {
+      const response = await fetch(url, { headers });
+      if (!response.ok) {
+        throw new Error(`GET ${url} returned status ${response.status}`);
+      }
+      saveBlob(await response.blob(), fileName);
     },
     // The browser manages its own downloads and picked files.
     deleteDownloads: () => undefined,

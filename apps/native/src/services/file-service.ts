@@ -24,6 +24,12 @@ export interface FileService {
   keepFile(sourceUri: string, path: string): Promise<number>;
   /** Shows the file in the system's viewer. */
   openFile(file: DownloadedFile): Promise<void>;
+  /** Downloads a file of any size straight to disk, and offers it in the share sheet. */
+  shareRemoteFile(file: {
+    url: string;
+    headers: Record<string, string>;
+    fileName: string;
+  }): Promise<void>;
   /** Posts a kept file as the multipart field "file". Rejects only when no response arrives. */
   uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
 }

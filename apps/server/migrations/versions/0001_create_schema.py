@@ -369,6 +369,18 @@ def upgrade() -> None:
     op.create_index(op.f("ix_groups_member_count_id"), "groups", ["member_count", "id"], unique=False)
     op.create_index(op.f("ix_groups_owner_id"), "groups", ["owner_id"], unique=False)
     op.create_table(
+        "legal_holds",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_legal_holds_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_legal_holds")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_legal_holds_user_id")),
+    )
+    op.create_table(
         "logbook_imports",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -900,6 +912,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "group_id", name=op.f("pk_group_removals")),
     )
     op.create_index(op.f("ix_group_removals_group_id"), "group_removals", ["group_id"], unique=False)
+    op.create_table(
+        "held_cases",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("legal_hold_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["case_logs.id"], name=op.f("fk_held_cases_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["legal_hold_id"], ["legal_holds.id"], name=op.f("fk_held_cases_legal_hold_id")
+        ),
+        sa.PrimaryKeyConstraint("case_id", name=op.f("pk_held_cases")),
+    )
+    op.create_index(op.f("ix_held_cases_legal_hold_id"), "held_cases", ["legal_hold_id"], unique=False)
     op.create_table(
         "likes",
         sa.Column("post_id", sa.Uuid(), nullable=False),

@@ -3,6 +3,7 @@ import asyncio
 import structlog
 from celery import Celery
 
+from sutura.account import tasks as account_tasks
 from sutura.auth import tasks as auth_tasks
 from sutura.config import Settings
 from sutura.context import open_context
@@ -14,6 +15,7 @@ from sutura.surgical_sessions import tasks as surgical_session_tasks
 from sutura.sweeps import Sweep
 
 SWEEPS = [
+    *account_tasks.SWEEPS,
     *auth_tasks.SWEEPS,
     *media_tasks.SWEEPS,
     *push_tasks.SWEEPS,

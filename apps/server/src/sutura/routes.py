@@ -12,6 +12,7 @@ from sutura.chat import router as chat
 from sutura.errors import ErrorResponse
 from sutura.groups import router as groups
 from sutura.health import router as health
+from sutura.legal_holds import router as legal_holds
 from sutura.live_sessions import router as live_sessions
 from sutura.logbooks import router as logbooks
 from sutura.media import router as media
@@ -33,6 +34,7 @@ from sutura.verification import router as verification
 # Open to anyone.
 public_router = APIRouter()
 public_router.include_router(health.router)
+public_router.include_router(account.deletion_router)
 public_router.include_router(auth.router)
 public_router.include_router(browser_auth.router)
 public_router.include_router(realtime.router)
@@ -72,6 +74,7 @@ staff_router.include_router(organizations.staff_router)
 staff_router.include_router(verification.staff_router)
 staff_router.include_router(support.staff_router)
 staff_router.include_router(moderation.staff_router)
+staff_router.include_router(legal_holds.staff_router)
 staff_router.include_router(audit.staff_router)
 
 authenticated_router = APIRouter(dependencies=[Depends(get_current_user), Depends(limit_write_rate)])

@@ -7,6 +7,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { AppLockSwitch } from "@/features/app-lock/app-lock-switch";
 import { LegalLinks } from "@/features/legal/legal-links";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { DataExportRow } from "./data-export-row";
 
 export function PrivacyAndSecurityScreen() {
   const navigation = useNavigation();
@@ -38,6 +39,9 @@ export function PrivacyAndSecurityScreen() {
         />
         <Divider />
         <AppLockSwitch />
+      </Card>
+      <Card className="px-4 py-1">
+        <DataExportRow />
       </Card>
       <LegalLinks />
     </ScrollScreen>

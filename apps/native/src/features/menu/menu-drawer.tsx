@@ -84,6 +84,13 @@ export function MenuDrawer() {
           tone="muted"
           trailing={null}
         />
+        <MenuRow
+          icon="trash-2"
+          label="Delete account"
+          onPress={() => navigation.navigate("DeleteAccount")}
+          tone="destructive"
+          trailing={null}
+        />
       </ScrollView>
     </View>
   );

@@ -55,6 +55,13 @@ export const deviceFileService: FileService = {
     });
   },
 
+  async shareRemoteFile({ url, headers, fileName }) {
+    const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
+    file.parentDirectory.create({ idempotent: true });
+    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    await shareAsync(file.uri);
+  },
+
   async openFile({ bytes, fileName, mime }) {
     const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
     file.create({ intermediates: true, overwrite: true });

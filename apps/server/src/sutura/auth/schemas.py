@@ -22,9 +22,12 @@ class RegistrationConfirmRequest(RegistrationRequest):
     device_name: DeviceName = ""
 
 
-class LoginRequest(ApiModel):
+class CredentialsRequest(ApiModel):
     email: NormalizedEmail
     password: Password
+
+
+class LoginRequest(CredentialsRequest):
     code: SixDigitCode | None = Field(default=None, description="The emailed code. Only staff need it.")
     device_name: DeviceName = ""
 

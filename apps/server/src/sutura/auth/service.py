@@ -6,7 +6,12 @@ from sutura.auth import mails
 from sutura.auth.codes import consume_code, issue_code
 from sutura.auth.hashing import hash_secret, verify_secret
 from sutura.auth.models import Account, AuthSession, CodePurpose
-from sutura.auth.schemas import LoginRequest, PasswordResetConfirmRequest, RegistrationConfirmRequest
+from sutura.auth.schemas import (
+    CredentialsRequest,
+    LoginRequest,
+    PasswordResetConfirmRequest,
+    RegistrationConfirmRequest,
+)
 from sutura.auth.sessions import revoke_auth_sessions
 from sutura.context import commit_transaction
 from sutura.database import has_row
@@ -50,12 +55,17 @@ async def confirm_registration(db_session: AsyncSession, request: RegistrationCo
     return user
 
 
-async def authenticate_user(db_session: AsyncSession, mailer: Mailer, request: LoginRequest) -> User:
+async def verify_credentials(db_session: AsyncSession, request: CredentialsRequest) -> User:
     user = await find_user_by_email(db_session, request.email)
     await commit_transaction(db_session)
     is_password_correct = await verify_secret(request.password, user.account.password_hash if user else None)
     if user is None or not is_password_correct:
         raise UnauthorizedError(ErrorCode.INVALID_CREDENTIALS, "email and password match no account")
+    return user
+
+
+async def authenticate_user(db_session: AsyncSession, mailer: Mailer, request: LoginRequest) -> User:
+    user = await verify_credentials(db_session, request)
     if user.is_staff:
         await require_staff_code(db_session, mailer, request)
     return user

@@ -1,0 +1,71 @@
+from sutura.clock import get_current_time
+from sutura.groups.models import Group
+from sutura.push.models import DeviceToken
+from sutura.surgical_sessions.models import SurgicalSession
+from tests.helpers.deletion import request_deletion
+from tests.helpers.factory import PASSWORD
+from tests.helpers.http import build_auth_headers, get_error
+from tests.helpers.sockets import open_socket, receive_close_frame
+
+
+async def test_wrong_password_is_refused(client, factory):
+    response = await request_deletion(client, await factory.create_user(), "wrong password")
+
+    assert get_error(response) == (401, "invalid_credentials")
+
+
+async def test_staff_account_is_refused(client, factory):
+    assert get_error(await request_deletion(client, await factory.create_staff_user())) == (403, "forbidden")
+
+
+async def test_suspended_user_can_ask_for_deletion(client, factory):
+    response = await request_deletion(client, await factory.create_user(suspended_at=get_current_time()))
+
+    assert response.status_code == 204
+
+
+async def test_deleted_user_cannot_log_in(client, factory):
+    user = await factory.create_user()
+    await request_deletion(client, user)
+
+    response = await client.post("/auth/login", json={"email": user.account.email, "password": PASSWORD})
+
+    assert get_error(response) == (401, "invalid_credentials")
+
+
+async def test_request_closes_open_sockets(api_url, client, factory):
+    user = await factory.create_user()
+
+    async with open_socket(api_url, user) as socket:
+        await request_deletion(client, user)
+
+        assert await receive_close_frame(socket) == (4401, "invalid_token")
+
+
+async def test_request_revokes_device_tokens(client, factory, filled_user):
+    await request_deletion(client, filled_user)
+
+    assert await factory.list_rows(DeviceToken) == []
+
+
+async def test_author_becomes_a_former_member_at_once(client, factory, colleague):
+    user = await factory.create_user()
+    post = await factory.create_post(user)
+
+    await request_deletion(client, user)
+
+    response = await client.get(f"/posts/{post['id']}", headers=build_auth_headers(colleague))
+    assert response.json()["author"] is None
+
+
+async def test_request_cancels_hosted_sessions(client, factory, filled_user):
+    await request_deletion(client, filled_user)
+
+    [session] = await factory.list_rows(SurgicalSession, SurgicalSession.host_id == filled_user.id)
+    assert session.status == "cancelled"
+
+
+async def test_request_passes_on_owned_groups(client, factory, filled_user, colleague):
+    await request_deletion(client, filled_user)
+
+    assert {group.owner_id for group in await factory.list_rows(Group)} == {colleague.id}

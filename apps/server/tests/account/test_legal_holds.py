@@ -1,0 +1,65 @@
+import pytest
+
+from sutura.cases.models import CaseLog
+from sutura.legal_holds.models import HeldCase
+from sutura.media.models import MediaFile
+from tests.helpers.account_data import MARKER
+from tests.helpers.deletion import delete_and_purge
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
+
+
+@pytest.fixture
+async def staff_headers(factory):
+    return build_auth_headers(await factory.create_staff_user())
+
+
+@pytest.fixture
+async def legal_hold(client, staff_headers, filled_user):
+    body = {"email": filled_user.account.email, "reason": "Inquest 12/2027"}
+    return (await client.post("/staff/legal-holds", json=body, headers=staff_headers)).json()
+
+
+async def test_purge_flags_a_held_case(factory, filled_user, legal_hold):
+    await delete_and_purge(factory, filled_user)
+
+    [case] = await factory.list_rows(CaseLog, CaseLog.procedure == MARKER)
+    assert [held_case.case_id for held_case in await factory.list_rows(HeldCase)] == [case.id]
+
+
+async def test_purge_keeps_only_the_files_of_held_cases(factory, filled_user, legal_hold):
+    await delete_and_purge(factory, filled_user)
+
+    assert [media_file.record_type for media_file in await factory.list_rows(MediaFile)] == ["case_log"]
+
+
+async def test_hold_is_listed_without_an_address_after_the_purge(
+    client, factory, staff_headers, filled_user, legal_hold
+):
+    await delete_and_purge(factory, filled_user)
+
+    assert get_item_values(await client.get("/staff/legal-holds", headers=staff_headers), "email") == [None]
+
+
+async def test_release_after_the_purge_deletes_the_cases(
+    client, factory, staff_headers, filled_user, legal_hold
+):
+    await delete_and_purge(factory, filled_user)
+
+    await client.delete(f"/staff/legal-holds/{legal_hold['id']}", headers=staff_headers)
+
+    assert await factory.list_rows(CaseLog, CaseLog.procedure == MARKER) == []
+
+
+async def test_release_keeps_the_cases_of_an_open_account(client, factory, staff_headers, legal_hold):
+    await client.delete(f"/staff/legal-holds/{legal_hold['id']}", headers=staff_headers)
+
+    assert len(await factory.list_rows(CaseLog, CaseLog.procedure == MARKER)) == 1
+
+
+async def test_hold_for_an_unknown_address_returns_404(client, staff_headers):
+    body = {"email": "unknown@example.com", "reason": "Inquest"}
+
+    assert get_error(await client.post("/staff/legal-holds", json=body, headers=staff_headers)) == (
+        404,
+        "not_found",
+    )

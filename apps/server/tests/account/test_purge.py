@@ -1,0 +1,93 @@
+from pathlib import Path
+from urllib.parse import unquote
+
+from sqlalchemy import exists, select, text
+
+from sutura.chat.models import Message
+from sutura.media.models import MediaFile
+from sutura.metadata import load_metadata
+from sutura.posts.models import Post
+from sutura.users.models import User
+from tests.helpers.account_data import MARKER
+from tests.helpers.deletion import delete_and_purge
+from tests.helpers.http import build_auth_headers
+
+TABLES = load_metadata().sorted_tables
+USER_REFERENCES = [
+    key.parent for table in TABLES for key in table.foreign_keys if key.column.table.name == "users"
+]
+
+
+async def list_tables_containing(context, *needles):
+    async with context.engine.connect() as connection:
+        return [
+            table.name
+            for table in TABLES
+            if await connection.scalar(
+                text(f'SELECT 1 FROM "{table.name}" AS entry WHERE entry::text ~* :pattern LIMIT 1'),
+                {"pattern": "|".join(needles)},
+            )
+        ]
+
+
+async def test_filled_user_has_a_row_for_every_reference_to_users(context, filled_user):
+    """Fails for a new table until AccountFiller fills it, so that the tests below cover it."""
+    async with context.engine.connect() as connection:
+        unfilled_columns = [
+            str(column)
+            for column in USER_REFERENCES
+            if not await connection.scalar(select(exists().where(column == filled_user.id)))
+        ]
+
+    assert unfilled_columns == ["legal_holds.user_id"]
+
+
+async def test_purge_leaves_the_user_only_in_the_audit_log(context, factory, filled_user):
+    await delete_and_purge(factory, filled_user)
+
+    assert await list_tables_containing(context, str(filled_user.id), MARKER) == ["audit_events"]
+
+
+async def test_purge_deletes_every_stored_file(factory, settings, filled_user):
+    keys = {str(media_file.key) for media_file in await factory.list_rows(MediaFile)}
+    storage_directory = Path(unquote(settings.media_storage_url.removeprefix("file://")))
+    stored_paths = list_stored_paths(storage_directory, keys)
+
+    await delete_and_purge(factory, filled_user)
+
+    assert (len(stored_paths), list_stored_paths(storage_directory, keys)) == (6, [])
+
+
+def list_stored_paths(storage_directory, keys):
+    return [path for path in storage_directory.rglob("*") if path.name in keys]
+
+
+async def test_purge_leaves_messages_as_removed(factory, filled_user):
+    await delete_and_purge(factory, filled_user)
+
+    [message] = await factory.list_rows(Message)
+    assert (message.is_removed, message.text_ciphertext) == (True, None)
+
+
+async def test_purge_corrects_the_counters_of_other_users(factory, filled_user, colleague):
+    await delete_and_purge(factory, filled_user)
+
+    [user] = await factory.list_rows(User, User.id == colleague.id)
+    [post] = await factory.list_rows(Post)
+    assert [user.follower_count, user.following_count, post.like_count, post.comment_count] == [0, 0, 0, 0]
+
+
+async def test_purge_waits_7_days(factory):
+    await delete_and_purge(factory, await factory.create_user(), elapsed_days=6)
+
+    assert len(await factory.list_rows(User)) == 1
+
+
+async def test_organization_news_keeps_its_photo(client, factory, colleague):
+    admin = await factory.create_verified_provider()
+    key = await factory.upload_media(admin)
+    await factory.create_post(admin, organization=await factory.create_organization([admin]), mediaKeys=[key])
+
+    await delete_and_purge(factory, admin)
+
+    assert (await client.get(f"/media/{key}", headers=build_auth_headers(colleague))).status_code == 200

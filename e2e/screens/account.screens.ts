@@ -1,0 +1,88 @@
+import { expect } from "@playwright/test";
+import { createAccount } from "../helpers/accounts";
+import { fillField, getButton, getVisibleText } from "../helpers/actions";
+import { captureScreen } from "../helpers/capture";
+import { test } from "../helpers/fixtures";
+
+test("privacy and security", async ({ openPhone }) => {
+  const account = await createAccount({ displayName: "Ruth Mwale" });
+  await account.api.POST("/auth/login", {
+    body: {
+      email: account.email,
+      password: account.password,
+      deviceName: "Galaxy A15",
+    },
+  });
+  const page = await openPhone(account, "/account");
+  await expect(getButton(page, "Change password")).toBeVisible();
+  await captureScreen(page, "account");
+
+  await getButton(page, "Change password").click();
+  await getButton(page, "Save").click();
+  await captureScreen(page, "account-password-invalid");
+  await getButton(page, "Back").click();
+
+  await getButton(page, "Signed-in devices").click();
+  await expect(getVisibleText(page, "This phone")).toBeVisible();
+  await captureScreen(page, "account-devices");
+  await getButton(page, "Back").click();
+
+  page.once("dialog", (prompt) => prompt.accept());
+  await page.getByRole("switch").click();
+  await captureScreen(page, "account-lock-on");
+  await page.reload();
+  await expect(getButton(page, "Unlock")).toBeEnabled();
+  await captureScreen(page, "account-locked");
+});
+
+test("delete account", async ({ openPhone, openWeb }) => {
+  const page = await openPhone(
+    await createAccount({ displayName: "Ruth Mwale" }),
+    "/account/delete"
+  );
+  await expect(getButton(page, "Delete my account")).toBeVisible();
+  await captureScreen(page, "account-delete");
+
+  const web = await openWeb(null, "/delete-account");
+  await expect(getButton(web, "Delete my account")).toBeVisible();
+  await captureScreen(web, "account-delete");
+});
+
+test("crash", async ({ openPhone }) => {
+  const page = await openPhone(
+    await createAccount({ displayName: "Ruth Mwale" })
+  );
+  // The crash is logged, and here that is no failure.
+  page.removeAllListeners("console");
+  await page.route("**/api/v1/feed", (route) =>
+    route.fulfill({ json: { items: [{ id: "malformed" }], nextCursor: null } })
+  );
+  await page.reload();
+  await expect(getButton(page, "Restart")).toBeVisible();
+  await captureScreen(page, "account-crash");
+
+  await page.unrouteAll();
+  await getButton(page, "Restart").click();
+  await expect(getVisibleText(page, "Your feed starts here")).toBeVisible();
+});
+
+test("legal holds", async ({ openWeb }) => {
+  const member = await createAccount({
+    displayName: "Ruth Mwale",
+    verification: "verified",
+  });
+  const page = await openWeb(
+    await createAccount({ displayName: "Sam Rivera", isStaff: true }),
+    "/staff/legal-holds"
+  );
+  await expect(page.getByText("No legal holds")).toBeVisible();
+  await captureScreen(page, "legal-holds-empty");
+
+  await getButton(page, "New hold").click();
+  await fillField(page, "Member’s email", member.email);
+  await fillField(page, "Reason", "Medical council inquiry 14/2027");
+  await captureScreen(page, "legal-holds-new");
+  await getButton(page, "Set hold").click();
+  await expect(getButton(page, "Release")).toBeVisible();
+  await captureScreen(page, "legal-holds");
+});
