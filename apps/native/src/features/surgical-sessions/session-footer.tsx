@@ -3,6 +3,7 @@ import {
   formatJoinOpening,
   getJoinState,
 } from "@sutura/domain/surgical-sessions";
+import { getWallClock } from "@sutura/domain/time";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useIsOnline } from "@/lib/api/connectivity";
@@ -15,7 +16,7 @@ const CLOCK_INTERVAL_MS = 1000;
 /** The session's main action, which changes by itself as time passes. */
 export function SessionFooter({ session }: { session: SurgicalSession }) {
   const navigation = useNavigation();
-  const { id: userId, timezone } = useCurrentUser();
+  const { id: userId, timezone, isVerified } = useCurrentUser();
   const isOnline = useIsOnline();
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
   const joinState = getJoinState(session, now);
@@ -53,7 +54,18 @@ export function SessionFooter({ session }: { session: SurgicalSession }) {
       />
     );
   }
-  return (
+  return isVerified ? (
+    <Button
+      icon="clipboard"
+      label="Log this case"
+      onPress={() =>
+        navigation.navigate("CaseEditor", {
+          date: getWallClock(session.startAt, timezone).date,
+          procedure: session.procedure,
+        })
+      }
+    />
+  ) : (
     <Notice
       icon="check-circle"
       message="This session has ended."

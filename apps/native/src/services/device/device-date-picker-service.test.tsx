@@ -16,11 +16,13 @@ const IS_IOS = Platform.OS === "ios";
 const DATE_REQUEST = { mode: "date", title: "Date", value: "2027-01-08" };
 const TIME_REQUEST = { mode: "time", title: "Start", value: "09:00" };
 
-function openPicker(request) {
+async function openPicker(request) {
   renderScreen(() => null);
   let result: Promise<string | undefined>;
-  act(() => {
+  await act(() => {
     result = deviceDatePickerService.pickValue(request);
+    // An asynchronous act also covers the icon font's load.
+    return Promise.resolve();
   });
   const [nativeProps] = (IS_IOS ? DateTimePicker : DateTimePickerAndroid.open)
     .mock.lastCall;
@@ -35,15 +37,15 @@ function confirmNativeValue(nativeProps, date: Date) {
 }
 
 describe("deviceDatePickerService", () => {
-  it("shows a time in UTC", () => {
-    expect(openPicker(TIME_REQUEST).nativeProps).toMatchObject({
+  it("shows a time in UTC", async () => {
+    expect((await openPicker(TIME_REQUEST)).nativeProps).toMatchObject({
       timeZoneName: "UTC",
       value: new Date("2000-01-01T09:00:00Z"),
     });
   });
 
   it("resolves with the UTC wall clock of the picked time", async () => {
-    const { result, nativeProps } = openPicker(TIME_REQUEST);
+    const { result, nativeProps } = await openPicker(TIME_REQUEST);
 
     confirmNativeValue(nativeProps, new Date("2000-01-01T02:30:00Z"));
 
@@ -54,15 +56,15 @@ describe("deviceDatePickerService", () => {
     "00:30",
     "23:30",
   ])("resolves with the displayed date when its time is %s", async (time) => {
-    const { result, nativeProps } = openPicker(DATE_REQUEST);
+    const { result, nativeProps } = await openPicker(DATE_REQUEST);
 
     confirmNativeValue(nativeProps, new Date(`2027-03-14T${time}`));
 
     expect(await result).toBe("2027-03-14");
   });
 
-  it("includes the whole of maximumDate in the range", () => {
-    const { nativeProps } = openPicker({
+  it("includes the whole of maximumDate in the range", async () => {
+    const { nativeProps } = await openPicker({
       ...DATE_REQUEST,
       maximumDate: "2027-01-08",
     });
@@ -73,7 +75,7 @@ describe("deviceDatePickerService", () => {
   });
 
   it("resolves with undefined when dismissed", async () => {
-    const { result, nativeProps } = openPicker(DATE_REQUEST);
+    const { result, nativeProps } = await openPicker(DATE_REQUEST);
 
     if (IS_IOS) {
       fireEvent.press(screen.getByRole("button", { name: "Close" }));
