@@ -5,7 +5,7 @@ from sutura.live_sessions.models import Room
 from sutura.live_sessions.tasks import synchronize_rooms
 from sutura.users.models import User
 from tests.helpers.clock import advance_clock
-from tests.helpers.http import get_error
+from tests.helpers.http import build_auth_headers, get_error
 from tests.helpers.live_sessions import end_session, join_session, post_room_event
 from tests.helpers.surgical_sessions import cancel_session, get_future_time, reply_to_session, update_session
 
@@ -40,6 +40,14 @@ async def test_uninviting_removes_the_participant(client, media_server, call):
 
 async def test_declining_removes_the_participant(client, media_server, call):
     await reply_to_session(client, call.invitee, call.session, "declined")
+
+    assert media_server.rooms[call.channel_name] == {call.host.id}
+
+
+async def test_suspension_removes_the_participant(client, factory, media_server, call):
+    headers = build_auth_headers(await factory.create_staff_user())
+
+    await client.put(f"/staff/members/{call.invitee.id}/suspension", headers=headers)
 
     assert media_server.rooms[call.channel_name] == {call.host.id}
 

@@ -36,9 +36,11 @@ AppRegistry.registerHeadlessTask("CallService", () => waitForCallEnd);
 
 export const deviceCallAudio: CallAudio = {
   async startSession() {
+    // iOS counts activations, so a repeated one would outlast stopSession.
+    const activation = isInCall ? null : AudioSession.startAudioSession();
     isInCall = true;
     await Promise.all([
-      AudioSession.startAudioSession(),
+      activation,
       callService?.startService("Live session", "Tap to return to the call."),
     ]);
   },
