@@ -12,6 +12,7 @@ import {
 import { createAccount } from "./accounts";
 import { getButton, getVisibleText } from "./actions";
 import { BROWSER_OPTIONS } from "./browser";
+import { createSession } from "./sessions";
 
 export const HOST_NAME = "Amara Phiri";
 export const INVITEE_NAME = "Kenji Sato";
@@ -50,17 +51,11 @@ export async function createOpenSession(otherInviteeIds: string[] = []) {
     displayName: INVITEE_NAME,
     verification: "verified",
   });
-  const { id } = await readData(
-    host.api.POST("/sessions", {
-      body: {
-        title: "Cleft lip repair",
-        procedure: "Unilateral cheiloplasty",
-        startAt: new Date(Date.now() + 5 * 60_000).toISOString(),
-        durationMin: 60,
-        inviteeIds: [invitee.userId, ...otherInviteeIds],
-      },
-    })
-  );
+  const { id } = await createSession(host, {
+    title: "Cleft lip repair",
+    procedure: "Unilateral cheiloplasty",
+    inviteeIds: [invitee.userId, ...otherInviteeIds],
+  });
   const params = { path: { session_id: id } };
   return {
     host,

@@ -8,6 +8,9 @@ const REMOVED_TITLE = "You’re no longer in this session";
 const ENDED_TITLE = "This session has ended";
 const UNAVAILABLE_MESSAGE = "Live video is unavailable";
 
+// The SDK logs an error, with its room as context, when the server closes a connection.
+test.use({ expectedErrorPattern: /\{room: / });
+
 /** Joins on page, and returns a second page whose "Join now" reuses that token instead of asking the API. */
 async function joinAndCopyToken(page: Page): Promise<Page> {
   const joinResponse = page.waitForResponse("**/join");
@@ -24,6 +27,7 @@ test("an uninvited participant who reconnects with their token is removed again"
   openPhone,
 }) => {
   const { host, invitee, livePath, params } = await createOpenSession();
+  await joinCall(await openPhone(host, livePath));
   const page = await openPhone(invitee, livePath);
   const secondPage = await joinAndCopyToken(page);
   await host.api.PATCH("/sessions/{session_id}", {

@@ -14,6 +14,7 @@ import {
   refuseNextJoin,
   reloadWithDeniedMicrophone,
 } from "../helpers/live-session";
+import { getTimeAfter } from "../helpers/sessions";
 
 // The scripted mentor has drawn these when a call opens.
 const SCRIPTED_STROKE_COUNT = 2;
@@ -135,6 +136,21 @@ test("the host joins from a laptop", async ({ openWeb }) => {
     await expect(getVisibleText(page, "No upcoming sessions")).toBeVisible();
     expect(await getStatus()).toBe("ended");
   });
+});
+
+test("an invitee accepts a later session in the web app", async ({
+  openWeb,
+}) => {
+  const { host, invitee, params } = await createOpenSession();
+  await host.api.PATCH("/sessions/{session_id}", {
+    params,
+    body: { startAt: getTimeAfter(120) },
+  });
+  const page = await openWeb(invitee, "/sessions");
+
+  await getButton(page, "Accept Cleft lip repair").click();
+
+  await expect(getVisibleText(page, "Join opens")).toBeVisible();
 });
 
 test("a call counts as activity for the web app's idle timeout", async ({

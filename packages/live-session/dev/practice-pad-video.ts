@@ -1,13 +1,14 @@
 import { LocalVideoTrack } from "livekit-client";
 import type { VideoSource } from "../src/types";
 
-const FRAME_SIZE = { width: 600, height: 720 };
+const FRAME_SIZE = { width: 600, height: 860 };
 const FRAME_INTERVAL_MS = 500;
 
 function paintPracticePad(context: CanvasRenderingContext2D): void {
   context.resetTransform();
   context.fillStyle = "#3F7280";
   context.fillRect(0, 0, FRAME_SIZE.width, FRAME_SIZE.height);
+  context.translate(0, 60);
   context.rotate(-0.12);
   context.fillStyle = "#EBC3A2";
   context.fillRect(-100, 150, 800, 490);

@@ -18,7 +18,7 @@ const MENTOR_INDEX = 1;
 
 const CIRCLE_POINTS = Array.from({ length: 41 }, (_, index): Point => {
   const angle = (index / 40) * 2 * Math.PI;
-  return [0.58 + 0.13 * Math.cos(angle), 0.37 + 0.11 * Math.sin(angle)];
+  return [0.58 + 0.13 * Math.cos(angle), 0.38 + 0.09 * Math.sin(angle)];
 });
 const ARROW_POINTS: Point[] = [
   [0.72, 0.78],

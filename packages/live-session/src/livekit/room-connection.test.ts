@@ -68,6 +68,16 @@ describe("maintainConnection", () => {
     expect(onStop).toHaveBeenCalledExactlyOnceWith(expectedReason);
   });
 
+  it("stops when the user is removed before the connection completes", async () => {
+    const { dropConnection, onStop } = await startConnection(
+      () => new Promise(vi.fn())
+    );
+
+    await dropConnection(DisconnectReason.PARTICIPANT_REMOVED);
+
+    expect(onStop).toHaveBeenCalledExactlyOnceWith("removed");
+  });
+
   it("keeps trying to rejoin until the API issues a new token", async () => {
     const { connect, dropConnection, requestCredentials } =
       await startConnection();

@@ -43,24 +43,31 @@ export function maintainConnection(
   }: Omit<LiveSessionOptions, "localMedia">
 ): () => void {
   let isClosed = false;
+  let isConnected = false;
   let rejoinTimeout: ReturnType<typeof setTimeout> | undefined;
 
   async function connectRoom({ serverUrl, token }: Credentials) {
     if (!isClosed) {
       await room.connect(serverUrl, token);
-      room.once(RoomEvent.Disconnected, handleDisconnect);
+      isConnected = true;
     }
   }
 
+  // This also fires during a failing room.connect, whose caller decides whether to try again.
   function handleDisconnect(disconnectReason?: DisconnectReason) {
-    recoverConnection(STOP_REASONS.get(disconnectReason) ?? null, 0);
+    const stopReason = STOP_REASONS.get(disconnectReason) ?? null;
+    if (isConnected || stopReason) {
+      isConnected = false;
+      stopOrRejoin(stopReason, 0);
+    }
   }
 
-  function recoverConnection(stopReason: StopReason | null, delayMs: number) {
+  function stopOrRejoin(stopReason: StopReason | null, delayMs: number) {
     if (isClosed) {
       return;
     }
     if (stopReason) {
+      isClosed = true;
       onStop(stopReason);
     } else {
       rejoinTimeout = setTimeout(rejoinRoom, delayMs);
@@ -71,10 +78,11 @@ export function maintainConnection(
     try {
       await connectRoom(await requestCredentials());
     } catch (error) {
-      recoverConnection(getRefusalReason(error), REJOIN_DELAY_MS);
+      stopOrRejoin(getRefusalReason(error), REJOIN_DELAY_MS);
     }
   }
 
+  room.on(RoomEvent.Disconnected, handleDisconnect);
   connectRoom(credentials).catch(() => {
     if (!isClosed) {
       onConnectFailure();
@@ -84,6 +92,7 @@ export function maintainConnection(
   return () => {
     isClosed = true;
     clearTimeout(rejoinTimeout);
+    room.off(RoomEvent.Disconnected, handleDisconnect);
     room.disconnect(false);
   };
 }

@@ -27,14 +27,14 @@ export function CallHeader({ title, liveSession }: CallHeaderProps) {
           {title}
         </Text>
         <View className="flex-row items-center gap-1.5">
-          <Tag icon="radio" label="Live" tone="destructive" />
+          <Tag label={`Live ${duration}`} tone="destructive" />
           <Text
             className="shrink"
             color="muted-foreground"
             numberOfLines={1}
             variant="caption"
           >
-            {duration} · {CONNECTION_LABELS[liveSession.status]}
+            {CONNECTION_LABELS[liveSession.status]}
           </Text>
         </View>
       </View>

@@ -3,21 +3,21 @@ import { PRE_JOIN_REMINDER } from "@sutura/live-session/labels";
 import { getLocalVideo } from "@sutura/live-session/local-participant";
 import type { LocalMedia } from "@sutura/live-session/types";
 import type { JoinFlow } from "@sutura/live-session/use-join-flow";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { ErrorNotice, OfflineNotice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { TopBar } from "@/components/ui/top-bar";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { useServices } from "@/services/app-services";
 import { DeviceNotice } from "./call-notices";
 import { ControlBar } from "./control-bar";
-
-const PREVIEW_HEIGHT_FRACTION = 0.42;
 
 function MicrophoneMeter({ localMedia }: { localMedia: LocalMedia }) {
   const { useMicrophoneLevel } = useServices().video;
@@ -51,13 +51,43 @@ export function PreJoinView({
   const { VideoView } = useServices().video;
   const currentUser = useCurrentUser();
   const isOnline = useIsOnline();
-  const height = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION;
+  const paddingBottom = useBottomClearance();
   const video = getLocalVideo(localMedia.camera);
 
   return (
-    <ScrollScreen
-      footer={
-        <>
+    <Screen>
+      <TopBar title="Ready to join?" />
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+        <View className="grow gap-3 px-4 pt-1" style={{ paddingBottom }}>
+          <View>
+            <Text color="accent-text" numberOfLines={1} variant="overline">
+              {session.procedure}
+            </Text>
+            <Text numberOfLines={2} variant="section">
+              {session.title}
+            </Text>
+          </View>
+          <DeviceNotice localMedia={localMedia} />
+          <View className="min-h-36 grow items-center justify-center overflow-hidden rounded-card bg-card">
+            {video ? (
+              <VideoView
+                fit="cover"
+                isMirrored={localMedia.isFrontCamera}
+                source={video}
+              />
+            ) : (
+              <Avatar size={96} user={currentUser} />
+            )}
+            <MicrophoneMeter localMedia={localMedia} />
+          </View>
+          <ControlBar localMedia={localMedia} />
+          <Text
+            className="text-center"
+            color="muted-foreground"
+            variant="caption"
+          >
+            {PRE_JOIN_REMINDER}
+          </Text>
           <OfflineNotice consequence="You can join when you reconnect." />
           <ErrorNotice error={isOnline ? joinFlow.error : null} />
           <Button
@@ -67,38 +97,8 @@ export function PreJoinView({
             label={joinFlow.error ? "Retry" : "Join now"}
             onPress={joinFlow.joinSession}
           />
-        </>
-      }
-      title="Ready to join?"
-    >
-      <View>
-        <Text color="accent-text" numberOfLines={1} variant="overline">
-          {session.procedure}
-        </Text>
-        <Text numberOfLines={2} variant="section">
-          {session.title}
-        </Text>
-      </View>
-      <DeviceNotice localMedia={localMedia} />
-      <View
-        className="items-center justify-center overflow-hidden rounded-card bg-card"
-        style={{ height }}
-      >
-        {video ? (
-          <VideoView
-            fit="cover"
-            isMirrored={localMedia.isFrontCamera}
-            source={video}
-          />
-        ) : (
-          <Avatar size={96} user={currentUser} />
-        )}
-        <MicrophoneMeter localMedia={localMedia} />
-      </View>
-      <ControlBar localMedia={localMedia} />
-      <Text className="text-center" color="muted-foreground" variant="caption">
-        {PRE_JOIN_REMINDER}
-      </Text>
-    </ScrollScreen>
+        </View>
+      </ScrollView>
+    </Screen>
   );
 }

@@ -85,7 +85,9 @@ export function StageView({ stage }: { stage: Stage }) {
         </View>
         <View className="flex-row items-end gap-2" pointerEvents="box-none">
           <View className="flex-1 items-start" pointerEvents="none">
-            <VideoLabel icon={getTileIcon(tile)} label={label} />
+            {pen.isActive ? null : (
+              <VideoLabel icon={getTileIcon(tile)} label={label} />
+            )}
           </View>
           {tile.video ? <PenControls pen={pen} /> : null}
         </View>

@@ -25,8 +25,8 @@ export function VideoArea({
 }: VideoAreaProps) {
   const stage = useStage(liveSession, isAudioOnly);
   const windowSize = useWindowDimensions();
-  // Part of a fourth tile shows that the strip scrolls.
-  const visibleTileCount = stage.otherTiles.length > 3 ? 3.35 : 3;
+  // Part of the next tile shows that the strip scrolls.
+  const visibleTileCount = stage.otherTiles.length > 3 ? 2.7 : 3;
   const portraitTileSize = {
     width:
       (windowSize.width - 2 * GUTTER + TILE_GAP) / visibleTileCount - TILE_GAP,

@@ -12,10 +12,37 @@ import { Video } from "lucide-react";
 import { Button } from "@/components/ui/button";
 import { Tag } from "@/components/ui/tag";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { ReplyButtons } from "./reply-buttons";
 
 interface SessionRowProps {
   now: Date;
   session: Schemas["SessionSummary"];
+}
+
+function SessionAction({ session, now }: SessionRowProps) {
+  const { timezone } = useCurrentUser();
+
+  if (getJoinState(session, now) !== "early") {
+    return (
+      <Button asChild icon={Video}>
+        <Link
+          aria-label={`Join ${session.title}`}
+          params={{ sessionId: session.id }}
+          to="/sessions/$sessionId/live"
+        >
+          Join
+        </Link>
+      </Button>
+    );
+  }
+  if (session.ownResponse === "pending") {
+    return <ReplyButtons session={session} />;
+  }
+  return (
+    <p className="text-caption text-muted-foreground">
+      {formatJoinOpening(session, timezone, now)}
+    </p>
+  );
 }
 
 export function SessionRow({ session, now }: SessionRowProps) {
@@ -49,21 +76,7 @@ export function SessionRow({ session, now }: SessionRowProps) {
           · {formatCount(session.participantCount, "person", "people")}
         </p>
       </div>
-      {getJoinState(session, now) === "early" ? (
-        <p className="text-caption text-muted-foreground">
-          {formatJoinOpening(session, timezone, now)}
-        </p>
-      ) : (
-        <Button asChild icon={Video}>
-          <Link
-            aria-label={`Join ${session.title}`}
-            params={{ sessionId: session.id }}
-            to="/sessions/$sessionId/live"
-          >
-            Join
-          </Link>
-        </Button>
-      )}
+      <SessionAction now={now} session={session} />
     </li>
   );
 }

@@ -55,7 +55,10 @@ export function SessionsPage() {
   const { timezone } = useCurrentUser();
   return (
     <>
-      <PageHeader overline={`${getZoneCity(timezone)} time`} title="Sessions" />
+      <PageHeader
+        overline={`Times in ${getZoneCity(timezone)}`}
+        title="Sessions"
+      />
       <Card className="p-2">
         <SessionList />
       </Card>
