@@ -8,6 +8,7 @@ import { openSettings } from "expo-linking";
 import { AppState } from "react-native";
 import { CallView } from "./call-view";
 
+jest.mock("@sutura/live-session/use-call-duration");
 jest.mock("expo-haptics");
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
@@ -24,7 +25,7 @@ function buildDevice(fields = {}) {
   };
 }
 
-function renderCall(microphone = buildDevice()) {
+async function renderCall(microphone = buildDevice()) {
   const camera = buildDevice();
   const audio = {
     startSession: jest.fn(async () => undefined),
@@ -52,6 +53,7 @@ function renderCall(microphone = buildDevice()) {
     ),
     { services: createMockServices({ video }) }
   );
+  await screen.findByText("Good connection");
   return { audio, camera };
 }
 
@@ -62,14 +64,14 @@ function changeAppState(state) {
 }
 
 describe("CallView", () => {
-  it("keeps the screen awake", () => {
-    renderCall();
+  it("keeps the screen awake", async () => {
+    await renderCall();
 
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
-  it("holds the audio session while mounted", () => {
-    const { audio } = renderCall();
+  it("holds the audio session while mounted", async () => {
+    const { audio } = await renderCall();
 
     screen.unmount();
 
@@ -77,8 +79,8 @@ describe("CallView", () => {
     expect(audio.stopSession).toHaveBeenCalledTimes(1);
   });
 
-  it("gives haptic feedback on mute", () => {
-    renderCall();
+  it("gives haptic feedback on mute", async () => {
+    await renderCall();
 
     fireEvent.press(screen.getByRole("button", { name: "Mute" }));
 
@@ -86,7 +88,7 @@ describe("CallView", () => {
   });
 
   it("routes audio to the chosen output", async () => {
-    const { audio } = renderCall();
+    const { audio } = await renderCall();
 
     fireEvent.press(screen.getByRole("button", { name: "Audio options" }));
     const earpieceButton = await screen.findByRole("button", {
@@ -97,8 +99,8 @@ describe("CallView", () => {
     expect(audio.selectOutput).toHaveBeenCalledWith("earpiece");
   });
 
-  it("pauses the camera while the app is in the background", () => {
-    const { camera } = renderCall();
+  it("pauses the camera while the app is in the background", async () => {
+    const { camera } = await renderCall();
 
     changeAppState("background");
     changeAppState("active");
@@ -106,8 +108,10 @@ describe("CallView", () => {
     expect(camera.setIsOn.mock.calls).toEqual([[false], [true]]);
   });
 
-  it("links a denied microphone to the system settings", () => {
-    renderCall(buildDevice({ isOn: false, failure: "denied", track: null }));
+  it("links a denied microphone to the system settings", async () => {
+    await renderCall(
+      buildDevice({ isOn: false, failure: "denied", track: null })
+    );
 
     fireEvent.press(screen.getByRole("button", { name: "Settings" }));
 
