@@ -1,5 +1,5 @@
 import { mergeConfig, type Plugin } from "vite";
-import appConfig from "../vite.config";
+import appConfig from "../vite.config.ts";
 
 const devEntryPlugin: Plugin = {
   name: "dev-entry",
