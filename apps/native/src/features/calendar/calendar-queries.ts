@@ -8,8 +8,8 @@ import { api, apiClient } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { queryClient } from "@/lib/api/query-client";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { useToday } from "@/lib/hooks/use-today";
 import { getMonthStart } from "./month-dates";
-import { useToday } from "./use-today";
 
 const MONTH_PAGE_SIZE = 100;
 

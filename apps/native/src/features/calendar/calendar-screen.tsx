@@ -10,9 +10,9 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { TabHeader } from "@/components/ui/tab-header";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { useToday } from "@/lib/hooks/use-today";
 import { AgendaView } from "./agenda-view";
 import { MonthView } from "./month-view";
-import { useToday } from "./use-today";
 
 const VIEW_OPTIONS = [
   { value: "month", label: "Month" },

@@ -1,7 +1,7 @@
 import { formatCalendarDate, getWallClock } from "@sutura/domain/time";
 import { isSameYear, parseISO } from "date-fns";
 import { Text } from "@/components/ui/text";
-import { useToday } from "./use-today";
+import { useToday } from "@/lib/hooks/use-today";
 
 /** Maps the id of each date's first entry to that date. entries must be sorted by startAt. */
 export function getHeadingDates(

@@ -6,8 +6,8 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
+import { useToday } from "@/lib/hooks/use-today";
 import { getMonthStart, listMonthWeeks } from "./month-dates";
-import { useToday } from "./use-today";
 
 // Seven columns leave no room for larger digits.
 const MAX_DAY_FONT_SCALE = 1.4;
