@@ -2,10 +2,10 @@ import { ApiError } from "@sutura/api/api-error";
 import { mockWebSocket } from "@test/mock-web-socket";
 import { createRealtimeClient } from "@/lib/realtime/realtime-client";
 import { enqueueMessage, retryOutboxItem, useOutboxStore } from "./outbox";
-import { startOutboxSender } from "./outbox-sender";
+import { RETRY_DELAY_MS, startOutboxSender } from "./outbox-sender";
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from "./request-acknowledgement";
 
 const ATTACHMENT = { path: "user/1/Photo.jpeg" };
-const RETRY_DELAY_MS = 2000;
 
 let sockets: ReturnType<typeof mockWebSocket>;
 let options: Parameters<typeof startOutboxSender>[0];
@@ -82,6 +82,27 @@ describe("the outbox sender", () => {
 
     expect(listSentEvents()).toHaveLength(3);
     expect(getItems()[0].failure.code).toBe("service_unavailable");
+  });
+
+  it.each([
+    { isPingAnswered: true, expectedCode: "network_error" },
+    { isPingAnswered: false, expectedCode: undefined },
+  ])("sets failure $expectedCode after 3 timeouts with isPingAnswered $isPingAnswered", async ({
+    isPingAnswered,
+    expectedCode,
+  }) => {
+    sockets[0].send = (data) => {
+      if (isPingAnswered && JSON.parse(data).type === "ping") {
+        sockets[0].receiveEvent({ type: "pong" });
+      }
+    };
+    await writeMessage("First");
+
+    await jest.advanceTimersByTimeAsync(
+      3 * (ACKNOWLEDGEMENT_TIMEOUT_MS + RETRY_DELAY_MS)
+    );
+
+    expect(getItems()[0].failure?.code).toBe(expectedCode);
   });
 
   it("does not count attempts that a lost connection ended", async () => {

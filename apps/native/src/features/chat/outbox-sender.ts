@@ -12,7 +12,7 @@ import {
 import { requestAcknowledgement } from "./request-acknowledgement";
 
 const MAX_ATTEMPT_COUNT = 3;
-const RETRY_DELAY_MS = 2000;
+export const RETRY_DELAY_MS = 2000;
 
 interface SenderOptions {
   deleteAttachment(attachment: Attachment): void;

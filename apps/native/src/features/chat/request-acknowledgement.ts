@@ -2,7 +2,7 @@ import { ApiError } from "@sutura/api/api-error";
 import type { Schemas } from "@sutura/api/types";
 import type { RealtimeClient } from "@/lib/realtime/realtime-client";
 
-// Longer than the socket's response timeout, so that a dead connection is noticed as one first.
+// The socket detects a dead connection sooner, so a timeout means that the server was reachable.
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 
 /** Sends the message. Resolves once the server has stored it, and rejects with an ApiError otherwise. */

@@ -6,6 +6,8 @@ export type ClientEvent = Schemas["ClientEvent"];
 
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const RESPONSE_TIMEOUT_MS = 10_000;
+// The server answers every frame, so silence after one brings the heartbeat forward.
+const UNANSWERED_FRAME_DELAY_MS = 4000;
 const HANDSHAKE_TIMEOUT_MS = 20_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
@@ -50,14 +52,19 @@ export function openSocket({
       HANDSHAKE_TIMEOUT_MS
     );
 
-    // The server answers every frame, so silence after one means that the connection is dead.
+    function scheduleHeartbeat(delayMs: number): void {
+      clearTimeout(heartbeatTimer);
+      heartbeatTimer = setTimeout(checkLiveness, delayMs);
+    }
+
     function sendEvent(event: ClientEvent): void {
-      responseTimer ??= setTimeout(close, RESPONSE_TIMEOUT_MS);
       webSocket.send(JSON.stringify(event));
+      scheduleHeartbeat(UNANSWERED_FRAME_DELAY_MS);
     }
 
     function checkLiveness(): void {
       if (responseTimer === undefined) {
+        responseTimer = setTimeout(close, RESPONSE_TIMEOUT_MS);
         sendEvent({ type: "ping" });
       }
     }
@@ -87,10 +94,9 @@ export function openSocket({
     webSocket.onopen = () => sendEvent({ type: "ping" });
     webSocket.onclose = (event) => releaseSocket(parseCloseEvent(event));
     webSocket.onmessage = ({ data }) => {
-      clearTimeout(heartbeatTimer);
       clearTimeout(responseTimer);
       responseTimer = undefined;
-      heartbeatTimer = setTimeout(checkLiveness, HEARTBEAT_INTERVAL_MS);
+      scheduleHeartbeat(HEARTBEAT_INTERVAL_MS);
       if (!isOpen) {
         isOpen = true;
         resolve({ sendEvent, checkLiveness, close });
