@@ -7,12 +7,12 @@ import { PaginatedList } from "@/components/ui/paginated-list";
 import { Screen } from "@/components/ui/screen";
 import { RowSkeletons } from "@/components/ui/skeleton";
 import { TabHeader } from "@/components/ui/tab-header";
+import { useToday } from "@/lib/hooks/use-today";
 import {
   useConversationsQuery,
   useUnreadMessageCount,
 } from "./conversation-queries";
 import { ConversationRow } from "./conversation-row";
-import { useToday } from "./use-today";
 
 export function ChatsScreen() {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { useToday } from "@/lib/hooks/use-today";
 import {
   type Conversation,
   findListedConversation,
@@ -14,7 +15,6 @@ import {
 } from "./thread-cache";
 import { buildThreadRows } from "./thread-rows";
 import { useReadMarker } from "./use-read-marker";
-import { useToday } from "./use-today";
 import { useUnsentItems } from "./use-unsent-items";
 
 export function useThread(conversation: Conversation) {
