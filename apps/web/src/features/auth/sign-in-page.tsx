@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { hasErrorCode } from "@sutura/api/api-error";
 import { signInSchema } from "@sutura/domain/credentials";
 import { ERROR_MESSAGES } from "@sutura/domain/error-messages";
+import { Link } from "@tanstack/react-router";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/ui/button";
@@ -71,6 +72,12 @@ function CredentialsForm({ onCodeRequired }: CredentialsFormProps) {
         New here, or forgot your password? Create an account or reset it in the
         Sutura phone app.
       </p>
+      <Link
+        className="self-start rounded-md text-accent-text text-caption hover:underline"
+        to="/delete-account"
+      >
+        Delete your account
+      </Link>
     </form>
   );
 }
