@@ -35,7 +35,7 @@ async function captureBothWidths(page: Page, name: string) {
 
 test("web overview", async ({ openWeb }) => {
   const page = await openWeb(getSeededCredentials("provider"));
-  await expect(page.getByText("Top procedures")).toBeVisible();
+  await expect(page.getByText("Cases by month")).toBeVisible();
   await captureBothWidths(page, "overview");
 
   await getButton(page, "Last 12 months").click();

@@ -6,12 +6,17 @@ import {
   SquareCheckBig,
   UserCheck,
 } from "lucide-react";
+import { lazy, Suspense } from "react";
 import { Card, CardHeader } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 import { StatisticCard } from "@/components/ui/statistic-card";
 import type { DateRange } from "@/features/cases/date-range";
 import { EmptyPeriod } from "@/features/cases/empty-period";
-import { CasesChart } from "./cases-chart";
+
+// Recharts is the page's largest dependency, so the rest of the page does not wait for it.
+const CasesChart = lazy(async () => ({
+  default: (await import("./cases-chart")).CasesChart,
+}));
 
 type Overview = Schemas["LogbookOverviewResponse"];
 
@@ -111,7 +116,9 @@ export function OverviewStatistics({
     <>
       <Totals totals={overview.totals} />
       <div className={CHARTS_GRID_CLASSES}>
-        <CasesChart months={overview.months} range={range} />
+        <Suspense fallback={<Skeleton className="h-72.5 rounded-card" />}>
+          <CasesChart months={overview.months} range={range} />
+        </Suspense>
         <TopProcedures topProcedures={overview.topProcedures} />
       </div>
     </>
