@@ -258,6 +258,9 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("procedure", sa.Text(), nullable=False),
+        sa.Column(
+            "lowercase_procedure", sa.Text(), sa.Computed("lower(procedure)", persisted=True), nullable=False
+        ),
         sa.Column("diagnosis_code", sa.Text(), nullable=True),
         sa.Column("role", sa.Enum("primary", "assistant", "observer", name="caserole"), nullable=False),
         sa.Column(
@@ -301,6 +304,12 @@ def upgrade() -> None:
         op.f("ix_case_logs_owner_id_date_created_at_id"),
         "case_logs",
         ["owner_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_case_logs_owner_id_lowercase_procedure"),
+        "case_logs",
+        ["owner_id", "lowercase_procedure"],
         unique=False,
     )
     op.create_table(

@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated, Literal
 
 from fastapi import Depends, Query
-from sqlalchemy import ColumnElement, exists, or_
+from sqlalchemy import ColumnElement, exists, func, or_
 
 from sutura.auth.dependencies import VerifiedProvider
 from sutura.case_reviews.models import CaseReview, CaseReviewStatus
@@ -24,7 +24,7 @@ async def build_case_conditions(
     conditions = [CaseLog.owner_id == current_user.id]
     conditions.extend(
         or_(
-            CaseLog.procedure.icontains(word, autoescape=True),
+            func.strpos(CaseLog.lowercase_procedure, func.lower(word)) > 0,
             CaseLog.diagnosis_code.startswith(word.upper(), autoescape=True),
         )
         for word in q.split()

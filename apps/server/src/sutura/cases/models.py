@@ -2,7 +2,7 @@ import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sutura.database import Base, CreationTime, UuidPrimaryKey
@@ -37,6 +37,7 @@ class CaseLog(Base):
         UniqueConstraint("owner_id", "client_id"),
         UniqueConstraint("owner_id", "import_key"),
         Index(None, "owner_id", "date", "created_at", "id"),
+        Index(None, "owner_id", "lowercase_procedure"),
         Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),
     )
 
@@ -47,6 +48,8 @@ class CaseLog(Base):
     client_id: Mapped[UUID | None]
     date: Mapped[datetime.date]
     procedure: Mapped[str]
+    # Lowering every row's text is most of the cost of searching or sorting a large logbook.
+    lowercase_procedure: Mapped[str] = mapped_column(Computed("lower(procedure)", persisted=True))
     diagnosis_code: Mapped[str | None]
     role: Mapped[CaseRole]
     outcome: Mapped[CaseOutcome | None]

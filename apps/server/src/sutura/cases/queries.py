@@ -20,14 +20,11 @@ from sutura.users.permissions import require_verification
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
 from sutura.users.visibility import build_user_visibility
 
-# A cursor holds the sort values, so a long procedure is sorted by its beginning.
-PROCEDURE_SORT_LENGTH = 100
-
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 DATE_SORT_COLUMNS = (CaseLog.date, CaseLog.created_at, CaseLog.id)
 LEADING_SORT_COLUMNS: dict[CaseSort, list[SortColumn]] = {
     CaseSort.DATE: [],
-    CaseSort.PROCEDURE: [func.left(func.lower(CaseLog.procedure), PROCEDURE_SORT_LENGTH, type_=Text)],
+    CaseSort.PROCEDURE: [CaseLog.lowercase_procedure],
     CaseSort.DIAGNOSIS_CODE: [func.coalesce(CaseLog.diagnosis_code, "")],
     CaseSort.ROLE: [cast(CaseLog.role, Text).label("role_name")],
     CaseSort.OUTCOME: [func.coalesce(cast(CaseLog.outcome, Text), "")],
