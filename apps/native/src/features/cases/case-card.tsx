@@ -28,16 +28,12 @@ export function CaseTags({ role, outcome }: Pick<CaseLog, "role" | "outcome">) {
   );
 }
 
-export function ReviewStatusIcon({
-  status,
-}: {
-  status: Schemas["CaseReviewStatus"];
-}) {
+function ReviewBadge({ status }: { status: Schemas["CaseReviewStatus"] }) {
   return (
     <View
       accessible
       aria-label={CASE_REVIEW_STATUS_LABELS[status]}
-      className="ml-auto"
+      className="absolute -right-2 -bottom-1.5 rounded-full bg-card p-0.5"
       role="img"
     >
       <Icon
@@ -53,13 +49,13 @@ interface CaseCardProps {
   /** The row under the procedure, usually tags. */
   children: ReactNode;
   fields: Pick<CaseLog, "date" | "procedure"> &
-    Partial<Pick<CaseLog, "diagnosisCode">>;
+    Partial<Pick<CaseLog, "diagnosisCode" | "review">>;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
 export function CaseCard({
-  fields: { date, procedure, diagnosisCode },
+  fields: { date, procedure, diagnosisCode, review },
   children,
   onPress,
   isDisabled,
@@ -72,6 +68,7 @@ export function CaseCard({
           <Text className="uppercase" color="muted-foreground" variant="micro">
             {formatCalendarDate(date, "MMM")}
           </Text>
+          {review ? <ReviewBadge status={review.status} /> : null}
         </View>
         <View className="flex-1 gap-1.5">
           <View className="flex-row items-baseline gap-2">

@@ -8,11 +8,11 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { CardSkeletons } from "@/components/ui/skeleton";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { useToday } from "@/lib/hooks/use-today";
 import { createEditDraft } from "./case-draft";
 import { CaseEditor } from "./case-editor";
 import { findQueuedCase, useQueuedCases } from "./case-outbox";
 import { CASE_SUGGESTIONS_QUERY, useCaseQuery } from "./case-queries";
-import { useToday } from "./use-today";
 
 export function NewCaseScreen({
   route: { params },

@@ -9,6 +9,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { showFormError } from "@/lib/forms/show-form-error";
+import { useToday } from "@/lib/hooks/use-today";
 import { useDiscardGuard } from "@/navigation/use-discard-guard";
 import { useServices } from "@/services/app-services";
 import { CaseAttachmentsField } from "./case-attachments-field";
@@ -19,7 +20,6 @@ import { DashboardNote } from "./dashboard-note";
 import { SupervisionFields } from "./supervision-fields";
 import { useCaseForm } from "./use-case-form";
 import { useSaveCase } from "./use-save-case";
-import { useToday } from "./use-today";
 
 interface CaseEditorProps {
   draftKey: string;

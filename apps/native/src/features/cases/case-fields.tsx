@@ -75,7 +75,6 @@ export function CaseFields({ control, hasAutoFocus, today }: CaseFieldsProps) {
       <DiagnosisField control={control} />
       <FormTextField
         characterLimit={CASE_LIMITS.notes.maxLength}
-        className="min-h-24"
         control={control}
         label="Notes"
         multiline

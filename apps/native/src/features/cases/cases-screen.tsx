@@ -15,12 +15,7 @@ import { Text } from "@/components/ui/text";
 import { ReviewsButton } from "@/features/case-reviews/reviews-button";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
-import {
-  CaseCard,
-  CaseCardSkeletons,
-  CaseTags,
-  ReviewStatusIcon,
-} from "./case-card";
+import { CaseCard, CaseCardSkeletons, CaseTags } from "./case-card";
 import { useQueuedCases } from "./case-outbox";
 import { CASE_SUMMARY_QUERY } from "./case-queries";
 import { CaseSummaryCard } from "./case-summary-card";
@@ -90,9 +85,6 @@ export function CasesScreen() {
           }
         >
           <CaseTags outcome={caseLog.outcome} role={caseLog.role} />
-          {caseLog.review ? (
-            <ReviewStatusIcon status={caseLog.review.status} />
-          ) : null}
         </CaseCard>
       </View>
     );

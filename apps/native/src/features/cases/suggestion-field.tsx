@@ -46,6 +46,9 @@ export function SuggestionField({
         enterKeyHint="done"
         label={CASE_FIELD_LABELS[name]}
         name={name}
+        placeholder={
+          suggestions.length > 0 ? "Type, or choose below" : undefined
+        }
       />
       {suggestions.includes(field.value) ? null : (
         <SuggestionChips
