@@ -84,7 +84,7 @@ export function ConsolidationTable({
 }: Pick<Schemas["LogbookReportResponse"], "rows" | "totals">) {
   return (
     <Table
-      className="print:text-[8pt]"
+      className="max-xl:text-xs print:text-[8pt]"
       label="Procedures by role and supervision"
       // With no focusable cell, the keyboard could not otherwise scroll the table.
       tabIndex={0}
