@@ -91,6 +91,13 @@ async function openThread({ messageCount = 0, pageSize = 40 }) {
   };
 }
 
+// FlatList renders on timers, which then fire only inside act.
+beforeAll(() => {
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
+});
+
 describe("ChatThreadScreen", () => {
   it("fills the gap before a live message when the first catch-up was cut off", async () => {
     const { storeMessage, getPage, receiveEvent, reconnectSocket } =

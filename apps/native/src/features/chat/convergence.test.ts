@@ -53,6 +53,12 @@ const ACTIONS = {
   loadOlderPage: (simulation) => simulation.loadOlderPage(),
 };
 
+async function deliverAllPackets(simulation) {
+  while (simulation.packets.length > 0) {
+    await ACTIONS.deliverPackets(simulation, 0);
+  }
+}
+
 /** Makes the network reliable, while the user presses every Retry and scrolls to the first message. */
 async function settleSimulation(simulation) {
   simulation.closeBrokenSockets();
@@ -64,9 +70,7 @@ async function settleSimulation(simulation) {
     }
     do {
       simulation.loadOlderPage();
-      while (simulation.packets.length > 0) {
-        await ACTIONS.deliverPackets(simulation, 0);
-      }
+      await deliverAllPackets(simulation);
     } while (simulation.getThread().olderBoundary);
     await jest.advanceTimersByTimeAsync(5000);
   }
@@ -83,17 +87,26 @@ afterEach(() => {
 });
 
 it("ends equal to a fresh fetch after any drops, repeats, reordering and restarts", async () => {
-  const steps = fc.array(
-    fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(99)),
-    { maxLength: 120, size: "max" }
-  );
+  // Each run draws from a subset of the actions, since frequent reconnections would repair every fault.
+  const steps = fc
+    .subarray(Object.keys(ACTIONS), { minLength: 4 })
+    .chain((names) =>
+      fc.array(fc.tuple(fc.constantFrom(...names), fc.nat(99)), {
+        maxLength: 100,
+        size: "max",
+      })
+    );
 
   const property = fc.asyncProperty(
     fc.nat(10),
+    fc.boolean(),
     steps,
-    async (historyLength, actions) => {
+    async (historyLength, startsCaughtUp, actions) => {
       const simulation = startChatSimulation(historyLength);
       const writtenTexts: string[] = [];
+      if (startsCaughtUp) {
+        await deliverAllPackets(simulation);
+      }
       for (const [name, value] of actions) {
         await ACTIONS[name](simulation, value, writtenTexts);
         await jest.advanceTimersByTimeAsync(0);
