@@ -87,7 +87,11 @@ async def reply_to_session(
     return await queries.get_visible_session(db_session, session_id=session_id, viewer_id=current_user.id)
 
 
-@router.get("/sessions/{session_id}/calendar-file")
+@router.get(
+    "/sessions/{session_id}/calendar-file",
+    response_class=Response,
+    responses={status.HTTP_200_OK: {"content": {"text/calendar": {}}}},
+)
 async def download_calendar_file(
     session_id: UUID, current_user: CurrentUser, db_session: DatabaseSession
 ) -> Response:
