@@ -47,7 +47,12 @@ async def test_pdf_is_served_with_its_name(client, factory, user):
 
 @pytest.mark.parametrize(
     ("file_name", "expected_name"),
-    [("../../notes.PDF", "notes.pdf"), ("notes.html", "notes.html.pdf"), (".pdf", "Document.pdf")],
+    [
+        ("../../notes.PDF", "notes.pdf"),
+        ("notes.html", "notes.html.pdf"),
+        (".pdf", "Document.pdf"),
+        ("Histology_MRN_4471902.pdf", "Document.pdf"),
+    ],
 )
 async def test_pdf_name_is_sanitized(client, user, file_name, expected_name):
     response = await upload_file(client, user, create_pdf(), file_name)

@@ -1,7 +1,6 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-from pathlib import PureWindowsPath
 from uuid import UUID
 
 import magic
@@ -10,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.clock import get_current_time
 from sutura.context import AppContext, commit_transaction
 from sutura.errors import ContentTooLargeError, ErrorCode, UnsupportedMediaTypeError
+from sutura.media.file_names import sanitize_pdf_name
 from sutura.media.files import write_media_content
 from sutura.media.images import process_image
 from sutura.media.models import MediaFile, MediaKind, MediaVariant
@@ -17,7 +17,6 @@ from sutura.media.models import MediaFile, MediaKind, MediaVariant
 BYTES_PER_MB = 1024 * 1024
 MAX_IMAGE_SIZE_BYTES = 10 * BYTES_PER_MB
 MAX_PDF_SIZE_BYTES = 20 * BYTES_PER_MB
-MAX_FILE_STEM_LENGTH = 120
 SNIFFED_SIZE_BYTES = 2048
 UNATTACHED_LIFETIME = timedelta(hours=24)
 
@@ -43,13 +42,6 @@ def validate_size(content: bytes, max_size_bytes: int, error_code: ErrorCode) ->
         raise ContentTooLargeError(
             error_code, f"size_bytes must be at most {max_size_bytes}, got {len(content)}"
         )
-
-
-def sanitize_pdf_name(file_name: str) -> str:
-    """Drop directories and control characters, and end the name with .pdf."""
-    base_name = "".join(character for character in PureWindowsPath(file_name).name if character.isprintable())
-    stem = base_name[: -len(".pdf")] if base_name.lower().endswith(".pdf") else base_name
-    return f"{stem[:MAX_FILE_STEM_LENGTH].strip() or 'Document'}.pdf"
 
 
 def prepare_pdf(content: bytes, file_name: str) -> PreparedUpload:

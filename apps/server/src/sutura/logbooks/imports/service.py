@@ -2,16 +2,15 @@ import asyncio
 from collections.abc import Iterator
 from datetime import timedelta
 from itertools import islice
-from pathlib import PureWindowsPath
 from uuid import UUID, uuid4
 
 from psycopg import AsyncConnection, sql
-from sqlalchemy import and_, exists, func, select, update
+from sqlalchemy import and_, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
-from sutura.case_reviews.models import CaseReview
+from sutura.cases.filters import HAS_REVIEW
 from sutura.cases.models import INITIAL_VERSION, CaseLog
 from sutura.cases.service import delete_cases, get_column_values
 from sutura.clock import get_current_time
@@ -21,15 +20,11 @@ from sutura.logbooks.imports.duplicates import load_duplicate_index
 from sutura.logbooks.imports.parser import LogbookParser, NewCase
 from sutura.logbooks.imports.schemas import ImportCounts, ImportUndoResponse
 from sutura.logbooks.models import LogbookImport
+from sutura.media.file_names import sanitize_file_name
 
 BATCH_SIZE = 500
-MAX_FILE_NAME_LENGTH = 120
 
 CaseRecord = dict[str, object]
-
-
-def sanitize_file_name(file_name: str) -> str:
-    return "".join(filter(str.isprintable, PureWindowsPath(file_name).name))[:MAX_FILE_NAME_LENGTH]
 
 
 async def lock_logbook(db_session: AsyncSession, owner_id: UUID) -> None:
@@ -77,7 +72,10 @@ async def import_cases(
         )
     await lock_logbook(db_session, owner_id)
     logbook_import = LogbookImport(
-        id=uuid4(), owner_id=owner_id, file_name=sanitize_file_name(file_name), created_at=get_current_time()
+        id=uuid4(),
+        owner_id=owner_id,
+        file_name=sanitize_file_name(file_name) or "Logbook",
+        created_at=get_current_time(),
     )
     new_cases = parser.parse_new_cases(await load_duplicate_index(db_session, owner_id))
     await copy_case_records(
@@ -99,9 +97,8 @@ async def undo_import(db_session: AsyncSession, *, owner_id: UUID, import_id: UU
         raise NotFoundError("import", import_id)
 
     is_imported = CaseLog.import_id == import_id
-    has_review = exists().where(CaseReview.case_id == CaseLog.id)
     removed_count = await delete_cases(
-        db_session, and_(is_imported, CaseLog.version == INITIAL_VERSION, ~has_review)
+        db_session, and_(is_imported, CaseLog.version == INITIAL_VERSION, ~HAS_REVIEW)
     )
     kept_ids = await db_session.scalars(
         update(CaseLog).where(is_imported).values(import_id=None).returning(CaseLog.id)
