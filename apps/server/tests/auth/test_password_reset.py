@@ -1,3 +1,4 @@
+from sutura.audit.models import AuditEvent
 from tests.helpers.http import build_auth_headers, get_error
 from tests.helpers.mail import read_mailed_code
 
@@ -31,3 +32,12 @@ async def test_unknown_address_gets_the_same_response_as_a_known_one(client):
     response = await client.post("/auth/password-reset", json={"email": EMAIL})
 
     assert response.status_code == 204
+
+
+async def test_reset_is_audited(client, factory, mailer):
+    user = await factory.create_user(email=EMAIL)
+
+    await reset_password(client, mailer)
+
+    [event] = await factory.list_rows(AuditEvent, AuditEvent.action == "password_changed")
+    assert event.actor_id == user.id

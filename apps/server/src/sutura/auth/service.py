@@ -2,6 +2,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from sutura.audit.models import AuditAction
+from sutura.audit.service import record_audit_event
 from sutura.auth import mails
 from sutura.auth.codes import consume_code, issue_code
 from sutura.auth.hashing import hash_secret, verify_secret
@@ -96,4 +98,5 @@ async def confirm_password_reset(db_session: AsyncSession, request: PasswordRese
         raise InvalidInputError(ErrorCode.CODE_EXPIRED, "no password_reset code is active for this email")
     user.account.password_hash = await hash_secret(request.password)
     await revoke_auth_sessions(db_session, AuthSession.user_id == user.id)
+    record_audit_event(db_session, AuditAction.PASSWORD_CHANGED, actor_id=user.id)
     return user
