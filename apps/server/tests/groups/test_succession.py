@@ -135,3 +135,11 @@ async def test_staff_cannot_assign_an_unverified_owner(client, non_member, staff
 
 async def test_staff_cannot_replace_an_active_owner(client, member, staff_user, private_group):
     assert get_error(await assign_owner(client, staff_user, private_group, member)) == (409, "conflict")
+
+
+async def test_verified_staff_cannot_assign_a_group_to_themselves(client, factory, ownerless_group):
+    verified_staff_user = await factory.create_verified_provider(is_staff=True)
+
+    response = await assign_owner(client, verified_staff_user, ownerless_group, verified_staff_user)
+
+    assert get_error(response) == (422, "user_not_verified")

@@ -14,7 +14,9 @@ IS_APPOINTABLE_USER = and_(IS_ACTIVE_USER, User.verification == VerificationStat
 
 
 async def require_appointable_user(db_session: AsyncSession, user_id: UUID) -> None:
-    if not await has_row(db_session, User.id == user_id, IS_APPOINTABLE_USER):
+    """Staff are refused, who could otherwise read a private group by assigning it to themselves."""
+    if not await has_row(db_session, User.id == user_id, IS_APPOINTABLE_USER, ~User.is_staff):
         raise InvalidInputError(
-            ErrorCode.USER_NOT_VERIFIED, f"user {user_id} must be an active, verified Provider"
+            ErrorCode.USER_NOT_VERIFIED,
+            f"user {user_id} must be an active, verified Provider who is not staff",
         )
