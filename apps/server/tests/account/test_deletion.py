@@ -1,3 +1,5 @@
+from sqlalchemy import select
+
 from sutura.clock import get_current_time
 from sutura.groups.models import Group
 from sutura.push.models import DeviceToken
@@ -5,6 +7,7 @@ from sutura.surgical_sessions.models import SurgicalSession
 from tests.helpers.deletion import request_deletion
 from tests.helpers.factory import PASSWORD
 from tests.helpers.http import build_auth_headers, get_error
+from tests.helpers.locks import run_between_locks
 from tests.helpers.sockets import open_socket, receive_close_frame
 
 
@@ -69,3 +72,11 @@ async def test_request_passes_on_owned_groups(client, factory, filled_user, coll
     await request_deletion(client, filled_user)
 
     assert {group.owner_id for group in await factory.list_rows(Group)} == {colleague.id}
+
+
+async def test_request_locks_groups_before_sessions(client, context, filled_user):
+    response = await run_between_locks(
+        context, request_deletion(client, filled_user), select(Group), select(SurgicalSession)
+    )
+
+    assert response.status_code == 204

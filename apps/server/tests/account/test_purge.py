@@ -6,11 +6,13 @@ from sqlalchemy import exists, select, text
 from sutura.chat.models import Message
 from sutura.media.models import MediaFile
 from sutura.metadata import load_metadata
+from sutura.moderation.models import Report
 from sutura.posts.models import Post
 from sutura.users.models import User
 from tests.helpers.account_data import MARKER
 from tests.helpers.deletion import delete_and_purge
 from tests.helpers.http import build_auth_headers
+from tests.helpers.reports import create_report
 
 TABLES = load_metadata().sorted_tables
 USER_REFERENCES = [
@@ -91,3 +93,17 @@ async def test_organization_news_keeps_its_photo(client, factory, colleague):
     await delete_and_purge(factory, admin)
 
     assert (await client.get(f"/media/{key}", headers=build_auth_headers(colleague))).status_code == 200
+
+
+async def test_purge_keeps_only_the_reports_of_content_that_stays(client, factory, colleague):
+    admin = await factory.create_verified_provider()
+    news = await factory.create_post(admin, organization=await factory.create_organization([admin]))
+    group = await factory.create_group(admin)
+    await create_report(client, colleague, "post", news["id"])
+    await create_report(client, colleague, "group", group.id)
+    await create_report(client, colleague, "post", (await factory.create_post(admin))["id"])
+
+    await delete_and_purge(factory, admin)
+
+    reports = await factory.list_rows(Report)
+    assert {str(report.target_id) for report in reports} == {news["id"], str(group.id)}

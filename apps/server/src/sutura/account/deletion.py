@@ -53,9 +53,10 @@ async def request_deletion(db_session: AsyncSession, user: User) -> None:
     user.deletion_requested_at = get_current_time()
     await revoke_auth_sessions(db_session, AuthSession.user_id == user.id)
     await remove_indexed_name(db_session, user.id)
+    # Groups are locked before sessions, in the same order as when a group is deleted or left.
+    await remove_memberships(db_session, user.id)
     await cancel_hosted_sessions(db_session, user.id)
     await queue_room_access_check(db_session, [user.id])
-    await remove_memberships(db_session, user.id)
     await leave_group_chats(db_session, user)
     record_audit_event(db_session, AuditAction.DELETION_REQUESTED, actor_id=user.id)
     run_after_commit(db_session, lambda context: context.integrations.mailer.send_mail(mail))

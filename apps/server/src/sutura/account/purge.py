@@ -14,6 +14,7 @@ from sutura.chat.messages import remove_message
 from sutura.chat.models import Message
 from sutura.clock import get_current_time
 from sutura.context import commit_transaction
+from sutura.groups.models import Group
 from sutura.legal_holds.models import HeldCase
 from sutura.legal_holds.service import flag_held_cases
 from sutura.media.models import MediaFile
@@ -22,6 +23,14 @@ from sutura.organizations.models import Organization
 from sutura.posts.models import Comment, Like, Post, PostTargetType
 from sutura.posts.service import delete_posts
 from sutura.users.models import Follow, User
+
+# The records that outlive the account of whoever wrote or owned them. They keep their files and reports.
+KEPT_RECORD_IDS = union_all(
+    select(Organization.id),
+    select(Group.id),
+    select(Post.id).where(Post.author_id.is_(None)),
+    select(HeldCase.case_id),
+)
 
 
 async def remove_messages(db_session: AsyncSession, user_id: UUID) -> None:
@@ -56,14 +65,11 @@ async def decrement_counters(db_session: AsyncSession, user_id: UUID) -> None:
 
 
 async def discard_uploads(db_session: AsyncSession, user_id: UUID) -> None:
-    kept_record_ids = union_all(
-        select(Organization.id), select(Post.id).where(Post.author_id.is_(None)), select(HeldCase.case_id)
-    )
     await db_session.execute(
         update(MediaFile)
         .where(
             MediaFile.uploader_id == user_id,
-            or_(MediaFile.record_id.is_(None), MediaFile.record_id.not_in(kept_record_ids)),
+            or_(MediaFile.record_id.is_(None), MediaFile.record_id.not_in(KEPT_RECORD_IDS)),
         )
         .values(purge_at=get_current_time())
     )
@@ -86,6 +92,8 @@ async def purge_account(db_session: AsyncSession, user_id: UUID) -> None:
     if not await flag_held_cases(db_session, user_id):
         await delete_cases(db_session, CaseLog.owner_id == user_id)
     await discard_uploads(db_session, user_id)
-    await db_session.execute(delete(Report).where(Report.author_id == user_id))
+    await db_session.execute(
+        delete(Report).where(Report.author_id == user_id, Report.target_id.not_in(KEPT_RECORD_IDS))
+    )
     await db_session.execute(delete(Account).where(Account.id == user.auth_id))
     record_audit_event(db_session, AuditAction.ACCOUNT_PURGED, actor_id=None, target_id=user_id)
