@@ -1,11 +1,14 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
 
 from sutura.audit.models import AuditEvent
 from sutura.groups.models import Group
+from sutura.users.models import User
 from tests.helpers.chat import request_messages
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.locks import run_between_locks
 from tests.helpers.reports import create_private_content, create_report, decide_report
 
 
@@ -121,3 +124,16 @@ async def test_second_of_two_concurrent_decisions_returns_409(client, factory, s
     )
 
     assert sorted(response.status_code for response in responses) == [204, 409]
+
+
+async def test_suspension_locks_the_author_before_the_content(
+    client, context, factory, author, reporter, staff
+):
+    group = await factory.create_group(author)
+    report = await create_report(client, reporter, "group", group.id)
+
+    response = await run_between_locks(
+        context, decide_report(client, staff, report, "suspend"), select(User), select(Group)
+    )
+
+    assert response.status_code == 204

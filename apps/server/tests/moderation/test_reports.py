@@ -133,3 +133,14 @@ async def test_staff_lose_access_to_the_text_after_the_decision(client, factory,
     await decide_report(client, staff, report, "dismiss")
 
     assert (await get_report_detail(client, staff, report))["content"] is None
+
+
+@pytest.mark.parametrize(("is_confirmed", "expected_status"), [(False, 422), (True, 201)])
+async def test_note_with_an_identifier_needs_confirmation(
+    client, reporter, author, is_confirmed, expected_status
+):
+    response = await submit_report(
+        client, reporter, "user", author.id, note="It shows MRN 4471902", confirmNoIdentifiers=is_confirmed
+    )
+
+    assert response.status_code == expected_status

@@ -3,6 +3,7 @@ import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import type { Schemas } from "@sutura/api/types";
 import { REPORT_REASON_LABELS } from "@sutura/domain/reports";
 import { buildTextSchema } from "@sutura/domain/text";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
@@ -12,7 +13,8 @@ import { ErrorNotice, Notice, OfflineNotice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { FormTextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
-import { api } from "@/lib/api/client";
+import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checked-texts";
+import { apiClient } from "@/lib/api/client";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { type ReportReason, ReportReasonList } from "./report-reason-list";
 
@@ -23,6 +25,11 @@ export type ReportTarget = Pick<
   Schemas["ReportCreateRequest"],
   "targetType" | "targetId"
 >;
+
+interface ReportValues extends ReportTarget {
+  note: string;
+  reason: ReportReason;
+}
 
 interface ReportFormProps {
   onSent: () => void;
@@ -36,11 +43,20 @@ export function ReportForm({ target, onSent }: ReportFormProps) {
     resolver: zodResolver(REPORT_SCHEMA),
     defaultValues: { note: "" },
   });
-  const submission = api.useMutation("post", "/reports", {
+  const submission = useMutation({
+    mutationFn: ({ note, ...fields }: ReportValues) =>
+      submitCheckedTexts({
+        texts: { note },
+        submitVerb: "send",
+        submit: (checkedTexts) =>
+          apiClient.POST("/reports", { body: { ...fields, ...checkedTexts } }),
+      }),
     meta: { hasInlineError: true },
-    onSuccess() {
-      showToast("Report sent. Thank you for telling us.");
-      onSent();
+    onSuccess(response) {
+      if (response) {
+        showToast("Report sent. Thank you for telling us.");
+        onSent();
+      }
     },
   });
 
@@ -82,7 +98,7 @@ export function ReportForm({ target, onSent }: ReportFormProps) {
         isLoading={submission.isPending}
         label="Send report"
         onPress={form.handleSubmit(({ note }) =>
-          submission.mutate({ body: { ...target, reason, note } })
+          submission.mutate({ ...target, reason, note })
         )}
       />
     </>

@@ -12,6 +12,7 @@ from sutura.moderation.members import suspend_user
 from sutura.moderation.models import IS_OPEN_REPORT, Report, ReportDecision, ReportTargetType
 from sutura.moderation.schemas import ReportCreateRequest
 from sutura.moderation.targets import TARGET_MODELS, hide_reported_content, select_reportable_author_ids
+from sutura.patient_identifiers.service import require_no_identifiers
 
 
 async def create_report(db_session: AsyncSession, request: ReportCreateRequest, reporter_id: UUID) -> Report:
@@ -27,10 +28,12 @@ async def create_report(db_session: AsyncSession, request: ReportCreateRequest, 
     [author_id] = row
     if author_id == reporter_id:
         raise InvalidInputError(ErrorCode.INVALID_REQUEST, "targetId must not belong to the current user")
+    require_no_identifiers({"note": request.note}, is_confirmed=request.confirm_no_identifiers)
 
+    values = request.model_dump(exclude={"confirm_no_identifiers"}, by_alias=False)
     reports = await db_session.scalars(
         insert(Report)
-        .values(reporter_id=reporter_id, author_id=author_id, **request.model_dump(by_alias=False))
+        .values(reporter_id=reporter_id, author_id=author_id, **values)
         .on_conflict_do_update(
             index_elements=[Report.target_id, Report.reporter_id],
             index_where=IS_OPEN_REPORT,
@@ -77,12 +80,13 @@ async def decide_report(
     if decision == ReportDecision.DISMISS:
         record_audit_event(db_session, AuditAction.REPORT_DISMISSED, actor_id=staff_id, target_id=report.id)
         return
+    # The author is locked before their content, in the same order as when an account is closed.
+    if decision == ReportDecision.SUSPEND:
+        if report.author_id is None:
+            raise ConflictError(ErrorCode.USER_UNAVAILABLE, f"report {report.id} has no author to suspend")
+        await suspend_user(db_session, user_id=report.author_id, staff_id=staff_id)
     if has_content:
         await hide_reported_content(db_session, report)
         record_audit_event(
             db_session, AuditAction.CONTENT_HIDDEN, actor_id=staff_id, target_id=report.target_id
         )
-    if decision == ReportDecision.SUSPEND:
-        if report.author_id is None:
-            raise ConflictError(ErrorCode.USER_UNAVAILABLE, f"report {report.id} has no author to suspend")
-        await suspend_user(db_session, user_id=report.author_id, staff_id=staff_id)

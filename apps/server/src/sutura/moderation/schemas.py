@@ -7,6 +7,7 @@ from pydantic import AliasPath, Field
 
 from sutura.media.schemas import MediaRef
 from sutura.moderation.models import ReportDecision, ReportReason, ReportTargetType
+from sutura.patient_identifiers.schemas import IdentifierCheckedRequest
 from sutura.schemas import ApiModel, UserText
 from sutura.users.models import UserRole, VerificationStatus
 from sutura.users.schemas import UserSummary
@@ -17,7 +18,7 @@ class ReportStatus(StrEnum):
     DECIDED = auto()
 
 
-class ReportCreateRequest(ApiModel):
+class ReportCreateRequest(IdentifierCheckedRequest):
     target_type: ReportTargetType
     target_id: UUID
     reason: ReportReason
