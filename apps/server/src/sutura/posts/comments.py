@@ -12,7 +12,7 @@ from sutura.patient_identifiers.service import require_no_identifiers
 from sutura.posts.models import Comment, Post
 from sutura.posts.queries import get_visible_post
 from sutura.posts.schemas import CommentCreateRequest, CommentResponse, PostResponse
-from sutura.posts.visibility import lock_visible_post
+from sutura.posts.visibility import build_post_visibility, lock_visible_post
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
 from sutura.users.visibility import build_user_visibility
@@ -87,8 +87,12 @@ async def create_comment(
 
 
 async def delete_comment(db_session: AsyncSession, *, comment_id: UUID, user_id: UUID) -> None:
-    comment = await db_session.get(Comment, comment_id)
-    if comment is None or comment.hidden:
+    comment = await db_session.scalar(
+        select(Comment)
+        .join(Post)
+        .where(Comment.id == comment_id, ~Comment.hidden, build_post_visibility(user_id))
+    )
+    if comment is None:
         raise NotFoundError("comment", comment_id)
     visible_post = await get_visible_post(db_session, post_id=comment.post_id, viewer_id=user_id)
     if not can_delete_comment(comment, visible_post, user_id):
