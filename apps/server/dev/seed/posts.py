@@ -11,6 +11,7 @@ from sutura.posts.comments import create_comment
 from sutura.posts.models import Like, Post, PostTargetType
 from sutura.posts.schemas import CommentCreateRequest, PostCreateRequest
 from sutura.posts.service import create_post
+from sutura.users.models import VerificationStatus
 
 
 class PostSeed(BaseModel):
@@ -52,6 +53,8 @@ async def seed_post(
     post.created_at = created_at = get_past_time(hours=seed.age_hours)
     post.like_count = seed.like_count
     members = [user for user in seeder.users.values() if not user.is_staff]
+    if seed.is_clinical:
+        members = [user for user in members if user.verification == VerificationStatus.VERIFIED]
     seeder.db_session.add_all(
         Like(post_id=post.id, user_id=user.id) for user in Random(seed.text).sample(members, seed.like_count)
     )

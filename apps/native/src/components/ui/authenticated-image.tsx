@@ -12,6 +12,7 @@ import { FADE_DURATION_MS } from "./fade-in-view";
 import { Icon } from "./icon";
 
 interface AuthenticatedImageProps {
+  blurRadius?: number;
   /** The disk cache is not encrypted. Allow it only for images that every member can see. */
   canCacheOnDisk?: boolean;
   contentFit?: ImageProps["contentFit"];
@@ -28,6 +29,7 @@ export function AuthenticatedImage({
   variant = "thumbnail",
   contentFit = "cover",
   canCacheOnDisk = false,
+  blurRadius,
   fallback = <Icon color="muted-foreground" name="image" size={28} />,
 }: AuthenticatedImageProps) {
   const accessToken = useAuthStore((state) => state.session?.accessToken);
@@ -56,6 +58,7 @@ export function AuthenticatedImage({
     <Image
       accessibilityLabel=""
       allowDownscaling={variant === "thumbnail"}
+      blurRadius={blurRadius}
       cachePolicy={canCacheOnDisk ? "memory-disk" : "memory"}
       contentFit={contentFit}
       onError={handleError}

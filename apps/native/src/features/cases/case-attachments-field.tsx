@@ -43,6 +43,10 @@ interface CaseAttachmentsFieldProps {
   draft: CaseDraft;
   onChange: (change: Partial<CaseDraft>) => void;
   onRemoveAttachment: (attachment: Attachment) => void;
+  onReplaceAttachment: (
+    attachment: Attachment,
+    replacement: Attachment
+  ) => void;
   progressByPath: Record<string, number>;
 }
 
@@ -50,6 +54,7 @@ export function CaseAttachmentsField({
   draft: { keptMedia, attachments },
   onChange,
   onRemoveAttachment,
+  onReplaceAttachment,
   progressByPath,
 }: CaseAttachmentsFieldProps) {
   const { chooseAttachments, isPreparing } = useAttachmentPicker();
@@ -84,6 +89,7 @@ export function CaseAttachmentsField({
       <AttachmentList
         attachments={attachments}
         onRemove={onRemoveAttachment}
+        onReplace={onReplaceAttachment}
         progressByPath={progressByPath}
       />
       <Field

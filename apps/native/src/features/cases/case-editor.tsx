@@ -40,8 +40,15 @@ export function CaseEditor({
   const { files } = useServices();
   const isOnline = useIsOnline();
   const today = useToday();
-  const { form, draft, updateDraft, removeAttachment, hasChanges, isRestored } =
-    useCaseForm({ draftKey, initialDraft, today });
+  const {
+    form,
+    draft,
+    updateDraft,
+    removeAttachment,
+    replaceAttachment,
+    hasChanges,
+    isRestored,
+  } = useCaseForm({ draftKey, initialDraft, today });
   const { save, progressByPath } = useSaveCase();
   const releaseGuard = useDiscardGuard(hasChanges);
 
@@ -137,6 +144,7 @@ export function CaseEditor({
           draft={draft}
           onChange={updateDraft}
           onRemoveAttachment={removeAttachment}
+          onReplaceAttachment={replaceAttachment}
           progressByPath={progressByPath}
         />
       </View>

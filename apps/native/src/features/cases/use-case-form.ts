@@ -59,6 +59,15 @@ export function useCaseForm({
     deleteUnqueuedFiles(files, [attachment]);
   }
 
+  function replaceAttachment(attachment: Attachment, replacement: Attachment) {
+    updateDraft({
+      attachments: draft.attachments.map((item) =>
+        item === attachment ? replacement : item
+      ),
+    });
+    deleteUnqueuedFiles(files, [attachment]);
+  }
+
   const storeValues = useEffectEvent(() =>
     updateDraft({ values: form.getValues() })
   );
@@ -81,5 +90,13 @@ export function useCaseForm({
     listChangedFields(draft.values, baseDraft.values).length > 0 ||
     listFileIds(draft).join() !== listFileIds(baseDraft).join();
 
-  return { form, draft, updateDraft, removeAttachment, hasChanges, isRestored };
+  return {
+    form,
+    draft,
+    updateDraft,
+    removeAttachment,
+    replaceAttachment,
+    hasChanges,
+    isRestored,
+  };
 }

@@ -1,5 +1,5 @@
 import { createErrorResponse, mockApi } from "@test/mock-api";
-import { buildPost } from "@test/records";
+import { buildPost, buildUser } from "@test/records";
 import { renderScreen } from "@test/render-screen";
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
@@ -42,6 +42,31 @@ describe("ComposerScreen", () => {
 
     const [[firstBody], [secondBody]] = createPost.mock.calls;
     expect(secondBody.clientId).toBe(firstBody.clientId);
+  });
+
+  it("offers no clinical post to a Supporter", () => {
+    mockApi({});
+    renderScreen(ComposerScreen, {
+      currentUser: buildUser({ isVerified: false }),
+    });
+
+    expect(screen.queryByRole("switch")).toBeNull();
+  });
+
+  it("requires the patient's consent for a clinical post", async () => {
+    const createPost = jest.fn();
+    mockApi({ "POST /posts": createPost });
+    renderScreen(ComposerScreen, {
+      currentUser: buildUser({ isVerified: true }),
+    });
+    await userEvent.press(screen.getByRole("switch"));
+
+    await submitPost("A question");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "Confirm the patient’s consent to post this."
+    );
+    expect(createPost).not.toHaveBeenCalled();
   });
 
   it("links to the system settings when the camera is denied", async () => {

@@ -14,42 +14,52 @@ import { AttachmentList } from "@/features/media/attachment-list";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { POST_TEXT_LIMITS, postTextSchema } from "@/features/posts/post-text";
 import { useIsOnline } from "@/lib/api/connectivity";
+import { useCurrentUser } from "@/lib/auth/current-user";
 import { AttachButtons } from "./attach-buttons";
+import { ClinicalField } from "./clinical-field";
 import { TargetField } from "./target-field";
 import { choosePostTarget } from "./target-picker";
 import { type ComposerParams, usePostDraft } from "./use-post-draft";
 import { usePublishPost } from "./use-publish-post";
 
+const MISSING_CONSENT_MESSAGE = "Confirm the patient’s consent to post this.";
+
 export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { isVerified } = useCurrentUser();
   const {
     draft,
-    target,
-    setTarget,
+    settings,
+    updateSettings,
     setText,
     addAttachments,
     removeAttachment,
+    replaceAttachment,
     discardDraft,
   } = usePostDraft(route.params);
   const { publication, progressByPath } = usePublishPost(finishPost);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const textError = postTextSchema.safeParse(draft.text).error?.issues[0]
     ?.message;
+  const lacksConsent = settings.isClinical && !settings.hasPatientConsent;
   const hasContent = draft.text !== "" || draft.attachments.length > 0;
 
   async function changeTarget() {
     const newTarget = !publication.isPending && (await choosePostTarget());
     if (newTarget) {
-      setTarget(newTarget);
+      updateSettings({ target: newTarget });
       publication.reset();
     }
   }
 
   function submitPost() {
     setWasSubmitted(true);
-    if (!textError) {
-      publication.mutate({ ...draft, target });
+    if (lacksConsent) {
+      // The checkbox cannot take focus, and may be scrolled out of view.
+      showToast(MISSING_CONSENT_MESSAGE, "destructive");
+    } else if (!textError) {
+      publication.mutate({ ...draft, ...settings });
     }
   }
 
@@ -104,7 +114,11 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
       }
       title="New post"
     >
-      <TargetField onPress={changeTarget} target={target} />
+      <TargetField
+        isClinical={settings.isClinical}
+        onPress={changeTarget}
+        target={settings.target}
+      />
       <IdentifierReminder />
       <TextField
         autoFocus
@@ -122,6 +136,7 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
       <AttachmentList
         attachments={draft.attachments}
         onRemove={removeAttachment}
+        onReplace={replaceAttachment}
         progressByPath={progressByPath}
       />
       <AttachButtons
@@ -129,6 +144,17 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
         isDisabled={publication.isPending}
         onAttach={addAttachments}
       />
+      {/* A draft stays clinical when its author loses verification. */}
+      {isVerified || settings.isClinical ? (
+        <ClinicalField
+          consentError={
+            wasSubmitted && lacksConsent ? MISSING_CONSENT_MESSAGE : undefined
+          }
+          isDisabled={publication.isPending}
+          onChange={updateSettings}
+          settings={settings}
+        />
+      ) : null}
     </ScrollScreen>
   );
 }

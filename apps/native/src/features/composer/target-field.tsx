@@ -7,14 +7,21 @@ import { useOrganizationQuery } from "@/features/organizations/organization-quer
 const AUDIENCE_HINTS = {
   public: "Everyone on Sutura can see this post.",
   private: "Only this group’s members can see this post.",
+  organization: "Public news. Your own name isn’t shown.",
+};
+const CLINICAL_AUDIENCE_HINTS: typeof AUDIENCE_HINTS = {
+  public: "Only verified Providers can see this post.",
+  private: "Only verified Providers in this group can see this post.",
+  organization: "News for verified Providers. Your own name isn’t shown.",
 };
 
 interface RecordFieldProps {
+  hints: typeof AUDIENCE_HINTS;
   onPress: () => void;
   targetId: string;
 }
 
-function GroupField({ targetId, onPress }: RecordFieldProps) {
+function GroupField({ targetId, hints, onPress }: RecordFieldProps) {
   const { data: group, error } = useGroupQuery(targetId);
   const hasLostAccess =
     hasErrorCode(error, "not_found") ||
@@ -22,7 +29,7 @@ function GroupField({ targetId, onPress }: RecordFieldProps) {
   return (
     <SelectField
       error={hasLostAccess ? "You can’t post to this group now." : undefined}
-      hint={group && AUDIENCE_HINTS[group.visibility]}
+      hint={group && hints[group.visibility]}
       label="Post to"
       onPress={onPress}
       valueLabel={group?.name ?? "A group"}
@@ -30,10 +37,10 @@ function GroupField({ targetId, onPress }: RecordFieldProps) {
   );
 }
 
-function OrganizationField({ targetId, onPress }: RecordFieldProps) {
+function OrganizationField({ targetId, hints, onPress }: RecordFieldProps) {
   return (
     <SelectField
-      hint="Public news. Your own name isn’t shown."
+      hint={hints.organization}
       label="Publish as"
       onPress={onPress}
       valueLabel={
@@ -44,21 +51,35 @@ function OrganizationField({ targetId, onPress }: RecordFieldProps) {
 }
 
 interface TargetFieldProps {
+  isClinical: boolean;
   onPress: () => void;
   target: PostTarget;
 }
 
 /** Shows where a post will go, and who will see it there. */
-export function TargetField({ target, onPress }: TargetFieldProps) {
+export function TargetField({ target, isClinical, onPress }: TargetFieldProps) {
+  const hints = isClinical ? CLINICAL_AUDIENCE_HINTS : AUDIENCE_HINTS;
   switch (target.targetType) {
     case "group":
-      return <GroupField onPress={onPress} targetId={target.targetId} />;
+      return (
+        <GroupField
+          hints={hints}
+          onPress={onPress}
+          targetId={target.targetId}
+        />
+      );
     case "organization":
-      return <OrganizationField onPress={onPress} targetId={target.targetId} />;
+      return (
+        <OrganizationField
+          hints={hints}
+          onPress={onPress}
+          targetId={target.targetId}
+        />
+      );
     default:
       return (
         <SelectField
-          hint={AUDIENCE_HINTS.public}
+          hint={hints.public}
           label="Post to"
           onPress={onPress}
           valueLabel="Your profile"

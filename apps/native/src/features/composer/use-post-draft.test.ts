@@ -2,7 +2,10 @@ import { act, renderHook } from "@testing-library/react-native";
 import { closeUserStores } from "@/lib/storage/user-stores";
 import { type ComposerParams, usePostDraft } from "./use-post-draft";
 
-jest.mock("@/services/app-services", () => ({ useServices: () => ({}) }));
+const mockFiles = { deleteDirectory: jest.fn() };
+jest.mock("@/services/app-services", () => ({
+  useServices: () => ({ files: mockFiles }),
+}));
 
 const GROUP_TARGET = { targetType: "group", targetId: "group-1" } as const;
 
@@ -12,7 +15,7 @@ function renderDraft(params?: ComposerParams) {
 
 function saveGroupDraftFromFeed() {
   const composer = renderDraft();
-  act(() => composer.current.setTarget(GROUP_TARGET));
+  act(() => composer.current.updateSettings({ target: GROUP_TARGET }));
   act(() => composer.current.setText("For members only"));
 }
 
@@ -33,7 +36,41 @@ describe("usePostDraft", () => {
 
     act(() => composer.current.setText(""));
 
-    expect(composer.current.target).toEqual(GROUP_TARGET);
+    expect(composer.current.settings.target).toEqual(GROUP_TARGET);
+  });
+
+  it("restores a clinical flag that was set before any content", () => {
+    const composer = renderDraft();
+
+    act(() => composer.current.updateSettings({ isClinical: true }));
+    act(() => composer.current.setText("Day five after a graft"));
+
+    expect(renderDraft().current.settings.isClinical).toBe(true);
+  });
+
+  it("saves a clinical flag that was set while a photo was being prepared", () => {
+    const composer = renderDraft();
+    act(() => composer.current.setText("Day five after a graft"));
+    const { addAttachments } = composer.current;
+
+    act(() => composer.current.updateSettings({ isClinical: true }));
+    act(() => addAttachments([]));
+
+    expect(renderDraft().current.settings.isClinical).toBe(true);
+  });
+
+  it("deletes the original of a redacted photo", () => {
+    const original = { path: "user/1/Photo.jpeg" };
+    const composer = renderDraft();
+    act(() => composer.current.addAttachments([original]));
+
+    act(() =>
+      composer.current.replaceAttachment(original, {
+        path: "user/2/Photo.jpeg",
+      })
+    );
+
+    expect(mockFiles.deleteDirectory.mock.calls).toEqual([["user/1"]]);
   });
 
   it("changes the clientId with the target", () => {
@@ -41,7 +78,9 @@ describe("usePostDraft", () => {
     const composer = renderDraft();
     const previousClientId = composer.current.draft.clientId;
 
-    act(() => composer.current.setTarget({ targetType: "profile" }));
+    act(() =>
+      composer.current.updateSettings({ target: { targetType: "profile" } })
+    );
 
     expect(composer.current.draft.clientId).not.toBe(previousClientId);
   });

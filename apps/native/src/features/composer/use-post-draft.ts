@@ -1,5 +1,6 @@
 import { useState } from "react";
 import {
+  type DraftSettings,
   getDraft,
   type PostTarget,
   updateDraft,
@@ -25,7 +26,7 @@ function getInitialTarget({
 
 /**
  * The feed and each group and organization have a draft of their own, and a draft is saved with its
- * target. So text written for a private group reaches another audience only by the user's choice.
+ * settings. So a clinical post, or one for a private group, reaches another audience only by the user's choice.
  */
 export function usePostDraft(params: ComposerParams) {
   const initialTarget = getInitialTarget(params);
@@ -33,16 +34,20 @@ export function usePostDraft(params: ComposerParams) {
     initialTarget.targetType === "profile"
       ? "post"
       : `post:${initialTarget.targetId}`;
-  // An empty draft is not saved, so this state holds the target while there is no content.
-  const [chosenTarget, setChosenTarget] = useState(
-    () => getDraft(draftKey).target
-  );
-  const target = getDraft(draftKey).target ?? chosenTarget ?? initialTarget;
+  // An empty draft is not saved, so this state holds the settings while there is no content.
+  const [settings, setSettings] = useState<Required<DraftSettings>>(() => {
+    const {
+      target = initialTarget,
+      isClinical = false,
+      hasPatientConsent = false,
+    } = getDraft(draftKey);
+    return { target, isClinical, hasPatientConsent };
+  });
 
-  function setTarget(newTarget: PostTarget) {
-    setChosenTarget(newTarget);
-    updateDraft(draftKey, { target: newTarget });
+  function updateSettings(change: DraftSettings) {
+    setSettings((previousSettings) => ({ ...previousSettings, ...change }));
+    updateDraft(draftKey, change);
   }
 
-  return { ...useDraft(draftKey, { target }), target, setTarget };
+  return { ...useDraft(draftKey, settings), settings, updateSettings };
 }

@@ -10,7 +10,7 @@ export function usePublishPost(onPublished: () => void) {
   const { submitWithUploads, progressByPath } = useAttachmentUpload();
 
   const publication = useMutation({
-    mutationFn: ({ text, attachments, clientId, target }: Draft) =>
+    mutationFn: ({ text, attachments, target, ...draftFields }: Draft) =>
       submitWithUploads(attachments, (mediaKeys) =>
         submitCheckedTexts({
           texts: { text },
@@ -18,7 +18,7 @@ export function usePublishPost(onPublished: () => void) {
           submit: (fields) =>
             readData(
               apiClient.POST("/posts", {
-                body: { ...fields, ...target, clientId, mediaKeys },
+                body: { ...fields, ...target, ...draftFields, mediaKeys },
               })
             ),
         })

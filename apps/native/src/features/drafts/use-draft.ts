@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { useEffect, useRef } from "react";
 import { type Attachment, deleteAttachment } from "@/features/media/attachment";
 import { createUserStore } from "@/lib/storage/user-stores";
 import { useServices } from "@/services/app-services";
@@ -8,7 +9,9 @@ export type PostTarget =
   | { targetType: "group" | "organization"; targetId: string };
 
 /** The choices that accompany a post's content. */
-interface DraftSettings {
+export interface DraftSettings {
+  hasPatientConsent?: boolean;
+  isClinical?: boolean;
   target?: PostTarget;
 }
 
@@ -53,15 +56,28 @@ export function updateDraft(
 export function useDraft(draftKey: string, settings: DraftSettings = {}) {
   const { files } = useServices();
   const draft = useDraftStore((drafts) => drafts[draftKey]) ?? EMPTY_DRAFT;
+  // The audience can change while a picked photo is being prepared.
+  const settingsRef = useRef(settings);
+  useEffect(() => {
+    settingsRef.current = settings;
+  });
 
   return {
     draft,
     setText: (text: string) => updateDraft(draftKey, { ...settings, text }),
     addAttachments: (attachments: Attachment[]) =>
       updateDraft(draftKey, {
-        ...settings,
-        attachments: [...draft.attachments, ...attachments],
+        ...settingsRef.current,
+        attachments: [...getDraft(draftKey).attachments, ...attachments],
       }),
+    replaceAttachment(attachment: Attachment, replacement: Attachment) {
+      updateDraft(draftKey, {
+        attachments: draft.attachments.map((item) =>
+          item.path === attachment.path ? replacement : item
+        ),
+      });
+      deleteAttachment(files, attachment);
+    },
     removeAttachment(attachment: Attachment) {
       updateDraft(draftKey, {
         attachments: draft.attachments.filter(

@@ -4,18 +4,22 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import type { Attachment } from "./attachment";
 import { AttachmentImage } from "./attachment-image";
 import { PdfRow } from "./pdf-row";
+import { RedactButton } from "./redaction/redact-button";
 
 interface AttachmentListProps {
   attachments: Attachment[];
   onRemove: (attachment: Attachment) => void;
+  /** Called with a photo and its redacted copy. Like onRemove, it deletes the file of attachment. */
+  onReplace?: (attachment: Attachment, replacement: Attachment) => void;
   progressByPath: Record<string, number>;
 }
 
-/** A form's chosen files, each with its upload progress and a button that removes it. */
+/** A form's chosen files, each with its upload progress and buttons that remove or redact it. */
 export function AttachmentList({
   attachments,
   progressByPath,
   onRemove,
+  onReplace,
 }: AttachmentListProps) {
   if (attachments.length === 0) {
     return null;
@@ -52,6 +56,13 @@ export function AttachmentList({
                 {removeButton}
               </View>
             )}
+            {attachment.kind === "image" && !isUploading && onReplace ? (
+              <RedactButton
+                attachment={attachment}
+                name={name}
+                onReplace={(replacement) => onReplace(attachment, replacement)}
+              />
+            ) : null}
             {progress === undefined ? null : (
               <ProgressBar fraction={progress} label={`Uploading ${name}`} />
             )}

@@ -1,14 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Schemas } from "@sutura/api/types";
 import { getMediaUrl } from "@sutura/domain/media";
+import { useState } from "react";
 import { View } from "react-native";
 import { AuthenticatedImage } from "@/components/ui/authenticated-image";
 import { PressableScale } from "@/components/ui/pressable-scale";
+import { Tag } from "@/components/ui/tag";
 import { RemotePdfRow } from "./pdf-row";
 
 const MIN_ASPECT_RATIO = 0.8;
 const MAX_ASPECT_RATIO = 2;
 const GRID_ASPECT_RATIO = 1.2;
+const BLUR_RADIUS = 60;
 
 /** A photo keeps its own shape, within bounds. */
 export function getPhotoAspectRatio({
@@ -30,12 +33,19 @@ function getGridAspectRatio(index: number, imageCount: number): number {
 
 interface MediaGalleryProps {
   canCacheOnDisk?: boolean;
+  /** The first tap reveals all the photos, until the gallery unmounts. */
+  isInitiallyBlurred?: boolean;
   media: Schemas["MediaRef"][];
 }
 
 /** A record's files: photos open in the image viewer, and PDFs in the system's viewer. */
-export function MediaGallery({ media, canCacheOnDisk }: MediaGalleryProps) {
+export function MediaGallery({
+  media,
+  canCacheOnDisk,
+  isInitiallyBlurred = false,
+}: MediaGalleryProps) {
   const navigation = useNavigation();
+  const [isBlurred, setIsBlurred] = useState(isInitiallyBlurred);
   const images = media.filter(({ kind }) => kind === "image");
   const mediaKeys = images.map(({ key }) => key);
 
@@ -45,18 +55,20 @@ export function MediaGallery({ media, canCacheOnDisk }: MediaGalleryProps) {
         <View className="flex-row flex-wrap gap-1 overflow-hidden rounded-tile">
           {images.map((image, index) => (
             <PressableScale
-              aria-label={`Open photo ${index + 1} of ${images.length}`}
+              aria-label={`${isBlurred ? "Reveal" : "Open"} photo ${index + 1} of ${images.length}`}
               containerClassName="grow basis-2/5"
               key={image.key}
               onPress={() =>
-                navigation.navigate("ImageViewer", {
-                  mediaKeys,
-                  initialIndex: index,
-                })
+                isBlurred
+                  ? setIsBlurred(false)
+                  : navigation.navigate("ImageViewer", {
+                      mediaKeys,
+                      initialIndex: index,
+                    })
               }
             >
               <View
-                className="w-full bg-muted"
+                className="w-full items-center justify-center overflow-hidden bg-muted"
                 style={{
                   aspectRatio:
                     images.length === 1
@@ -65,9 +77,11 @@ export function MediaGallery({ media, canCacheOnDisk }: MediaGalleryProps) {
                 }}
               >
                 <AuthenticatedImage
+                  blurRadius={isBlurred ? BLUR_RADIUS : 0}
                   canCacheOnDisk={canCacheOnDisk}
                   url={getMediaUrl(image.key)}
                 />
+                {isBlurred ? <Tag icon="eye" label="Tap to view" /> : null}
               </View>
             </PressableScale>
           ))}

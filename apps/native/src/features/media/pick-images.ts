@@ -8,10 +8,10 @@ import {
 } from "expo-image-picker";
 import type { PickedFile } from "./attachment";
 import { explainDeniedPermission } from "./explain-denied-permission";
+import { saveImage } from "./save-image";
 
 const MAX_PHOTO_SIDE_PX = 2048;
 const MAX_AVATAR_SIDE_PX = 384;
-const COMPRESSION_QUALITY = 0.82;
 const TRANSPARENT_MIME_TYPES = ["image/png", "image/webp", "image/gif"];
 
 export interface ImagePickOptions {
@@ -40,11 +40,7 @@ async function compressImage(
   const format = TRANSPARENT_MIME_TYPES.includes(asset.mimeType ?? "")
     ? SaveFormat.WEBP
     : SaveFormat.JPEG;
-  const { uri, width, height } = await image.saveAsync({
-    format,
-    compress: COMPRESSION_QUALITY,
-  });
-  return { kind: "image", fileName: `Photo.${format}`, uri, width, height };
+  return saveImage(image, format);
 }
 
 /** The system's gallery picker needs no permission. A camera photo is not written to the gallery. */

@@ -18,6 +18,7 @@ interface SingleAttachmentFieldProps {
   label: string;
   onAttach: (attachments: Attachment[]) => void;
   onRemove: (attachment: Attachment) => void;
+  onReplace: (attachment: Attachment, replacement: Attachment) => void;
   progressByPath: Record<string, number>;
 }
 

@@ -1,3 +1,4 @@
+import { REDACTION_SCREENS } from "@/features/media/screens";
 import { ProfileSetupScreen } from "./profile-setup-screen";
 import { RoleChoiceScreen } from "./role-choice-screen";
 import { VerificationSetupScreen } from "./verification-setup-screen";
@@ -6,4 +7,5 @@ export const ONBOARDING_SCREENS = {
   RoleChoice: { screen: RoleChoiceScreen },
   VerificationSetup: { screen: VerificationSetupScreen },
   ProfileSetup: { screen: ProfileSetupScreen },
+  ...REDACTION_SCREENS,
 };

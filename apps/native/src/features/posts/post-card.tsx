@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
+import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { MediaGallery } from "@/features/media/media-gallery";
 import { reportContent } from "@/features/moderation/report-content";
@@ -43,6 +44,15 @@ export const PostCard = memo(function PostCard({
         />
       </View>
       <View className="gap-3 pt-1">
+        {post.isClinical ? (
+          <View className="items-start">
+            <Tag
+              icon="lock"
+              label="Clinical · Verified Providers only"
+              tone="info"
+            />
+          </View>
+        ) : null}
         {isDetail ? (
           <Text selectable>{post.text}</Text>
         ) : (
@@ -55,6 +65,9 @@ export const PostCard = memo(function PostCard({
         )}
         <MediaGallery
           canCacheOnDisk={post.targetType !== "group" && !post.isClinical}
+          isInitiallyBlurred={post.isClinical}
+          // A recycled list row must not keep another post's revealed state.
+          key={post.isClinical ? post.id : undefined}
           media={post.media}
         />
       </View>

@@ -3,6 +3,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { AttachmentImage } from "@/features/media/attachment-image";
+import { RedactButton } from "@/features/media/redaction/redact-button";
 import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import type { ProfileForm } from "./use-profile-form";
@@ -31,7 +32,7 @@ export function ProfilePhotoField({
 
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center gap-x-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         {newPhoto ? (
           <View className="h-[72px] w-[72px] overflow-hidden rounded-full">
             <AttachmentImage attachment={newPhoto} />
@@ -50,6 +51,13 @@ export function ProfilePhotoField({
           onPress={choosePhoto}
           variant="secondary"
         />
+        {newPhoto && photoProgress === undefined ? (
+          <RedactButton
+            attachment={newPhoto}
+            name="your photo"
+            onReplace={setNewPhoto}
+          />
+        ) : null}
         {hasPhoto ? (
           <Button
             accessibilityLabel="Remove photo"

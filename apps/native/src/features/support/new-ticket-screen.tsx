@@ -37,8 +37,14 @@ export function NewTicketScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [type, setType] = useState<Ticket["type"]>("issue");
-  const { draft, setText, addAttachments, removeAttachment, discardDraft } =
-    useDraft("support-ticket");
+  const {
+    draft,
+    setText,
+    addAttachments,
+    removeAttachment,
+    replaceAttachment,
+    discardDraft,
+  } = useDraft("support-ticket");
   const { submission, progressByPath } = useSubmitTicket(finishTicket);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const messageError = messageSchema.safeParse(draft.text).error?.issues[0]
@@ -106,6 +112,7 @@ export function NewTicketScreen() {
         label="Screenshot"
         onAttach={addAttachments}
         onRemove={removeAttachment}
+        onReplace={replaceAttachment}
         progressByPath={progressByPath}
       />
     </ScrollScreen>

@@ -79,8 +79,13 @@ export function useVerificationForm(
       useSavedFormStore.getState().values ??
       getDefaultValues(currentUser, previousRequest),
   });
-  const { draft, addAttachments, removeAttachment, discardDraft } =
-    useDraft("licence-document");
+  const {
+    draft,
+    addAttachments,
+    removeAttachment,
+    replaceAttachment,
+    discardDraft,
+  } = useDraft("licence-document");
   const { submitWithUploads, progressByPath } = useAttachmentUpload();
   const hasDocument = draft.attachments.length > 0;
 
@@ -114,6 +119,7 @@ export function useVerificationForm(
       progressByPath,
       onAttach: addAttachments,
       onRemove: removeAttachment,
+      onReplace: replaceAttachment,
       error:
         form.formState.isSubmitted && !hasDocument
           ? MISSING_DOCUMENT_MESSAGE
