@@ -5,7 +5,7 @@ from collections.abc import Callable, Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Select, Text, bindparam, exists, func, tuple_
+from sqlalchemy import ARRAY, Integer, Select, Text, bindparam, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -31,6 +31,18 @@ IS_FIRST_MATCH = ~HAS_SIBLING.where(
 MATCHES_OTHER_PREFIXES = ~exists(OTHER_PREFIX).where(
     ~HAS_SIBLING.where(func.starts_with(SiblingToken.token, OTHER_PREFIX))
 )
+
+
+def get_range_end(prefix: str) -> str:
+    return prefix + chr(sys.maxunicode)
+
+
+def select_prefix_matches(target_type: SearchTargetType, prefix: str) -> Select[UUID]:
+    return select(SearchToken.target_id).where(
+        SearchToken.target_type == target_type,
+        SearchToken.token >= prefix,
+        SearchToken.token <= get_range_end(prefix),
+    )
 
 
 def select_matches(
@@ -76,7 +88,7 @@ async def fetch_matches(
         {
             **parameters,
             "longest_prefix": longest_prefix,
-            "range_end": longest_prefix + chr(sys.maxunicode),
+            "range_end": get_range_end(longest_prefix),
             "other_prefixes": other_prefixes,
             "cursor_token": cursor_token,
             "cursor_id": cursor_id,
