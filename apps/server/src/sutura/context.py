@@ -97,8 +97,8 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_database_session(context: Context) -> AsyncIterator[AsyncSession]:
-    async with open_transaction(context) as db_session:
+async def get_database_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(await get_context(connection)) as db_session:
         yield db_session
 
 

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from select import POLLIN, poll
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -12,13 +13,16 @@ from sqlalchemy import (
     NullPool,
     SQLColumnExpression,
     Text,
+    event,
     exists,
     func,
     make_url,
     select,
 )
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from sutura.clock import get_current_time
 from sutura.config import DatabaseSettings
@@ -59,29 +63,40 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(_connection: object, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Detect a database restart without the round trip of pool_pre_ping. The pool then reconnects."""
+    poller = poll()
+    poller.register(entry.driver_connection, POLLIN)
+    # An idle connection becomes readable only when PostgreSQL closes it.
+    if poller.poll(0):
+        raise InvalidatePoolError("PostgreSQL closed an idle connection")
+
+
 def create_database_engine(
     settings: DatabaseSettings, *, is_pooled: bool, **overrides: object
 ) -> AsyncEngine:
+    # The most recently used connection has the most prepared statements, hence pool_use_lifo.
     pool_options = (
-        {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_pre_ping": True}
+        {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_use_lifo": True}
         if is_pooled
         else {"poolclass": NullPool}
     )
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(settings.database_url),
         connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
         hide_parameters=True,
         **(pool_options | overrides),
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_autocommit_engine(settings: DatabaseSettings, *, is_pooled: bool) -> AsyncEngine:
-    """For a hot single statement: no ping, BEGIN or COMMIT. The caller handles a stale connection."""
+    """For a hot single statement: no BEGIN or COMMIT."""
     return create_database_engine(
         settings,
         is_pooled=is_pooled,
         isolation_level="AUTOCOMMIT",
-        pool_pre_ping=False,
         skip_autocommit_rollback=True,
     )
 

@@ -4,7 +4,7 @@ from sutura.account import router as account
 from sutura.audit import router as audit
 from sutura.auth import browser_router as browser_auth
 from sutura.auth import router as auth
-from sutura.auth.dependencies import get_current_user, limit_write_rate, require_profile, require_staff_user
+from sutura.auth.dependencies import get_current_user, require_profile, require_staff_user
 from sutura.calendar_events import router as calendar_events
 from sutura.case_reviews import router as case_reviews
 from sutura.cases import router as cases
@@ -32,59 +32,66 @@ from sutura.users import router as users
 from sutura.verification import router as verification
 
 # Open to anyone.
-public_router = APIRouter()
-public_router.include_router(health.router)
-public_router.include_router(account.deletion_router)
-public_router.include_router(auth.router)
-public_router.include_router(browser_auth.router)
-public_router.include_router(realtime.router)
-public_router.include_router(live_sessions.webhook_router)
+PUBLIC_ROUTERS = [
+    health.router,
+    account.deletion_router,
+    auth.router,
+    browser_auth.router,
+    realtime.router,
+    live_sessions.webhook_router,
+]
 
 # Open to a signed-in user, also during onboarding.
-account_router = APIRouter()
-account_router.include_router(users.current_user_router)
-account_router.include_router(account.router)
-account_router.include_router(media.router)
-account_router.include_router(reference.router)
-account_router.include_router(verification.router)
+ACCOUNT_ROUTERS = [
+    users.current_user_router,
+    account.router,
+    media.router,
+    reference.router,
+    verification.router,
+]
 
-member_router = APIRouter(dependencies=[Depends(require_profile)])
-member_router.include_router(posts.router)
-member_router.include_router(comments.router)
-member_router.include_router(users.router)
-member_router.include_router(chat.router)
-member_router.include_router(search.router)
-member_router.include_router(groups.router)
-member_router.include_router(organizations.router)
-member_router.include_router(mentors.router)
-member_router.include_router(support.router)
-member_router.include_router(moderation.router)
-member_router.include_router(notifications.router)
-member_router.include_router(push.router)
-member_router.include_router(surgical_sessions.router)
-member_router.include_router(calendar_events.router)
-member_router.include_router(live_sessions.router)
-member_router.include_router(case_reviews.router)
-member_router.include_router(logbooks.router)
-member_router.include_router(cases.router)
+MEMBER_ROUTERS = [
+    posts.router,
+    comments.router,
+    users.router,
+    chat.router,
+    search.router,
+    groups.router,
+    organizations.router,
+    mentors.router,
+    support.router,
+    moderation.router,
+    notifications.router,
+    push.router,
+    surgical_sessions.router,
+    calendar_events.router,
+    live_sessions.router,
+    case_reviews.router,
+    logbooks.router,
+    cases.router,
+]
 
-staff_router = APIRouter(prefix="/staff", dependencies=[Depends(require_staff_user)])
-staff_router.include_router(groups.staff_router)
-staff_router.include_router(organizations.staff_router)
-staff_router.include_router(verification.staff_router)
-staff_router.include_router(support.staff_router)
-staff_router.include_router(moderation.staff_router)
-staff_router.include_router(legal_holds.staff_router)
-staff_router.include_router(audit.staff_router)
-
-authenticated_router = APIRouter(dependencies=[Depends(get_current_user), Depends(limit_write_rate)])
-authenticated_router.include_router(member_router)
-authenticated_router.include_router(account_router)
-authenticated_router.include_router(staff_router)
+STAFF_ROUTERS = [
+    groups.staff_router,
+    organizations.staff_router,
+    verification.staff_router,
+    support.staff_router,
+    moderation.staff_router,
+    legal_holds.staff_router,
+    audit.staff_router,
+]
 
 api_router = APIRouter(
     responses={"default": {"model": ErrorResponse, "description": "Error"}},
     generate_unique_id_function=lambda route: route.name,
 )
-api_router.include_router(authenticated_router)
-api_router.include_router(public_router)
+
+# The routers are siblings because FastAPI traverses all descendants at each level of nesting, per request.
+for router in MEMBER_ROUTERS:
+    api_router.include_router(router, dependencies=[Depends(require_profile)])
+for router in ACCOUNT_ROUTERS:
+    api_router.include_router(router, dependencies=[Depends(get_current_user)])
+for router in STAFF_ROUTERS:
+    api_router.include_router(router, prefix="/staff", dependencies=[Depends(require_staff_user)])
+for router in PUBLIC_ROUTERS:
+    api_router.include_router(router)

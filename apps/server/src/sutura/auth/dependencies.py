@@ -5,7 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from sutura.auth.sessions import get_session_user
 from sutura.auth.tokens import TokenClaims, TokenKind, decode_token
-from sutura.context import Context, DatabaseSession
+from sutura.context import Context, DatabaseSession, get_context
 from sutura.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from sutura.rate_limits import RateLimit
 from sutura.users.models import User
@@ -25,8 +25,17 @@ async def get_access_claims(credentials: BearerCredentials, context: Context) ->
 AccessClaims = Annotated[TokenClaims, Depends(get_access_claims)]
 
 
-async def get_current_user(claims: AccessClaims, db_session: DatabaseSession) -> User:
-    return await get_session_user(db_session, claims.auth_session_id)
+async def get_current_user(
+    request: Request, credentials: BearerCredentials, db_session: DatabaseSession
+) -> User:
+    """Authenticate the request, and count a write against the user's rate limit."""
+    # These are calls and not dependencies, since FastAPI traverses a dependency's tree again at each use.
+    context = await get_context(request)
+    claims = await get_access_claims(credentials, context)
+    user = await get_session_user(db_session, claims.auth_session_id)
+    if request.method != "GET":
+        await context.rate_limiter.enforce_limit(WRITE_LIMIT, user.id)
+    return user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
@@ -50,8 +59,3 @@ async def require_staff_user(current_user: CurrentUser) -> User:
 
 VerifiedProvider = Annotated[User, Depends(require_verified_provider)]
 StaffUser = Annotated[User, Depends(require_staff_user)]
-
-
-async def limit_write_rate(request: Request, current_user: CurrentUser, context: Context) -> None:
-    if request.method != "GET":
-        await context.rate_limiter.enforce_limit(WRITE_LIMIT, current_user.id)
