@@ -730,6 +730,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_requests")),
     )
     op.create_index(
+        "ix_verification_requests_legal_name_words",
+        "verification_requests",
+        [sa.literal_column("to_tsvector('simple'::regconfig, legal_name)")],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
         op.f("ix_verification_requests_normalized_licence_number"),
         "verification_requests",
         ["normalized_licence_number"],

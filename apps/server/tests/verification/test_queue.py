@@ -39,6 +39,31 @@ async def test_search_finds_the_request(api, factory, search_text):
     assert get_item_values(await api.read_queue(q=search_text), "id") == [request["id"]]
 
 
+@pytest.mark.parametrize(
+    "search_text", ["wanj gra", "gracie", "co 204-18", "1234567893", "Grace@example.com"]
+)
+async def test_search_finds_the_decided_request(api, factory, search_text):
+    await api.decide_request(await api.create_request(), "approve")
+    request = await api.create_request(
+        await factory.create_user(email="grace@example.com", display_name="Gracie"),
+        legalName="Grace Wanjiru",
+        licenceNumber="CO/204_18",
+        npi="1234567893",
+    )
+    await api.decide_request(request, "approve")
+
+    response = await api.read_queue(status="verified", q=search_text)
+
+    assert get_item_values(response, "id") == [request["id"]]
+
+
+@pytest.mark.parametrize("search_text", ["_", "'&|!(:*", "\\"])
+async def test_search_for_punctuation_finds_no_decided_request(api, search_text):
+    await api.decide_request(await api.create_request(npi="1234567893", licenceNumber=None), "approve")
+
+    assert get_item_values(await api.read_queue(status="verified", q=search_text), "id") == []
+
+
 async def test_search_with_nul_returns_422(api):
     assert get_error(await api.read_queue(q="\x00")) == (422, "invalid_request")
 

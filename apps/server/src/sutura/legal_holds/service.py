@@ -23,11 +23,11 @@ def build_legal_hold_response(legal_hold: LegalHold, email: str | None) -> Legal
 
 
 async def list_legal_holds(db_session: AsyncSession, page_request: PageRequest) -> Page[LegalHoldResponse]:
+    # As an outer join, this lets the planner scan all accounts.
+    email = select(Account.email).join_from(User, User.account).where(User.id == LegalHold.user_id)
     return await fetch_page(
         db_session,
-        select(LegalHold, Account.email)
-        .outerjoin(User, User.id == LegalHold.user_id)
-        .outerjoin(User.account),
+        select(LegalHold, email.scalar_subquery()),
         page_request,
         sort_columns=[LegalHold.created_at, LegalHold.id],
         build_item=build_legal_hold_response,

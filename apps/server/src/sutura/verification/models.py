@@ -38,6 +38,11 @@ class VerificationRequest(Base):
         Index(None, "user_id", "created_at"),
         Index(None, "status", "created_at", "id"),
         Index(None, "status", "reviewed_at", "id"),
+        Index(
+            "ix_verification_requests_legal_name_words",
+            text("to_tsvector('simple'::regconfig, legal_name)"),
+            postgresql_using="gin",
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -14,6 +14,7 @@ from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY
 from sutura.verification.models import VerificationRequest, VerificationRequestStatus
 from sutura.verification.schemas import VerificationFlag, VerificationQueueSummary, VerificationReviewResponse
+from sutura.verification.search import build_indexed_match, build_substring_match
 
 OtherRequest = aliased(VerificationRequest)
 OtherUser = aliased(User)
@@ -71,14 +72,6 @@ SELECT_REVIEWS = (
     .options(LOAD_USER_SUMMARY)
 )
 
-SEARCHED_COLUMNS = [
-    VerificationRequest.legal_name,
-    VerificationRequest.npi,
-    VerificationRequest.licence_number,
-    User.display_name,
-    Account.email,
-]
-
 
 def build_review_response(
     request: VerificationRequest,
@@ -114,11 +107,11 @@ async def list_reviews(
     statement = SELECT_REVIEWS.where(VerificationRequest.status == status)
     if flag:
         statement = statement.where(FLAG_CONDITIONS[flag])
-    if search_text:
-        statement = statement.where(
-            or_(*(column.icontains(search_text, autoescape=True) for column in SEARCHED_COLUMNS))
-        )
     is_pending = status == VerificationRequestStatus.PENDING
+    if search_text:
+        # The queue is short enough to scan, whereas decided requests accumulate.
+        build_match = build_substring_match if is_pending else build_indexed_match
+        statement = statement.where(build_match(search_text))
     return await fetch_page(
         db_session,
         statement,
