@@ -14,8 +14,7 @@ from sutura.errors import (
     ErrorCode,
     ErrorDetails,
     ErrorResponse,
-    FieldError,
-    InvalidInputError,
+    SchemaValidationError,
     ServiceUnavailableError,
 )
 
@@ -36,17 +35,9 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         return build_error_response(error)
 
-    # FastAPI's own handler echoes the input, which may hold a password or patient text.
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
-        field_errors = [
-            FieldError(field=".".join(map(str, item["loc"][1:])), message=item["msg"])
-            for item in error.errors()
-        ]
-        details = ErrorDetails(field_errors=field_errors)
-        return build_error_response(
-            InvalidInputError(ErrorCode.INVALID_REQUEST, "request validation failed", details)
-        )
+        return build_error_response(SchemaValidationError(error.errors()))
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:

@@ -1,5 +1,7 @@
+from collections.abc import Iterable, Mapping
 from enum import StrEnum, auto
 from http import HTTPStatus
+from typing import Any
 
 from sutura.patient_identifiers.schemas import IdentifierMatchResponse
 from sutura.schemas import ApiModel
@@ -117,6 +119,27 @@ class UnsupportedMediaTypeError(ApiError):
 
 class InvalidInputError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class InvalidFieldError(InvalidInputError):
+    """field is the name in JSON of the request field that a service refuses."""
+
+    def __init__(self, field: str, message: str) -> None:
+        details = ErrorDetails(field_errors=[FieldError(field=field, message=message)])
+        super().__init__(ErrorCode.INVALID_REQUEST, message, details)
+
+
+class SchemaValidationError(InvalidInputError):
+    """Pydantic's errors without their input, which may hold a password or patient text."""
+
+    def __init__(self, errors: Iterable[Mapping[str, Any]]) -> None:
+        # The first element of loc is the part of the request, or the type of the event.
+        field_errors = [
+            FieldError(field=".".join(map(str, error["loc"][1:])), message=error["msg"]) for error in errors
+        ]
+        super().__init__(
+            ErrorCode.INVALID_REQUEST, "request validation failed", ErrorDetails(field_errors=field_errors)
+        )
 
 
 class RateLimitedError(ApiError):

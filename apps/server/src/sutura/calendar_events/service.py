@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,4 +38,4 @@ async def save_event(
 
 async def delete_event(db_session: AsyncSession, *, event_id: UUID, owner_id: UUID) -> None:
     event = await get_own_event(db_session, event_id=event_id, owner_id=owner_id)
-    await db_session.execute(delete(CalendarEvent).where(CalendarEvent.id == event.id))
+    await db_session.delete(event)

@@ -3,7 +3,7 @@
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, Uuid, and_, bindparam, cast, func, select
+from sqlalchemy import ColumnElement, Text, and_, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.audit.models import AuditAction
@@ -18,9 +18,8 @@ from sutura.pagination import PageRequest, SortColumn, fetch_page
 from sutura.users.models import User
 from sutura.users.permissions import require_verification
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 DATE_SORT_COLUMNS = (CaseLog.date, CaseLog.created_at, CaseLog.id)
 LEADING_SORT_COLUMNS: dict[CaseSort, list[SortColumn]] = {
     CaseSort.DATE: [],

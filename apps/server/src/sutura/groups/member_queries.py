@@ -5,14 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.groups.models import GroupMembership, MembershipStatus
 from sutura.groups.permissions import get_readable_group, require_group_manager
-from sutura.groups.queries import VIEWER_ID
 from sutura.groups.schemas import GroupMemberResponse
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.search.matching import fetch_matches, select_matches
 from sutura.search.models import SearchTargetType
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
 
 def select_member_rows(

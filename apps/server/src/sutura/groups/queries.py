@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, bindparam, case, func, select
+from sqlalchemy import and_, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -16,9 +16,8 @@ from sutura.groups.visibility import (
 )
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 ViewerMembership = aliased(GroupMembership)
 CAN_MANAGE = Group.id.in_(select_managed_group_ids(VIEWER_ID))
 

@@ -119,7 +119,3 @@ class NppesRegistry:
             logger.warning("npi_lookup_failed", exception_type=type(error).__name__)
             return None
         return parse_nppes_response(body)
-
-
-def create_npi_registry() -> NpiRegistry:
-    return NppesRegistry()

@@ -4,9 +4,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.pagination import Page, PageRequest, fetch_page
-from sutura.users.models import User, VerificationStatus
+from sutura.users.models import User
 from sutura.users.schemas import UserDetails
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import IS_VERIFIED_USER, build_user_visibility
 
 
 async def list_mentors(
@@ -20,7 +20,7 @@ async def list_mentors(
 ) -> Page[UserDetails]:
     statement = select(User).where(
         User.is_open_to_mentoring,
-        User.verification == VerificationStatus.VERIFIED,
+        IS_VERIFIED_USER,
         ~User.is_staff,
         User.id != viewer_id,
         build_user_visibility(viewer_id),

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, func, or_, select, update
+from sqlalchemy import ColumnElement, and_, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.clock import get_current_time
@@ -15,10 +15,9 @@ from sutura.surgical_sessions.models import SurgicalSession
 from sutura.surgical_sessions.visibility import build_session_visibility
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
-from sutura.users.visibility import build_user_visibility, select_blocked_user_ids
+from sutura.users.visibility import VIEWER_ID, build_user_visibility, select_blocked_user_ids
 
 POST_EXCERPT_LENGTH = 120
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
 
 def build_notification_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:

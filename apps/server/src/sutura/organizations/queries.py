@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -11,8 +11,8 @@ from sutura.organizations.models import Organization, OrganizationMembership, Or
 from sutura.organizations.schemas import OrganizationMembershipResponse, OrganizationResponse
 from sutura.organizations.visibility import select_administered_organization_ids
 from sutura.pagination import Page, PageRequest, fetch_page
+from sutura.users.visibility import VIEWER_ID
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 ViewerMembership = aliased(OrganizationMembership)
 IS_JOINED = ViewerMembership.user_id.is_not(None)
 CAN_PUBLISH = Organization.id.in_(select_administered_organization_ids(VIEWER_ID))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.groups.models import Group
@@ -13,21 +13,19 @@ from sutura.organizations.schemas import OrganizationResponse
 from sutura.pagination import Page, PageRequest
 from sutura.search.matching import fetch_matches, select_matches
 from sutura.search.models import SearchTargetType
-from sutura.users.models import User, VerificationStatus
+from sutura.users.models import User
 from sutura.users.schemas import UserSummary
-from sutura.users.visibility import build_user_visibility
-
-IS_VERIFIED = User.verification == VerificationStatus.VERIFIED
+from sutura.users.visibility import IS_VERIFIED_USER, VIEWER_ID, build_user_visibility
 
 # This runs as people type, and columns cost a third less CPU than User entities.
 SELECT_MATCHING_USERS = select_matches(
-    select(User.id, User.display_name, User.headline, User.photo_key, IS_VERIFIED, User.timezone).where(
-        ~User.is_staff, build_user_visibility(bindparam("viewer_id", type_=Uuid()))
+    select(User.id, User.display_name, User.headline, User.photo_key, IS_VERIFIED_USER, User.timezone).where(
+        ~User.is_staff, build_user_visibility(VIEWER_ID)
     ),
     SearchTargetType.USER,
     User.id,
 )
-SELECT_MATCHING_VERIFIED_USERS = SELECT_MATCHING_USERS.where(IS_VERIFIED)
+SELECT_MATCHING_VERIFIED_USERS = SELECT_MATCHING_USERS.where(IS_VERIFIED_USER)
 SELECT_MATCHING_GROUPS = select_matches(SELECT_GROUP_ROWS, SearchTargetType.GROUP, Group.id)
 SELECT_MATCHING_ORGANIZATIONS = select_matches(
     SELECT_ORGANIZATION_ROWS, SearchTargetType.ORGANIZATION, Organization.id

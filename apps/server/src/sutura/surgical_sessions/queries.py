@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.clock import get_current_time
@@ -18,9 +18,8 @@ from sutura.surgical_sessions.visibility import (
 )
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 IS_VISIBLE_SESSION = build_session_visibility(VIEWER_ID)
 IS_OWN_SESSION = build_participant_condition(VIEWER_ID)
 IS_VISIBLE_HOST = and_(User.id == SurgicalSession.host_id, build_user_visibility(VIEWER_ID))

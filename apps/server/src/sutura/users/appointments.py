@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.database import has_row
 from sutura.errors import ErrorCode, InvalidInputError
-from sutura.users.models import User, VerificationStatus
-from sutura.users.visibility import IS_ACTIVE_USER
+from sutura.users.models import User
+from sutura.users.visibility import IS_ACTIVE_USER, IS_VERIFIED_USER
 
-IS_APPOINTABLE_USER = and_(IS_ACTIVE_USER, User.verification == VerificationStatus.VERIFIED)
+IS_APPOINTABLE_USER = and_(IS_ACTIVE_USER, IS_VERIFIED_USER)
 
 
 async def require_appointable_user(db_session: AsyncSession, user_id: UUID) -> None:

@@ -1,3 +1,4 @@
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
@@ -62,31 +63,25 @@ async def unfollow_user(db_session: AsyncSession, *, follower_id: UUID, followee
         await adjust_follow_counts(db_session, deleted_follow, -1)
 
 
-async def list_followers(
-    db_session: AsyncSession, page_request: PageRequest, *, user_id: UUID, viewer_id: UUID
+async def list_follow_users(
+    db_session: AsyncSession,
+    page_request: PageRequest,
+    relation: Literal["followers", "followees"],
+    *,
+    user_id: UUID,
+    viewer_id: UUID,
 ) -> Page[UserSummary]:
     await get_visible_user(db_session, user_id=user_id, viewer_id=viewer_id)
+    if relation == "followers":
+        user_column, listed_column = Follow.followee_id, Follow.follower_id
+    else:
+        user_column, listed_column = Follow.follower_id, Follow.followee_id
     return await fetch_page(
         db_session,
         select(User)
-        .join(Follow, Follow.follower_id == User.id)
-        .where(Follow.followee_id == user_id, build_user_visibility(viewer_id)),
+        .join(Follow, listed_column == User.id)
+        .where(user_column == user_id, build_user_visibility(viewer_id)),
         page_request,
-        sort_columns=[Follow.created_at, Follow.follower_id],
-        build_item=UserSummary.model_validate,
-    )
-
-
-async def list_followees(
-    db_session: AsyncSession, page_request: PageRequest, *, user_id: UUID, viewer_id: UUID
-) -> Page[UserSummary]:
-    await get_visible_user(db_session, user_id=user_id, viewer_id=viewer_id)
-    return await fetch_page(
-        db_session,
-        select(User)
-        .join(Follow, Follow.followee_id == User.id)
-        .where(Follow.follower_id == user_id, build_user_visibility(viewer_id)),
-        page_request,
-        sort_columns=[Follow.created_at, Follow.followee_id],
+        sort_columns=[Follow.created_at, listed_column],
         build_item=UserSummary.model_validate,
     )

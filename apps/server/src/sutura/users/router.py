@@ -46,11 +46,15 @@ async def unfollow_user(user_id: UUID, current_user: CurrentUser, db_session: Da
 async def list_followers(
     user_id: UUID, page_request: PageQuery, current_user: CurrentUser, db_session: DatabaseSession
 ) -> Page[UserSummary]:
-    return await follows.list_followers(db_session, page_request, user_id=user_id, viewer_id=current_user.id)
+    return await follows.list_follow_users(
+        db_session, page_request, "followers", user_id=user_id, viewer_id=current_user.id
+    )
 
 
 @router.get("/{user_id}/following")
 async def list_followees(
     user_id: UUID, page_request: PageQuery, current_user: CurrentUser, db_session: DatabaseSession
 ) -> Page[UserSummary]:
-    return await follows.list_followees(db_session, page_request, user_id=user_id, viewer_id=current_user.id)
+    return await follows.list_follow_users(
+        db_session, page_request, "followees", user_id=user_id, viewer_id=current_user.id
+    )

@@ -1,13 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, exists, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Uuid, and_, bindparam, exists, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.database import IdExpression
 from sutura.errors import NotFoundError
 from sutura.users.models import Block, User, VerificationStatus
 
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deletion_requested_at.is_(None))
+IS_VERIFIED_USER = User.verification == VerificationStatus.VERIFIED
 
 
 def select_blocked_user_ids(viewer_id: IdExpression) -> CompoundSelect[UUID]:
@@ -19,11 +21,7 @@ def select_blocked_user_ids(viewer_id: IdExpression) -> CompoundSelect[UUID]:
 
 
 def build_verified_condition(user_id: IdExpression) -> ColumnElement[bool]:
-    return (
-        exists()
-        .where(User.id == user_id, User.verification == VerificationStatus.VERIFIED)
-        .correlate_except(User)
-    )
+    return exists().where(User.id == user_id, IS_VERIFIED_USER).correlate_except(User)
 
 
 def build_user_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
@@ -31,8 +29,12 @@ def build_user_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
     return and_(IS_ACTIVE_USER, User.id.not_in(select_blocked_user_ids(viewer_id)))
 
 
+async def find_visible_user(db_session: AsyncSession, *, user_id: UUID, viewer_id: UUID) -> User | None:
+    return await db_session.scalar(select(User).where(User.id == user_id, build_user_visibility(viewer_id)))
+
+
 async def get_visible_user(db_session: AsyncSession, *, user_id: UUID, viewer_id: UUID) -> User:
-    user = await db_session.scalar(select(User).where(User.id == user_id, build_user_visibility(viewer_id)))
+    user = await find_visible_user(db_session, user_id=user_id, viewer_id=viewer_id)
     if user is None:
         raise NotFoundError("user", user_id)
     return user
