@@ -95,6 +95,12 @@ async def test_revoked_reviewer_is_refused(client, factory, case, reviewer):
     assert await collect_status_codes(client, reviewer, case) == {403, 404}
 
 
+async def test_reviewer_loses_the_case_of_a_revoked_owner(client, factory, owner, case, reviewer):
+    await factory.update_row(User, owner.id, verification="rejected")
+
+    assert await collect_status_codes(client, reviewer, case) == {404}
+
+
 async def test_revoked_owner_needs_verification(client, factory, owner, case):
     await factory.update_row(User, owner.id, verification="rejected")
 

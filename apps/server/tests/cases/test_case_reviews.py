@@ -1,6 +1,7 @@
 import pytest
 
 from sutura.notifications.models import Notification
+from sutura.users.models import User
 from tests.helpers.cases import (
     create_case,
     decide_review,
@@ -119,6 +120,15 @@ async def test_withdrawal_keeps_sign_off(client, owner, case, reviewer):
 async def test_edit_after_withdrawal_removes_review(client, owner, case, reviewer):
     await decide_review(client, reviewer, case)
     await withdraw_access(client, owner, case)
+
+    response = await put_case(client, owner, case, role="assistant")
+
+    assert response.json()["review"] is None
+
+
+async def test_edit_does_not_ask_a_revoked_reviewer_again(client, factory, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+    await factory.update_row(User, reviewer.id, verification="rejected")
 
     response = await put_case(client, owner, case, role="assistant")
 

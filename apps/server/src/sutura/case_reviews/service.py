@@ -14,7 +14,7 @@ from sutura.errors import ConflictError, ErrorCode, InvalidInputError
 from sutura.notifications.models import Notification, NotificationKind
 from sutura.notifications.service import notify_users
 from sutura.users.models import User
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import IS_VERIFIED_USER, build_user_visibility, find_visible_user
 
 DECISION_EVENTS = {
     CaseReviewStatus.SIGNED_OFF: (AuditAction.CASE_SIGNED_OFF, NotificationKind.CASE_SIGNED_OFF),
@@ -22,20 +22,22 @@ DECISION_EVENTS = {
 }
 
 
-async def find_visible_user(db_session: AsyncSession, viewer: User, user_id: UUID | None) -> User | None:
-    return await db_session.scalar(select(User).where(User.id == user_id, build_user_visibility(viewer.id)))
-
-
 async def find_active_reviewer(db_session: AsyncSession, viewer: User, case_id: UUID) -> User | None:
     """Return the case's reviewer, unless they have lost access to it."""
-    review = await db_session.get(CaseReview, case_id)
-    if review is None or not review.has_access:
-        return None
-    return await find_visible_user(db_session, viewer, review.reviewer_id)
+    return await db_session.scalar(
+        select(User)
+        .join(CaseReview)
+        .where(
+            CaseReview.case_id == case_id,
+            CaseReview.has_access,
+            IS_VERIFIED_USER,
+            build_user_visibility(viewer.id),
+        )
+    )
 
 
 async def require_eligible_reviewer(db_session: AsyncSession, owner: User, reviewer_id: UUID) -> None:
-    reviewer = await find_visible_user(db_session, owner, reviewer_id)
+    reviewer = await find_visible_user(db_session, user_id=reviewer_id, viewer_id=owner.id)
     if reviewer is None or reviewer.is_staff or reviewer.id == owner.id:
         raise InvalidInputError(ErrorCode.USER_UNAVAILABLE, f"user {reviewer_id} cannot be the reviewer")
     if not reviewer.is_verified:

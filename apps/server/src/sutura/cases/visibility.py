@@ -9,15 +9,17 @@ from sutura.database import IdExpression
 from sutura.errors import NotFoundError
 from sutura.users.models import User
 from sutura.users.permissions import require_verification
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import IS_VERIFIED_USER, build_user_visibility
 
 
 def build_reviewer_access(viewer_id: IdExpression) -> ColumnElement[bool]:
-    """The viewer is the case's reviewer, and can still see its owner."""
+    """The viewer is the case's reviewer. Its owner must be verified, or could not withdraw that access."""
     is_reviewer = exists().where(
         CaseReview.case_id == CaseLog.id, CaseReview.reviewer_id == viewer_id, CaseReview.has_access
     )
-    is_owner_visible = exists().where(User.id == CaseLog.owner_id, build_user_visibility(viewer_id))
+    is_owner_visible = exists().where(
+        User.id == CaseLog.owner_id, IS_VERIFIED_USER, build_user_visibility(viewer_id)
+    )
     return is_reviewer.correlate(CaseLog) & is_owner_visible.correlate(CaseLog)
 
 
