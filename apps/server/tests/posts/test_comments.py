@@ -1,8 +1,12 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
+from sutura.notifications.models import Notification
+from sutura.posts.models import Post
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.locks import run_between_locks
 from tests.helpers.queries import record_queries
 
 
@@ -88,3 +92,12 @@ async def test_comment_list_runs_3_queries(client, factory, author, post):
         await list_comments(client, author, post)
 
     assert len(statements) == 3
+
+
+async def test_deleting_a_post_locks_it_before_its_notifications(client, context, factory, author, post):
+    await factory.create_comment(await factory.create_user(), post)
+    deletion = client.delete(f"/posts/{post['id']}", headers=build_auth_headers(author))
+
+    response = await run_between_locks(context, deletion, select(Post), select(Notification))
+
+    assert response.status_code == 204

@@ -119,6 +119,8 @@ async def delete_post(db_session: AsyncSession, *, post_id: UUID, user_id: UUID)
 async def delete_posts(db_session: AsyncSession, condition: ColumnElement[bool]) -> None:
     """Delete the matching posts with their files and notifications. Comments and likes cascade."""
     post_ids = select(Post.id).where(condition)
+    # Posts are locked before their notifications, in the same order as when a comment is created.
+    await db_session.execute(post_ids.order_by(Post.id).with_for_update())
     await discard_media(db_session, MediaRecordType.POST, post_ids)
     await db_session.execute(delete(Notification).where(Notification.target_id.in_(post_ids)))
     await db_session.execute(delete(Post).where(condition))
