@@ -40,6 +40,12 @@ async def test_archive_omits_the_password_hash(client, colleague):
     assert account.keys() == {"id", "email", "terms_accepted_at"}
 
 
+async def test_archive_omits_computed_columns(client, filled_user):
+    [case] = read_records(await download_archive(client, filled_user), "case_logs")
+
+    assert "lowercase_procedure" not in case
+
+
 async def test_revoked_provider_still_gets_their_cases(client, factory, filled_user):
     await factory.update_row(User, filled_user.id, verification="rejected")
 

@@ -72,7 +72,11 @@ def decrypt_record(cipher: Cipher, model: type[Base], record: Record) -> Record:
 async def fetch_export_records(db_session: AsyncSession, user: User) -> dict[type[Base], list[Record]]:
     records_by_model = {}
     for model, condition in build_export_conditions(user).items():
-        columns = [column for column in model.__table__.columns if column.key != OMITTED_COLUMNS.get(model)]
+        columns = [
+            column
+            for column in model.__table__.columns
+            if column.computed is None and column.key != OMITTED_COLUMNS.get(model)
+        ]
         result = await db_session.execute(select(*columns).where(condition))
         records_by_model[model] = [dict(row) for row in result.mappings()]
     return records_by_model
