@@ -114,6 +114,13 @@ async def test_no_mail_is_sent_when_session_emails_are_off(context, factory, inv
     assert await deliver_mails(context) == []
 
 
+async def test_no_mail_is_sent_after_a_block(client, context, factory, host, invitee, session):
+    await factory.create_block(invitee, host)
+    await reschedule_session(client, host, session)
+
+    assert await deliver_mails(context) == []
+
+
 async def test_unsent_invitation_is_dropped_after_a_cancellation(client, context, host, session):
     await cancel_session(client, host, session)
 

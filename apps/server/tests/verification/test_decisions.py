@@ -8,7 +8,7 @@ from sutura.notifications.models import Notification
 from sutura.surgical_sessions.models import SurgicalSession
 from sutura.users.models import User
 from tests.helpers.http import build_auth_headers, get_error
-from tests.helpers.surgical_sessions import create_session
+from tests.helpers.surgical_sessions import create_session, get_session, reply_to_session
 
 EVENTS_BY_ACTION = {
     "approve": "verification_approved",
@@ -93,6 +93,17 @@ async def test_revocation_cancels_future_sessions(api, factory, applicant):
     await api.decide_request(request, "revoke")
 
     assert [session.status for session in await factory.list_rows(SurgicalSession)] == ["cancelled"]
+
+
+async def test_revocation_removes_the_user_from_self_added_sessions(api, client, factory, applicant):
+    request = await create_decided_request(api, applicant, "approve")
+    host = await factory.create_verified_provider()
+    session = await create_session(factory, host, group=await factory.create_group(host, [applicant]))
+    (await reply_to_session(client, applicant, session, "accepted")).raise_for_status()
+
+    await api.decide_request(request, "revoke")
+
+    assert (await get_session(client, applicant, session)).status_code == 404
 
 
 async def test_revocation_withdraws_the_mentoring_offer(api, factory, applicant):

@@ -13,8 +13,9 @@ from sutura.groups.permissions import require_group_owner
 from sutura.groups.visibility import build_approval_condition
 from sutura.notifications.models import Notification, NotificationKind
 from sutura.notifications.service import notify_users
-from sutura.users.models import User, VerificationStatus
-from sutura.users.visibility import build_user_visibility
+from sutura.surgical_sessions.group_access import revoke_group_session_access
+from sutura.users.models import User
+from sutura.users.visibility import IS_VERIFIED_USER, build_user_visibility
 
 
 async def get_membership(
@@ -56,7 +57,7 @@ async def create_join_request(db_session: AsyncSession, group: Group, user_id: U
         .where(
             GroupMembership.group_id == group.id,
             GroupMembership.role == GroupRole.MANAGER,
-            User.verification == VerificationStatus.VERIFIED,
+            IS_VERIFIED_USER,
             build_user_visibility(user_id),
         )
     )
@@ -91,6 +92,7 @@ async def leave_group(db_session: AsyncSession, group: Group, user_id: UUID) -> 
     )
     if deleted_status == MembershipStatus.ACTIVE:
         group.member_count -= 1
+        await revoke_group_session_access(db_session, user_id, group_id=group.id)
     elif deleted_status == MembershipStatus.REQUESTED:
         await delete_request_notifications(db_session, group, user_id)
 

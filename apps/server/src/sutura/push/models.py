@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, func
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sutura.database import Base, UuidPrimaryKey
 from sutura.integrations.push import DevicePlatform, PushKind
+from sutura.retries import RetryMixin
 
 
 class DeviceToken(Base):
@@ -23,7 +24,7 @@ class DeviceToken(Base):
     endpoint_id: Mapped[str]
 
 
-class PendingPush(Base):
+class PendingPush(RetryMixin, Base):
     """A push that the gateway has not accepted yet. It holds ids only, so it cannot carry content."""
 
     __tablename__ = "pending_pushes"
@@ -36,6 +37,4 @@ class PendingPush(Base):
     target_id: Mapped[UUID]
     # None for a reminder.
     sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    attempt_count: Mapped[int] = mapped_column(server_default="0")
-    next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
     expires_at: Mapped[datetime]

@@ -73,8 +73,7 @@ async def claim_due_pushes(db_session: AsyncSession) -> list[UUID]:
     )
     pending_pushes = result.all()
     for pending_push in pending_pushes:
-        pending_push.next_attempt_at = get_current_time() + FIRST_RETRY_DELAY * 2**pending_push.attempt_count
-        pending_push.attempt_count += 1
+        pending_push.schedule_next_attempt(FIRST_RETRY_DELAY)
     return [pending_push.id for pending_push in pending_pushes]
 
 

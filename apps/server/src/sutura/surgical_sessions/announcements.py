@@ -4,8 +4,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sutura.clock import get_current_time
-from sutura.notifications.models import Notification, NotificationKind
+from sutura.notifications.models import NotificationKind
 from sutura.notifications.service import notify_users
 from sutura.push.models import PendingPush
 from sutura.realtime.events import SessionUpdatedEvent
@@ -39,9 +38,7 @@ def record_mails(
     db_session: AsyncSession, session: SurgicalSession, recipient_ids: Collection[UUID], kind: SessionMailKind
 ) -> None:
     db_session.add_all(
-        SessionMail(
-            session_id=session.id, recipient_id=recipient_id, kind=kind, next_attempt_at=get_current_time()
-        )
+        SessionMail(session_id=session.id, recipient_id=recipient_id, kind=kind)
         for recipient_id in recipient_ids
     )
 
@@ -56,14 +53,3 @@ async def notify_invitees(
         db_session, invitee_ids, NOTIFICATION_KINDS[kind], actor_id=session.host_id, target_id=session.id
     )
     record_mails(db_session, session, invitee_ids, kind)
-
-
-async def notify_removed_invitees(
-    db_session: AsyncSession, session: SurgicalSession, user_ids: Collection[UUID]
-) -> None:
-    """They can no longer open the session, so its notifications are deleted and only a mail tells them."""
-    await db_session.execute(
-        delete(Notification).where(Notification.target_id == session.id, Notification.user_id.in_(user_ids))
-    )
-    record_mails(db_session, session, user_ids, SessionMailKind.UNINVITED)
-    queue_event(db_session, user_ids, SessionUpdatedEvent(session_id=session.id))

@@ -9,9 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.clock import get_current_time
 from sutura.errors import ConflictError, ErrorCode, ForbiddenError
 from sutura.live_sessions.rooms import queue_room_access_check
+from sutura.notifications.models import Notification
+from sutura.realtime.events import SessionUpdatedEvent
+from sutura.realtime.publisher import queue_event
 from sutura.surgical_sessions.announcements import (
     notify_invitees,
-    notify_removed_invitees,
     publish_session_update,
 )
 from sutura.surgical_sessions.models import (
@@ -65,6 +67,7 @@ async def add_invitees(db_session: AsyncSession, session: SurgicalSession, user_
 async def remove_invitees(
     db_session: AsyncSession, session: SurgicalSession, user_ids: Collection[UUID]
 ) -> None:
+    """user_ids can no longer open the session, so its notifications to them are deleted too."""
     if not user_ids:
         return
     await db_session.execute(
@@ -72,7 +75,10 @@ async def remove_invitees(
             SessionInvite.session_id == session.id, SessionInvite.user_id.in_(user_ids)
         )
     )
-    await notify_removed_invitees(db_session, session, user_ids)
+    await db_session.execute(
+        delete(Notification).where(Notification.target_id == session.id, Notification.user_id.in_(user_ids))
+    )
+    queue_event(db_session, user_ids, SessionUpdatedEvent(session_id=session.id))
     await queue_room_access_check(db_session, user_ids)
 
 
@@ -97,7 +103,9 @@ async def reply_to_session(
     if invite := await db_session.get(SessionInvite, (session_id, user_id)):
         invite.response = response
     elif response == InviteResponse.ACCEPTED and user_id != session.host_id:
-        db_session.add(SessionInvite(session_id=session_id, user_id=user_id, response=response))
+        db_session.add(
+            SessionInvite(session_id=session_id, user_id=user_id, response=response, is_self_added=True)
+        )
     else:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"user {user_id} has no invitation to session {session_id}")
 

@@ -22,7 +22,7 @@ from sutura.surgical_sessions.models import (
 )
 from sutura.surgical_sessions.timing import ACTIVE_STATUSES, get_current_status
 from sutura.users.models import User
-from sutura.users.visibility import IS_ACTIVE_USER, build_user_visibility
+from sutura.users.visibility import build_user_visibility
 
 MAIL_BATCH_SIZE = 50
 # The delay doubles with each attempt, so 10 attempts span about 8 hours.
@@ -74,7 +74,11 @@ async def build_mail(db_session: AsyncSession, session_mail: SessionMail) -> Mai
     session = await db_session.get_one(SurgicalSession, session_mail.session_id)
     recipient = await db_session.scalar(
         select(User)
-        .where(User.id == session_mail.recipient_id, User.is_session_email_enabled, IS_ACTIVE_USER)
+        .where(
+            User.id == session_mail.recipient_id,
+            User.is_session_email_enabled,
+            build_user_visibility(session.host_id),
+        )
         .options(joinedload(User.account))
     )
     if recipient is None or not await is_mail_current(db_session, session_mail, session):
@@ -93,8 +97,7 @@ async def build_mail(db_session: AsyncSession, session_mail: SessionMail) -> Mai
 
 
 async def schedule_retry(db_session: AsyncSession, session_mail: SessionMail) -> None:
-    session_mail.next_attempt_at = get_current_time() + FIRST_RETRY_DELAY * 2**session_mail.attempt_count
-    session_mail.attempt_count += 1
+    session_mail.schedule_next_attempt(FIRST_RETRY_DELAY)
     if session_mail.attempt_count >= MAX_ATTEMPT_COUNT:
         logger.warning("session_mail_abandoned", session_id=str(session_mail.session_id))
         await db_session.delete(session_mail)

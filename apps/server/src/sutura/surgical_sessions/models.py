@@ -2,10 +2,11 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sutura.database import Base, CreationTime, UuidPrimaryKey
+from sutura.retries import RetryMixin
 
 MIN_DURATION_MIN = 15
 MAX_DURATION_MIN = 480
@@ -77,10 +78,12 @@ class SessionInvite(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     response: Mapped[InviteResponse] = mapped_column(server_default=InviteResponse.PENDING.value)
+    # The user added themselves as a verified member of the session's group.
+    is_self_added: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[CreationTime]
 
 
-class SessionMail(Base):
+class SessionMail(RetryMixin, Base):
     """A mail that waits for the sweep, so that SMTP never delays or fails a request."""
 
     __tablename__ = "session_mails"
@@ -91,5 +94,3 @@ class SessionMail(Base):
     )
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     kind: Mapped[SessionMailKind]
-    attempt_count: Mapped[int] = mapped_column(server_default="0")
-    next_attempt_at: Mapped[datetime] = mapped_column(index=True)

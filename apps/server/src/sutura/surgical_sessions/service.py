@@ -2,12 +2,17 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.clock import get_current_time
 from sutura.database import has_row
-from sutura.errors import ErrorCode, ErrorDetails, FieldError, ForbiddenError, InvalidInputError
+from sutura.errors import (
+    ErrorCode,
+    ForbiddenError,
+    InvalidFieldError,
+    InvalidInputError,
+)
 from sutura.groups.models import Group
 from sutura.groups.visibility import select_joined_group_ids
 from sutura.live_sessions.rooms import queue_room_closure
@@ -16,6 +21,7 @@ from sutura.surgical_sessions.announcements import (
     discard_pending_reminders,
     notify_invitees,
     publish_session_update,
+    record_mails,
 )
 from sutura.surgical_sessions.invites import add_invitees, list_invitee_ids, remove_invitees, reset_responses
 from sutura.surgical_sessions.models import SessionInvite, SessionMailKind, SessionStatus, SurgicalSession
@@ -37,9 +43,9 @@ def validate_start(start_at: datetime) -> None:
 
 def validate_end(session: SurgicalSession) -> None:
     if session.end_at <= get_current_time():
-        message = f"duration_min must exceed the elapsed time, got {session.duration_min}"
-        details = ErrorDetails(field_errors=[FieldError(field="durationMin", message=message)])
-        raise InvalidInputError(ErrorCode.INVALID_REQUEST, message, details)
+        raise InvalidFieldError(
+            "durationMin", f"duration_min must exceed the elapsed time, got {session.duration_min}"
+        )
 
 
 async def validate_column_values(
@@ -112,7 +118,9 @@ async def update_session(
 
     previous_invitee_ids = await list_invitee_ids(db_session, session)
     if request.invitee_ids is not None:
-        await remove_invitees(db_session, session, set(previous_invitee_ids) - set(request.invitee_ids))
+        removed_ids = set(previous_invitee_ids) - set(request.invitee_ids)
+        await remove_invitees(db_session, session, removed_ids)
+        record_mails(db_session, session, removed_ids, SessionMailKind.UNINVITED)
         await add_invitees(db_session, session, request.invitee_ids)
 
     is_rescheduled = "start_at" in changed_values
@@ -135,15 +143,22 @@ async def cancel_session(db_session: AsyncSession, session: SurgicalSession) -> 
     await apply_cancellation(db_session, session)
 
 
-async def cancel_hosted_sessions(db_session: AsyncSession, host_id: UUID) -> None:
-    """Cancel the host's sessions that have not ended."""
+async def lock_active_sessions(
+    db_session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[SurgicalSession]:
+    # Locking in id order keeps two transactions that lock several sessions from deadlocking.
     sessions = await db_session.scalars(
         select(SurgicalSession)
-        .where(SurgicalSession.host_id == host_id, build_active_condition(get_current_time()))
+        .where(build_active_condition(get_current_time()), *conditions)
         .order_by(SurgicalSession.id)
         .with_for_update(key_share=True)
     )
-    for session in sessions:
+    return list(sessions)
+
+
+async def cancel_hosted_sessions(db_session: AsyncSession, host_id: UUID) -> None:
+    """Cancel the host's sessions that have not ended."""
+    for session in await lock_active_sessions(db_session, SurgicalSession.host_id == host_id):
         await apply_cancellation(db_session, session)
 
 

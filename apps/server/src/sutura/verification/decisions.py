@@ -9,6 +9,7 @@ from sutura.clock import get_current_time
 from sutura.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from sutura.notifications.models import NotificationKind
 from sutura.notifications.service import notify_users
+from sutura.surgical_sessions.group_access import revoke_group_session_access
 from sutura.surgical_sessions.service import cancel_hosted_sessions
 from sutura.users.models import User, VerificationStatus
 from sutura.verification.models import VerificationRequest, VerificationRequestStatus
@@ -76,3 +77,4 @@ async def revoke_request(
         update(User).where(User.id == request.user_id).values(is_open_to_mentoring=False)
     )
     await cancel_hosted_sessions(db_session, request.user_id)
+    await revoke_group_session_access(db_session, request.user_id)

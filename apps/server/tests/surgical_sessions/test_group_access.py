@@ -1,0 +1,51 @@
+import pytest
+
+from tests.helpers.groups import leave_group, remove_member
+from tests.helpers.surgical_sessions import create_session, get_session, reply_to_session
+
+
+@pytest.fixture
+async def member(factory):
+    return await factory.create_verified_provider()
+
+
+@pytest.fixture
+async def group(factory, host, member):
+    return await factory.create_group(host, [member], visibility="private")
+
+
+@pytest.fixture
+async def self_added_session(client, factory, host, member, group):
+    session = await create_session(factory, host, group=group)
+    (await reply_to_session(client, member, session, "accepted")).raise_for_status()
+    return session
+
+
+async def test_removed_member_loses_a_self_added_session(client, host, member, group, self_added_session):
+    await remove_member(client, host, group, member)
+
+    assert (await get_session(client, member, self_added_session)).status_code == 404
+
+
+async def test_leaving_another_group_keeps_a_self_added_session(
+    client, factory, host, member, self_added_session
+):
+    await leave_group(client, member, await factory.create_group(host, [member]))
+
+    assert (await get_session(client, member, self_added_session)).json()["ownResponse"] == "accepted"
+
+
+async def test_removed_member_keeps_an_invitation_from_the_host(client, factory, host, member, group):
+    session = await create_session(factory, host, [member], group=group)
+
+    await remove_member(client, host, group, member)
+
+    assert (await get_session(client, member, session)).status_code == 200
+
+
+async def test_session_of_a_removed_member_leaves_the_group(client, factory, host, member, group):
+    session = await create_session(factory, member, group=group)
+
+    await remove_member(client, host, group, member)
+
+    assert (await get_session(client, member, session)).json()["groupId"] is None
