@@ -12,9 +12,8 @@ from sutura.auth.sessions import create_auth_session
 from sutura.auth.tokens import create_token_pair
 from sutura.context import Context, DatabaseSession
 from sutura.schemas import ApiModel
-from sutura.search.index import index_name
-from sutura.search.models import SearchTargetType
 from sutura.users.models import User, UserRole, VerificationStatus
+from sutura.users.service import insert_user
 
 router = APIRouter()
 
@@ -41,9 +40,7 @@ async def create_dev_account(
     account = Account(email=f"{secrets.token_hex(6)}@example.com", password_hash=await hash_secret(password))
     role = UserRole.SUPPORTER if body.verification == VerificationStatus.NONE else UserRole.PROVIDER
     user = User(account=account, role=role, **body.model_dump(by_alias=False))
-    db_session.add(user)
-    await db_session.flush()
-    await index_name(db_session, SearchTargetType.USER, user.id, user.display_name)
+    await insert_user(db_session, user)
     tokens = create_token_pair(
         context.settings, await create_auth_session(db_session, user, ClientKind.PHONE, "")
     )

@@ -57,7 +57,7 @@ async def seed_message(seeder: Seeder, seed: MessageSeed, conversation_id: UUID)
         client_id=uuid4(),
         conversation_id=conversation_id,
         sender_id=sender_id,
-        text_ciphertext=seeder.context.cipher.encrypt_text(seed.text, message_id) if seed.text else None,
+        encrypted_text=seeder.context.cipher.encrypt_text(seed.text, message_id) if seed.text else None,
         media=media,
         is_removed=not (seed.text or media),
         sent_at=sent_at,

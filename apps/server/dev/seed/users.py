@@ -3,10 +3,9 @@ from random import Random
 from dev.seed.seeder import Seeder, get_past_time, load_seed_data
 from sutura.auth.hashing import hash_secret
 from sutura.auth.models import Account
-from sutura.search.index import index_name
-from sutura.search.models import SearchTargetType
 from sutura.users.follows import follow_user
 from sutura.users.models import User, UserRole, VerificationStatus
+from sutura.users.service import insert_user
 
 DEV_PASSWORD = "sutura-dev-password"
 FOLLOWED_BY_EVERYONE = ["mentor", "mariam", "provider", "ines", "priya"]
@@ -37,8 +36,6 @@ async def seed_users(seeder: Seeder) -> None:
             created_at=get_past_time(days=400 - index * 11),
             **profile,
         )
-        seeder.db_session.add(user)
-        await seeder.db_session.flush()
-        await index_name(seeder.db_session, SearchTargetType.USER, user.id, user.display_name)
+        await insert_user(seeder.db_session, user)
         seeder.users[login] = user
     await seed_follows(seeder)

@@ -7,9 +7,8 @@ from dev.seed.licences import draw_licence, encode_licence
 from dev.seed.seeder import Seeder, get_past_time, load_seed_data
 from sutura.auth.models import Account
 from sutura.reference.options import COUNTRY_NAMES
-from sutura.search.index import index_name
-from sutura.search.models import SearchTargetType
 from sutura.users.models import User, UserRole, VerificationStatus
+from sutura.users.service import insert_user
 from sutura.verification.models import Profession, VerificationRequestStatus
 from sutura.verification.schemas import VerificationSubmission
 from sutura.verification.service import check_registry, submit_request
@@ -31,9 +30,7 @@ async def create_applicant(seeder: Seeder, login: str, profile: dict[str, str]) 
     password_hash = seeder.users["pending"].account.password_hash
     account = Account(email=f"{login}@example.com", password_hash=password_hash)
     user = User(account=account, role=UserRole.PROVIDER, created_at=get_past_time(days=7), **profile)
-    seeder.db_session.add(user)
-    await seeder.db_session.flush()
-    await index_name(seeder.db_session, SearchTargetType.USER, user.id, user.display_name)
+    await insert_user(seeder.db_session, user)
     return user
 
 

@@ -14,7 +14,7 @@ class EncryptedColumn:
 
 # Each is encrypted with its row's id as the record_id. Key rotation and the data export read this list.
 ENCRYPTED_COLUMNS: dict[type[Base], EncryptedColumn] = {
-    Message: EncryptedColumn("text_ciphertext", plaintext_name="text"),
+    Message: EncryptedColumn("encrypted_text", plaintext_name="text"),
     CaseLog: EncryptedColumn("encrypted_notes", plaintext_name="notes"),
     CaseComment: EncryptedColumn("encrypted_text", plaintext_name="text"),
 }

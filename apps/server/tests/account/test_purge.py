@@ -68,7 +68,7 @@ async def test_purge_leaves_messages_as_removed(factory, filled_user):
     await delete_and_purge(factory, filled_user)
 
     [message] = await factory.list_rows(Message)
-    assert (message.is_removed, message.text_ciphertext) == (True, None)
+    assert (message.is_removed, message.encrypted_text) == (True, None)
 
 
 async def test_purge_corrects_the_counters_of_other_users(factory, filled_user, colleague):

@@ -58,7 +58,7 @@ async def test_filters_combine(client, factory, staff):
     assert get_item_values(response, "id") == [str(expected_event.id)]
 
 
-async def test_list_takes_two_queries(client, factory, staff):
+async def test_list_runs_2_queries(client, factory, staff):
     await factory.insert_rows(*(AuditEvent(action="signed_in", actor_id=uuid4()) for _ in range(3)))
 
     with record_queries() as statements:

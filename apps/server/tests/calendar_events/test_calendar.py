@@ -81,7 +81,7 @@ async def test_calendar_omits_entries_of_other_users(client, factory, owner, eve
     assert get_item_values(await list_entries(client, await factory.create_verified_provider()), "id") == []
 
 
-async def test_calendar_runs_two_queries(client, factory, owner, event):
+async def test_calendar_runs_2_queries(client, factory, owner, event):
     for time in ["10:00", "11:00"]:
         await create_session(factory, owner, startAt=build_timestamp(time))
 

@@ -62,7 +62,7 @@ async def test_new_reviewer_does_not_see_earlier_comments(client, factory, owner
     assert get_item_values(await list_case_comments(client, new_reviewer, case), "text") == []
 
 
-async def test_comment_list_runs_three_queries(client, owner, case, reviewer):
+async def test_comment_list_runs_3_queries(client, owner, case, reviewer):
     await post_case_comment(client, reviewer, case)
     await post_case_comment(client, owner, case)
 

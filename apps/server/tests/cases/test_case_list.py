@@ -86,7 +86,7 @@ async def test_search_with_nul_returns_422(client, owner):
     assert response.status_code == 422
 
 
-async def test_list_runs_four_queries(client, owner):
+async def test_list_runs_4_queries(client, owner):
     with record_queries() as statements:
         await list_cases(client, owner)
 

@@ -1,6 +1,5 @@
 import pytest
 
-from sutura.notifications.models import Notification
 from sutura.users.models import User
 from tests.helpers.cases import (
     create_case,
@@ -12,15 +11,12 @@ from tests.helpers.cases import (
     withdraw_access,
 )
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.notifications import list_notification_kinds
 from tests.helpers.queries import record_queries
 
 
 async def list_assigned_cases(client, reviewer, **params):
     return await client.get("/case-reviews", params=params, headers=build_auth_headers(reviewer))
-
-
-async def list_notification_kinds(factory, user):
-    return [row.kind for row in await factory.list_rows(Notification, Notification.user_id == user.id)]
 
 
 async def test_request_notifies_reviewer(factory, reviewer):
@@ -185,7 +181,7 @@ async def test_own_cases_are_filtered_by_review_status(client, owner, review_sta
     assert get_item_values(response, "procedure") == [expected]
 
 
-async def test_assigned_list_runs_three_queries(client, reviewer):
+async def test_assigned_list_runs_3_queries(client, reviewer):
     with record_queries() as statements:
         await list_assigned_cases(client, reviewer)
 

@@ -89,7 +89,7 @@ async def test_list_pages_by_latest_message(client, sender, direct_chat, group_c
     assert get_item_values(second_page, "id") == [group_chat["id"]]
 
 
-async def test_list_runs_four_queries(client, sender, direct_chat, group_chat):
+async def test_list_runs_4_queries(client, sender, direct_chat, group_chat):
     for conversation in (direct_chat, group_chat):
         await send_message(client, sender, conversation)
 

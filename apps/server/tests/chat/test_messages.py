@@ -65,7 +65,7 @@ async def test_since_accepts_any_utc_offset(client, recipient, group_chat, messa
     assert get_item_values(response, "text") == ["1", "2", "3"]
 
 
-async def test_message_list_runs_three_queries(client, recipient, group_chat, messages):
+async def test_message_list_runs_3_queries(client, recipient, group_chat, messages):
     with record_queries() as statements:
         await request_messages(client, recipient, group_chat)
 
@@ -85,7 +85,7 @@ async def test_deletion_erases_the_content(client, factory, sender, photo_messag
     await delete_message(client, sender, photo_message)
 
     [row] = await factory.list_rows(Message)
-    assert (row.text_ciphertext, row.media) == (None, [])
+    assert (row.encrypted_text, row.media) == (None, [])
     assert await get_download_status(client, sender, photo_message) == 404
 
 

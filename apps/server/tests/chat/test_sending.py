@@ -11,9 +11,9 @@ from sutura.context import open_transaction
 from sutura.users.models import User
 from tests.helpers.chat import build_send_frame, send_message, submit_message
 from tests.helpers.clock import advance_clock
+from tests.helpers.locks import wait_for_blocked_statement
 from tests.helpers.queries import record_queries
 from tests.helpers.sockets import open_socket, receive_event
-from tests.helpers.waiting import wait_until
 
 
 async def test_message_reaches_every_device_of_both_members(client, api_url, sender, recipient, direct_chat):
@@ -32,7 +32,7 @@ async def test_message_text_is_encrypted_at_rest(client, factory, sender, direct
     await send_message(client, sender, direct_chat, text="Rotation flap")
 
     [row] = await factory.list_rows(Message)
-    assert b"Rotation" not in row.text_ciphertext
+    assert b"Rotation" not in row.encrypted_text
 
 
 async def test_text_message_runs_one_cacheable_statement(api_url, sender, direct_chat):
@@ -145,16 +145,6 @@ async def test_suspension_is_read_for_each_message(api_url, factory, sender, dir
         assert (await receive_event(socket, "message.status"))["error"]["code"] == "account_suspended"
 
 
-async def has_blocked_statement(context):
-    async with open_transaction(context) as db_session:
-        return await db_session.scalar(
-            text(
-                "SELECT count(*) FROM pg_stat_activity"
-                " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-            )
-        )
-
-
 async def test_send_that_waits_for_the_senders_removal_is_refused(
     client, context, sender, recipient, group_chat
 ):
@@ -163,7 +153,7 @@ async def test_send_that_waits_for_the_senders_removal_is_refused(
             db_session, recipient.id, conversation_id=UUID(group_chat["id"]), actor_id=sender.id
         )
         submission = asyncio.create_task(submit_message(client, recipient, group_chat))
-        await wait_until(lambda: has_blocked_statement(context))
+        await wait_for_blocked_statement(context)
 
     assert (await submission)["error"]["code"] == "not_found"
 

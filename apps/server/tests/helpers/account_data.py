@@ -91,7 +91,7 @@ class AccountFiller:
                 client_id=uuid4(),
                 conversation_id=conversation_id,
                 sender_id=self.user.id,
-                text_ciphertext=self.factory.context.cipher.encrypt_text(MARKER, message_id),
+                encrypted_text=self.factory.context.cipher.encrypt_text(MARKER, message_id),
                 media=await self.attach_pdf("message", message_id),
                 sent_at=now,
                 updated_at=now,

@@ -13,6 +13,7 @@ from sutura.search.index import index_name
 from sutura.search.models import SearchTargetType
 from sutura.users.follows import follow_user
 from sutura.users.models import Block, User
+from sutura.users.service import insert_user
 from tests.helpers.files import create_jpeg
 from tests.helpers.http import build_auth_headers
 
@@ -46,9 +47,7 @@ class Factory:
         account = Account(email=email or f"{uuid4().hex}@example.com", password_hash=PASSWORD_HASH)
         user = User(account=account, **{"display_name": "Amara Phiri", "role": "supporter", **columns})
         async with open_transaction(self.context) as db_session:
-            db_session.add(user)
-            await db_session.flush()
-            await index_name(db_session, SearchTargetType.USER, user.id, user.display_name)
+            await insert_user(db_session, user)
             for followee in following:
                 await follow_user(db_session, follower_id=user.id, followee_id=followee.id)
         user.auth_session = await self.create_auth_session(user)

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from sutura.users.models import Follow, User
+from tests.helpers.follows import follow_user
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.queries import record_queries
 
@@ -20,10 +21,6 @@ async def blocked(factory):
 
 def send_block_request(client, actor, user_id, method="PUT"):
     return client.request(method, f"/users/{user_id}/block", headers=build_auth_headers(actor))
-
-
-def follow_user(client, follower, followee):
-    return client.put(f"/users/{followee.id}/follow", headers=build_auth_headers(follower))
 
 
 async def get_profile_status(client, viewer, user):
@@ -88,7 +85,7 @@ async def test_list_omits_those_who_blocked_the_viewer(client, factory, blocker,
     assert get_item_values(response, "id") == [str(blocked.id)]
 
 
-async def test_list_takes_two_queries(client, factory, blocker):
+async def test_list_runs_2_queries(client, factory, blocker):
     for _ in range(3):
         await factory.create_block(blocker, await factory.create_user())
 

@@ -37,7 +37,7 @@ async def test_filter_lists_only_suspended_members(client, staff, author, query)
     assert get_item_values(response, "id") == [str(author.id)]
 
 
-async def test_list_takes_two_queries(client, staff, author, reporter):
+async def test_list_runs_2_queries(client, staff, author, reporter):
     with record_queries() as statements:
         await list_members(client, staff)
 

@@ -88,7 +88,7 @@ async def test_queue_is_filtered_by_reason(client, factory, author, staff):
     assert get_item_values(response, "reason") == ["harassment"]
 
 
-async def test_queue_takes_two_queries(client, factory, reporter, staff):
+async def test_queue_runs_2_queries(client, factory, reporter, staff):
     for _ in range(3):
         await create_report(client, reporter, "user", (await factory.create_user()).id)
 

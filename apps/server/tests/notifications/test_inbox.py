@@ -79,7 +79,7 @@ async def test_suspended_actor_is_a_former_member(client, factory, user):
     assert get_item_values(await list_notifications(client, user), "actor") == [None]
 
 
-async def test_list_takes_two_queries(client, factory, user):
+async def test_list_runs_2_queries(client, factory, user):
     for _ in range(3):
         await factory.create_user(following=[user])
 

@@ -69,7 +69,7 @@ async def test_group_sessions_are_listed_only_for_verified_members(client, facto
 
 
 @pytest.mark.parametrize("path", ["/sessions/upcoming", "/groups/{group_id}/sessions"])
-async def test_list_runs_two_queries(client, factory, host, invitee, path):
+async def test_list_runs_2_queries(client, factory, host, invitee, path):
     group = await factory.create_group(host)
     for _ in range(3):
         await create_session(factory, host, [invitee], group=group)

@@ -3,10 +3,10 @@ from unittest.mock import AsyncMock, patch
 import pytest
 
 from sutura.errors import ErrorCode, ServiceUnavailableError
-from sutura.notifications.models import Notification
 from sutura.surgical_sessions.mails import MAX_ATTEMPT_COUNT, SUBJECTS, send_session_mails
 from sutura.users.models import User
 from tests.helpers.clock import advance_clock
+from tests.helpers.notifications import list_notification_kinds
 from tests.helpers.surgical_sessions import (
     cancel_session,
     create_session,
@@ -36,10 +36,6 @@ async def deliver_mails(context):
     return (await context.integrations.mailer.list_mails())[::-1]
 
 
-async def list_notification_kinds(factory, user):
-    return {row.kind for row in await factory.list_rows(Notification, Notification.user_id == user.id)}
-
-
 @pytest.mark.parametrize(
     ("change_session", "expected_kinds"),
     [
@@ -55,7 +51,7 @@ async def test_change_updates_the_invitees_notifications(
 ):
     await change_session(client, host, session)
 
-    assert await list_notification_kinds(factory, invitee) == expected_kinds
+    assert set(await list_notification_kinds(factory, invitee)) == expected_kinds
 
 
 @pytest.mark.parametrize(
@@ -82,7 +78,7 @@ async def test_invitee_added_with_a_change_gets_only_the_invitation(client, fact
 
     await update_session(client, host, session, durationMin=90, inviteeIds=[str(new_invitee.id)])
 
-    assert await list_notification_kinds(factory, new_invitee) == {"session_invited"}
+    assert await list_notification_kinds(factory, new_invitee) == ["session_invited"]
 
 
 async def test_declined_invitee_is_not_notified_of_the_cancellation(client, factory, host, invitee, session):
@@ -90,7 +86,7 @@ async def test_declined_invitee_is_not_notified_of_the_cancellation(client, fact
 
     await cancel_session(client, host, session)
 
-    assert await list_notification_kinds(factory, invitee) == {"session_invited"}
+    assert await list_notification_kinds(factory, invitee) == ["session_invited"]
 
 
 async def test_mail_shows_the_start_in_the_recipients_time_zone(context, factory, host, invitee):

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.helpers.follows import follow_user
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.queries import record_queries
 
@@ -9,10 +10,6 @@ from tests.helpers.queries import record_queries
 @pytest.fixture
 async def mentor(factory):
     return await factory.create_user(display_name="Kenji Sato")
-
-
-async def follow_user(client, follower, followee):
-    return await client.put(f"/users/{followee.id}/follow", headers=build_auth_headers(follower))
 
 
 async def get_profile(client, viewer, user):

@@ -13,10 +13,9 @@ from sutura.auth.schemas import NewPassword, NormalizedEmail
 from sutura.auth.service import is_email_registered
 from sutura.config import DatabaseSettings
 from sutura.database import create_database_engine
-from sutura.search.index import index_name
-from sutura.search.models import SearchTargetType
 from sutura.users.models import User, UserRole
 from sutura.users.schemas import DisplayName
+from sutura.users.service import insert_user
 
 
 class StaffAccountInput(BaseModel):
@@ -33,9 +32,7 @@ async def insert_staff_account(settings: DatabaseSettings, staff: StaffAccountIn
             raise typer.BadParameter(f"{staff.email} already has an account", param_hint="email")
         account = Account(email=staff.email, password_hash=await hash_secret(staff.password))
         user = User(account=account, display_name=staff.name, role=UserRole.SUPPORTER, is_staff=True)
-        db_session.add(user)
-        await db_session.flush()
-        await index_name(db_session, SearchTargetType.USER, user.id, staff.name)
+        await insert_user(db_session, user)
         record_audit_event(db_session, AuditAction.STAFF_CREATED, actor_id=None, target_id=user.id)
 
 

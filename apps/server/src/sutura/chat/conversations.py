@@ -17,13 +17,11 @@ from sutura.chat.models import Conversation, ConversationKind, ConversationMembe
 from sutura.chat.schemas import ConversationCreateRequest
 from sutura.chat.timestamps import get_millisecond_time
 from sutura.chat.visibility import lock_visible_conversation, require_member
-from sutura.errors import ErrorCode, ErrorDetails, FieldError, InvalidInputError, NotFoundError
+from sutura.errors import (
+    InvalidFieldError,
+    NotFoundError,
+)
 from sutura.realtime.publisher import queue_event
-
-
-def build_field_error(field: str, message: str) -> InvalidInputError:
-    details = ErrorDetails(field_errors=[FieldError(field=field, message=message)])
-    return InvalidInputError(ErrorCode.INVALID_REQUEST, message, details)
 
 
 async def create_conversation(
@@ -33,10 +31,10 @@ async def create_conversation(
     member_ids = {creator_id, *request.member_ids}
     is_direct = len(member_ids) == 2
     if len(member_ids) == 1:
-        raise build_field_error("memberIds", "memberIds must include another user")
+        raise InvalidFieldError("memberIds", "memberIds must include another user")
     validate_member_count(len(member_ids))
     if not is_direct and request.title is None:
-        raise build_field_error("title", f"title is required for a conversation of {len(member_ids)} members")
+        raise InvalidFieldError("title", f"title is required for a conversation of {len(member_ids)} members")
     await require_reachable_users(db_session, member_ids, actor_id=creator_id)
 
     pair_key = uuid5(min(member_ids), str(max(member_ids))) if is_direct else None

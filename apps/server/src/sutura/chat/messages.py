@@ -2,7 +2,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, bindparam, literal, select
+from sqlalchemy import Uuid, and_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.chat.delivery import build_audience_columns, publish_message_event, select_audience
@@ -19,9 +19,7 @@ from sutura.media.models import MediaRecordType
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
-from sutura.users.visibility import IS_ACTIVE_USER, build_user_visibility
-
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+from sutura.users.visibility import IS_ACTIVE_USER, VIEWER_ID, build_user_visibility
 
 # Selects the last two arguments of decrypt_message.
 SELECT_VISIBLE_MESSAGE_ROWS = (
@@ -33,7 +31,7 @@ SELECT_VISIBLE_MESSAGE_ROWS = (
 
 
 def decrypt_message_text(cipher: Cipher, message: Message) -> str | None:
-    return cipher.decrypt_text(message.text_ciphertext, message.id) if message.text_ciphertext else None
+    return cipher.decrypt_text(message.encrypted_text, message.id) if message.encrypted_text else None
 
 
 def build_message_response(message: Message, sender: User | None, text: str | None) -> MessageResponse:
@@ -103,7 +101,7 @@ async def remove_message(db_session: AsyncSession, message_id: UUID) -> None:
         return
     message.updated_at = await allocate_timestamp(db_session, message.conversation_id)
     message.is_removed = True
-    message.text_ciphertext = None
+    message.encrypted_text = None
     message.media = []
     await discard_media(db_session, MediaRecordType.MESSAGE, [message_id])
 

@@ -62,7 +62,7 @@ class Message(Base):
     conversation_id: Mapped[UUID] = mapped_column(ForeignKey("conversations.id", ondelete="CASCADE"))
     # The row outlives its sender's account, as "Message removed".
     sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
-    text_ciphertext: Mapped[bytes | None]
+    encrypted_text: Mapped[bytes | None]
     # At most one.
     media: Mapped[list[MediaRef]] = mapped_column(MediaRefList, server_default="[]")
     is_removed: Mapped[bool] = mapped_column(server_default=false())

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, DateTime, Uuid, and_, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sutura.chat.messages import SELECT_VISIBLE_MESSAGE_ROWS, VIEWER_ID, decrypt_message
+from sutura.chat.messages import SELECT_VISIBLE_MESSAGE_ROWS, decrypt_message
 from sutura.chat.models import Conversation, ConversationKind, ConversationMember, Message
 from sutura.chat.schemas import ConversationResponse
 from sutura.chat.visibility import select_member_ids
@@ -16,7 +16,7 @@ from sutura.errors import NotFoundError
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
 CONVERSATION_IDS = any_(bindparam("conversation_ids", type_=ARRAY(Uuid())))
 

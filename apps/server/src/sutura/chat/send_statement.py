@@ -61,7 +61,7 @@ MESSAGE_VALUES: dict[str, ColumnElement[Any]] = {
     "client_id": CLIENT_ID,
     "conversation_id": CONVERSATION_ID,
     "sender_id": SENDER_ID,
-    "text_ciphertext": bindparam("message_text_ciphertext", type_=LargeBinary()),
+    "encrypted_text": bindparam("message_encrypted_text", type_=LargeBinary()),
     "media": bindparam("message_media", type_=MediaRefList()),
     "sent_at": SENT_AT,
     "updated_at": SENT_AT,

@@ -58,7 +58,7 @@ async def insert_message(
             "message_client_id": event.client_id,
             "message_conversation_id": event.conversation_id,
             "message_sender_id": sender.user.id,
-            "message_text_ciphertext": cipher.encrypt_text(event.text, message_id) if event.text else None,
+            "message_encrypted_text": cipher.encrypt_text(event.text, message_id) if event.text else None,
             "message_media": media,
             "sender_auth_session_id": sender.auth_session_id,
             "current_time": get_millisecond_time(),

@@ -14,9 +14,7 @@ from sutura.context import AppContext
 from sutura.errors import (
     ApiError,
     ErrorCode,
-    ErrorDetails,
-    FieldError,
-    InvalidInputError,
+    SchemaValidationError,
     ServiceUnavailableError,
 )
 from sutura.realtime.frame_limiter import FrameLimiter
@@ -36,14 +34,7 @@ def convert_error(error: Exception) -> ApiError:
     if isinstance(error, ApiError):
         return error
     if isinstance(error, ValidationError):
-        # The first element of loc is the event's type.
-        field_errors = [
-            FieldError(field=".".join(map(str, item["loc"][1:])), message=item["msg"])
-            for item in error.errors()
-        ]
-        return InvalidInputError(
-            ErrorCode.INVALID_REQUEST, "event validation failed", ErrorDetails(field_errors=field_errors)
-        )
+        return SchemaValidationError(error.errors())
     logger.error("socket_operation_failed", exc_info=error)
     if isinstance(error, OperationalError | PoolTimeoutError):
         return ServiceUnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL is unavailable")

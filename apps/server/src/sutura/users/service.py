@@ -13,6 +13,13 @@ from sutura.users.schemas import CurrentUserResponse, UserProfileResponse, UserU
 from sutura.users.visibility import get_visible_user
 
 
+async def insert_user(db_session: AsyncSession, user: User) -> None:
+    """Insert a user who already has a display_name, and index that name for search."""
+    db_session.add(user)
+    await db_session.flush()
+    await index_name(db_session, SearchTargetType.USER, user.id, user.display_name)
+
+
 async def build_current_user_response(db_session: AsyncSession, user: User) -> CurrentUserResponse:
     await db_session.refresh(user, ["account"])
     return CurrentUserResponse.model_validate(user)
