@@ -11,6 +11,20 @@ import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
 import { createStaffAccount } from "../helpers/verification";
 
+async function createTicket() {
+  const member = await createAccount({ displayName: "Chikondi Banda" });
+  const ticket = await readData(
+    member.api.POST("/support-tickets", {
+      body: {
+        clientId: crypto.randomUUID(),
+        type: "help",
+        message: "How do I join a group?",
+      },
+    })
+  );
+  return { member, ticket };
+}
+
 test("acceptance 11: a submitted ticket is listed as open, and as answered after a staff reply", async ({
   openPhone,
   openWeb,
@@ -45,16 +59,7 @@ test("a member's reply reopens a ticket that staff closed", async ({
   openPhone,
   openWeb,
 }) => {
-  const member = await createAccount({ displayName: "Chikondi Banda" });
-  const ticket = await readData(
-    member.api.POST("/support-tickets", {
-      body: {
-        clientId: crypto.randomUUID(),
-        type: "help",
-        message: "How do I join a group?",
-      },
-    })
-  );
+  const { member, ticket } = await createTicket();
   const staffPage = await openWeb(
     await createStaffAccount(),
     `/staff/support?id=${ticket.id}`
@@ -70,4 +75,22 @@ test("a member's reply reopens a ticket that staff closed", async ({
   await getButton(phonePage, "Send").click();
 
   await expect(phonePage.getByText("Open", { exact: true })).toBeVisible();
+});
+
+test("leaving the support queue asks before it discards a reply", async ({
+  openWeb,
+}) => {
+  const { ticket } = await createTicket();
+  const page = await openWeb(
+    await createStaffAccount(),
+    `/staff/support?id=${ticket.id}`
+  );
+  await fillField(page, "Reply", "Open the group first.");
+
+  await page.getByRole("link", { name: "Members" }).click();
+  await getButton(page, "Keep editing").click();
+
+  await expect(page.getByRole("textbox", { name: "Reply" })).toHaveValue(
+    "Open the group first."
+  );
 });

@@ -2,7 +2,6 @@ import { TICKET_STATUS_TAGS, TICKET_TYPE_LABELS } from "@sutura/domain/support";
 import { formatAge } from "@sutura/domain/time";
 import { getRouteApi } from "@tanstack/react-router";
 import { LifeBuoy } from "lucide-react";
-import { useState } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
 import { buildOptions, Select } from "@/components/ui/input";
 import { PageHeader } from "@/components/ui/page-header";
@@ -19,7 +18,7 @@ import { useCurrentUser } from "@/lib/auth/current-user";
 import { useUpdateFilters } from "@/lib/search-params";
 import { TicketPanel } from "./ticket-panel";
 import { type StaffTicket, useTicketSummary } from "./ticket-queries";
-import type { ReplyDraft } from "./ticket-reply-form";
+import { useReplyDrafts } from "./use-reply-drafts";
 
 const route = getRouteApi("/_app/_shell/staff/support");
 
@@ -49,10 +48,7 @@ export function SupportPage() {
   const { id, status = "open", type } = route.useSearch();
   const updateFilters = useUpdateFilters();
   const summary = useTicketSummary();
-  // Held here, so that a reply survives a look at another ticket.
-  const [draftsByTicketId, setDraftsByTicketId] = useState<
-    Record<string, ReplyDraft | undefined>
-  >({});
+  const { draftsByTicketId, setDraft } = useReplyDrafts();
   const queue = useReviewQueue(
     api.useInfiniteQuery(
       "get",
@@ -110,9 +106,7 @@ export function SupportPage() {
         <TicketPanel
           draft={draftsByTicketId[ticketId]}
           listedTicket={queue.selectedItem}
-          onDraftChange={(draft) =>
-            setDraftsByTicketId((drafts) => ({ ...drafts, [ticketId]: draft }))
-          }
+          onDraftChange={(draft) => setDraft(ticketId, draft)}
           onStatusChange={queue.selectAdjacentItem}
           ticketId={ticketId}
         />
