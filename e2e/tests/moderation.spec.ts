@@ -68,6 +68,25 @@ test("a failed report keeps its note", async ({ openPhone }) => {
   );
 });
 
+test("an identifier in a report's note can be removed before sending", async ({
+  openPhone,
+}) => {
+  const { follower } = await createAuthorAndFollower();
+  const page = await openPhone(follower);
+  await getButton(page, "Report post").click();
+  await page.getByRole("button", { name: "Patient identifiers" }).click();
+  await fillField(
+    page,
+    "Note for the reviewer (optional)",
+    "The photo shows MRN 4471902"
+  );
+
+  await getButton(page, "Send report").click();
+  await getButton(page, "Remove it and send").click();
+
+  await expect(getVisibleText(page, "Report sent.")).toBeVisible();
+});
+
 test("blocking an author removes their posts from the feed", async ({
   openPhone,
 }) => {
