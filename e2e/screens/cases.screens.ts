@@ -144,7 +144,9 @@ test("case reviews on the web", async ({ openWeb }) => {
   await page.goto("/cases");
   await page.getByRole("link", { name: "Rotation flap" }).click();
   await getButton(page, "Ask for a review").click();
-  await page.getByRole("searchbox", { name: "Search people" }).fill("ma");
+  await page
+    .getByRole("searchbox", { name: "Search verified Providers" })
+    .fill("ma");
   await expect(page.getByRole("button", { name: "Mariam" })).toBeVisible();
   await captureScreen(page, "case-reviewer-picker");
 });

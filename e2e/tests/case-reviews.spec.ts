@@ -48,7 +48,7 @@ test("a reviewer on the phone loses the case when access is withdrawn on the web
   const web = await openWeb(owner, `/cases?caseId=${caseId}`);
   await getButton(web, "Ask for a review").click();
   await web
-    .getByRole("searchbox", { name: "Search people" })
+    .getByRole("searchbox", { name: "Search verified Providers" })
     .fill(reviewerName);
   await web.getByRole("button", { name: reviewerName }).click();
   await expect(getButton(web, "Withdraw access")).toBeVisible();

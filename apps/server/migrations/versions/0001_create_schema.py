@@ -956,7 +956,7 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=True),
-        sa.Column("text_ciphertext", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_text", sa.LargeBinary(), nullable=True),
         sa.Column("media", postgresql.JSONB(), server_default="[]", nullable=False),
         sa.Column("is_removed", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
@@ -1054,11 +1054,11 @@ def upgrade() -> None:
         sa.Column("kind", sa.Enum("message", "session_reminder", name="pushkind"), nullable=False),
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "next_attempt_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
         ),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["device_token_id"],
             ["device_tokens.id"],
@@ -1097,6 +1097,7 @@ def upgrade() -> None:
             server_default="pending",
             nullable=False,
         ),
+        sa.Column("is_self_added", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
@@ -1121,7 +1122,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "next_attempt_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["recipient_id"], ["users.id"], name=op.f("fk_session_mails_recipient_id"), ondelete="CASCADE"
         ),

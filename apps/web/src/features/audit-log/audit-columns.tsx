@@ -1,17 +1,8 @@
 import type { Schemas } from "@sutura/api/types";
-import { formatDateTime } from "@sutura/domain/time";
 import { Link } from "@tanstack/react-router";
 import { createTableColumnHelper } from "@/components/ui/data-table";
-import { useCurrentUser } from "@/lib/auth/current-user";
+import { Timestamp } from "@/components/ui/timestamp";
 import { AUDIT_ACTION_LABELS } from "./audit-actions";
-
-function EventTime({ time }: { time: string }) {
-  return (
-    <time dateTime={time} title={time}>
-      {formatDateTime(time, useCurrentUser().timezone)}
-    </time>
-  );
-}
 
 /** A record that has no name, or no longer exists, shows as its id. */
 function RecordLabel({ id, name }: { id: string | null; name: string | null }) {
@@ -22,15 +13,15 @@ function RecordLabel({ id, name }: { id: string | null; name: string | null }) {
   );
 }
 
-const helper = createTableColumnHelper<Schemas["AuditEventResponse"]>();
+const columnHelper = createTableColumnHelper<Schemas["AuditEventResponse"]>();
 
-export const AUDIT_COLUMNS = helper.columns([
-  helper.display({
+export const AUDIT_COLUMNS = columnHelper.columns([
+  columnHelper.display({
     header: "When",
-    cell: ({ row }) => <EventTime time={row.original.createdAt} />,
+    cell: ({ row }) => <Timestamp time={row.original.createdAt} />,
     meta: { className: "whitespace-nowrap text-muted-foreground" },
   }),
-  helper.display({
+  columnHelper.display({
     header: "Who",
     cell: ({ row: { original: event } }) =>
       event.actorId ? (
@@ -46,10 +37,10 @@ export const AUDIT_COLUMNS = helper.columns([
       ),
     meta: { className: "w-1/5 min-w-28 max-w-0 truncate" },
   }),
-  helper.accessor((event) => AUDIT_ACTION_LABELS[event.action], {
+  columnHelper.accessor((event) => AUDIT_ACTION_LABELS[event.action], {
     header: "Event",
   }),
-  helper.display({
+  columnHelper.display({
     header: "Record",
     cell: ({ row: { original: event } }) => (
       <RecordLabel id={event.targetId} name={event.targetName} />

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { Outlet, useRouter } from "@tanstack/react-router";
 import { useEffect } from "react";
-import { DialogHost } from "@/components/ui/confirm";
+import { DialogHost } from "@/components/ui/dialog-host";
 import { subscribeToSignOuts, useAuthStore } from "@/lib/auth/auth-session";
 import {
   CURRENT_USER_QUERY,

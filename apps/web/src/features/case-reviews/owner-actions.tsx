@@ -11,7 +11,7 @@ import { confirmAction } from "@/components/ui/confirm";
 import { UserRow } from "@/components/ui/user-name";
 import { api } from "@/lib/api/client";
 import { useCurrentUser } from "@/lib/auth/current-user";
-import { refetchReviews } from "./refetch-reviews";
+import { invalidateReviews } from "./invalidate-reviews";
 import { chooseReviewer } from "./reviewer-dialog";
 
 interface OwnerActionsProps {
@@ -22,10 +22,10 @@ export function OwnerActions({ caseLog: { id, review } }: OwnerActionsProps) {
   const { timezone } = useCurrentUser();
   const params = { path: { case_id: id } };
   const request = api.useMutation("put", "/cases/{case_id}/review", {
-    onSettled: refetchReviews,
+    onSettled: invalidateReviews,
   });
   const withdrawal = api.useMutation("delete", "/cases/{case_id}/review", {
-    onSettled: refetchReviews,
+    onSettled: invalidateReviews,
   });
 
   async function requestReview() {

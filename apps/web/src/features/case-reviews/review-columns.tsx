@@ -9,17 +9,17 @@ import { UserRow } from "@/components/ui/user-name";
 import { RoleTag } from "@/features/cases/case-tags";
 import { ReviewStatusTag } from "./review-status-tag";
 
-const helper = createTableColumnHelper<Schemas["AssignedCaseResponse"]>();
+const columnHelper = createTableColumnHelper<Schemas["AssignedCaseResponse"]>();
 
-export const REVIEW_COLUMNS = helper.columns([
-  helper.accessor("owner", {
+export const REVIEW_COLUMNS = columnHelper.columns([
+  columnHelper.accessor("owner", {
     header: "From",
     meta: { className: "max-w-64" },
     cell: ({ getValue }) => (
       <UserRow caption={getValue().headline} user={getValue()} />
     ),
   }),
-  helper.accessor("procedure", {
+  columnHelper.accessor("procedure", {
     header: "Procedure",
     cell: ({ row }) => (
       <Link
@@ -32,16 +32,16 @@ export const REVIEW_COLUMNS = helper.columns([
       </Link>
     ),
   }),
-  helper.accessor("date", {
+  columnHelper.accessor("date", {
     header: "Date",
     meta: { className: "whitespace-nowrap" },
     cell: ({ getValue }) => formatCalendarDate(getValue()),
   }),
-  helper.accessor("role", {
+  columnHelper.accessor("role", {
     header: "Role",
     cell: ({ getValue }) => <RoleTag role={getValue()} />,
   }),
-  helper.accessor("status", {
+  columnHelper.accessor("status", {
     header: "Status",
     cell: ({ getValue }) => <ReviewStatusTag status={getValue()} />,
   }),

@@ -11,7 +11,7 @@ import { Notice } from "@/components/ui/notice";
 import { Skeleton } from "@/components/ui/skeleton";
 import { UserRow } from "@/components/ui/user-name";
 import { api } from "@/lib/api/client";
-import { refetchReviews } from "./refetch-reviews";
+import { invalidateReviews } from "./invalidate-reviews";
 
 interface ReviewerActionsProps {
   caseLog: CaseLog;
@@ -24,7 +24,7 @@ export function ReviewerActions({
     params: { path: { user_id: ownerId } },
   });
   const decision = api.useMutation("put", "/cases/{case_id}/review/decision", {
-    onSettled: refetchReviews,
+    onSettled: invalidateReviews,
     meta: { hasInlineError: true },
   });
 

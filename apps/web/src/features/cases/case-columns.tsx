@@ -35,41 +35,41 @@ function ProcedureCell({ caseLog }: ProcedureCellProps) {
   );
 }
 
-const helper = createTableColumnHelper<CaseLog>();
+const columnHelper = createTableColumnHelper<CaseLog>();
 
 /** The id of a sortable column is the API's sort value. */
-export const CASE_COLUMNS = helper.columns([
-  helper.accessor("date", {
+export const CASE_COLUMNS = columnHelper.columns([
+  columnHelper.accessor("date", {
     header: "Date",
     cell: ({ getValue }) => formatCalendarDate(getValue()),
     enableSorting: true,
     sortDescFirst: true,
     meta: { className: "whitespace-nowrap lg:w-36" },
   }),
-  helper.accessor("procedure", {
+  columnHelper.accessor("procedure", {
     header: "Procedure",
     cell: ({ row }) => <ProcedureCell caseLog={row.original} />,
     enableSorting: true,
   }),
-  helper.accessor((caseLog) => caseLog.diagnosisCode ?? "–", {
+  columnHelper.accessor((caseLog) => caseLog.diagnosisCode ?? "–", {
     id: "diagnosis_code",
     header: "Diagnosis",
     enableSorting: true,
     meta: { className: "w-32 max-xl:hidden" },
   }),
-  helper.accessor("role", {
+  columnHelper.accessor("role", {
     header: "Role",
     cell: ({ getValue }) => <RoleTag role={getValue()} />,
     enableSorting: true,
     meta: { className: "xl:w-36" },
   }),
-  helper.accessor("outcome", {
+  columnHelper.accessor("outcome", {
     header: "Outcome",
     cell: ({ getValue }) => <OutcomeTag outcome={getValue()} />,
     enableSorting: true,
     meta: { className: "xl:w-44" },
   }),
-  helper.accessor(
+  columnHelper.accessor(
     ({ review }) => (review ? CASE_REVIEW_STATUS_LABELS[review.status] : "–"),
     {
       header: "Review",

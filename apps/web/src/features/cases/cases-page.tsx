@@ -1,8 +1,6 @@
 import {
-  CASE_OUTCOME_LABELS,
   CASE_REVIEW_STATUS_LABELS,
   CASE_ROLE_LABELS,
-  NOT_RECORDED_LABEL,
 } from "@sutura/domain/cases";
 import { formatCount } from "@sutura/domain/text";
 import { keepPreviousData } from "@tanstack/react-query";
@@ -22,6 +20,7 @@ import { resolveDateSelection } from "./date-range";
 import { DateRangePicker } from "./date-range-picker";
 import { ExportMenu } from "./export-menu";
 import { EmptyLogbook, NewCaseButton } from "./new-case-actions";
+import { OUTCOME_OPTIONS } from "./outcome-options";
 import { caseSortSchema } from "./search-schemas";
 import { useToday } from "./use-today";
 
@@ -49,10 +48,7 @@ function CaseFilters() {
         aria-label="Filter by outcome"
         emptyLabel="Any outcome"
         onChange={(outcome) => updateFilters({ outcome })}
-        options={buildOptions({
-          ...CASE_OUTCOME_LABELS,
-          not_recorded: NOT_RECORDED_LABEL,
-        })}
+        options={OUTCOME_OPTIONS}
         value={search.outcome}
       />
       <Select

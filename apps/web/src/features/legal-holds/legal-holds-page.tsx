@@ -1,25 +1,21 @@
 import type { Schemas } from "@sutura/api/types";
-import { formatDate } from "@sutura/domain/time";
 import { getRouteApi } from "@tanstack/react-router";
 import { Plus, Scale } from "lucide-react";
 import { Button } from "@/components/ui/button";
-import { confirmAction, presentDialog } from "@/components/ui/confirm";
+import { confirmAction } from "@/components/ui/confirm";
 import { createTableColumnHelper, DataTable } from "@/components/ui/data-table";
+import { presentDialog } from "@/components/ui/dialog-host";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PageHeader } from "@/components/ui/page-header";
 import { Tag } from "@/components/ui/tag";
+import { Timestamp } from "@/components/ui/timestamp";
 import { api } from "@/lib/api/client";
 import { invalidateRoutes } from "@/lib/api/query-client";
-import { useCurrentUser } from "@/lib/auth/current-user";
 import { LegalHoldDialog } from "./legal-hold-dialog";
 
 type LegalHold = Schemas["LegalHoldResponse"];
 
 const route = getRouteApi("/_app/_shell/staff/legal-holds");
-
-function HoldDate({ legalHold }: { legalHold: LegalHold }) {
-  return formatDate(legalHold.createdAt, useCurrentUser().timezone);
-}
 
 function ReleaseButton({ legalHold }: { legalHold: LegalHold }) {
   const release = api.useMutation(
@@ -56,24 +52,24 @@ function ReleaseButton({ legalHold }: { legalHold: LegalHold }) {
   );
 }
 
-const helper = createTableColumnHelper<LegalHold>();
+const columnHelper = createTableColumnHelper<LegalHold>();
 
-const COLUMNS = helper.columns([
-  helper.display({
+const COLUMNS = columnHelper.columns([
+  columnHelper.display({
     header: "Account",
     cell: ({ row }) => row.original.email ?? <Tag>Erased, cases kept</Tag>,
     meta: { className: "wrap-anywhere w-1/3" },
   }),
-  helper.accessor("reason", {
+  columnHelper.accessor("reason", {
     header: "Reason",
     meta: { className: "wrap-anywhere" },
   }),
-  helper.display({
+  columnHelper.display({
     header: "Set",
-    cell: ({ row }) => <HoldDate legalHold={row.original} />,
+    cell: ({ row }) => <Timestamp isDateOnly time={row.original.createdAt} />,
     meta: { className: "whitespace-nowrap text-muted-foreground" },
   }),
-  helper.display({
+  columnHelper.display({
     id: "actions",
     header: () => <span className="sr-only">Actions</span>,
     cell: ({ row }) => <ReleaseButton legalHold={row.original} />,

@@ -1,6 +1,5 @@
 import type { Schemas } from "@sutura/api/types";
 import { formatCount, formatNumber } from "@sutura/domain/text";
-import { formatDateTime } from "@sutura/domain/time";
 import { keepPreviousData } from "@tanstack/react-query";
 import { getRouteApi } from "@tanstack/react-router";
 import { Undo2 } from "lucide-react";
@@ -8,10 +7,10 @@ import { Button } from "@/components/ui/button";
 import { CardHeader } from "@/components/ui/card";
 import { confirmAction } from "@/components/ui/confirm";
 import { createTableColumnHelper, DataTable } from "@/components/ui/data-table";
+import { Timestamp } from "@/components/ui/timestamp";
 import { showToast } from "@/components/ui/toast";
 import { invalidateCases } from "@/features/cases/case-queries";
 import { api } from "@/lib/api/client";
-import { useCurrentUser } from "@/lib/auth/current-user";
 
 type LogbookImport = Schemas["LogbookImportResponse"];
 
@@ -60,24 +59,20 @@ function UndoButton({ id, fileName }: LogbookImport) {
   );
 }
 
-function ImportTime({ createdAt }: LogbookImport) {
-  return formatDateTime(createdAt, useCurrentUser().timezone);
-}
-
-const helper = createTableColumnHelper<LogbookImport>();
-const COLUMNS = helper.columns([
-  helper.accessor("fileName", {
+const columnHelper = createTableColumnHelper<LogbookImport>();
+const COLUMNS = columnHelper.columns([
+  columnHelper.accessor("fileName", {
     header: "File",
     meta: { className: "wrap-anywhere font-medium" },
   }),
-  helper.accessor("createdAt", {
+  columnHelper.accessor("createdAt", {
     header: "Imported",
-    cell: ({ row }) => <ImportTime {...row.original} />,
+    cell: ({ row }) => <Timestamp time={row.original.createdAt} />,
   }),
-  helper.accessor(({ caseCount }) => formatNumber(caseCount), {
+  columnHelper.accessor(({ caseCount }) => formatNumber(caseCount), {
     header: "Cases",
   }),
-  helper.display({
+  columnHelper.display({
     id: "actions",
     header: () => <span className="sr-only">Actions</span>,
     cell: ({ row }) => <UndoButton {...row.original} />,

@@ -1,18 +1,10 @@
-import {
-  CASE_OUTCOME_LABELS,
-  CASE_ROLE_LABELS,
-  NOT_RECORDED_LABEL,
-} from "@sutura/domain/cases";
+import { CASE_ROLE_LABELS } from "@sutura/domain/cases";
 import { formatCount } from "@sutura/domain/text";
 import { Card, CardHeader } from "@/components/ui/card";
 import { buildOptions } from "@/components/ui/input";
+import { OUTCOME_OPTIONS } from "@/features/cases/outcome-options";
 import type { PreviewSectionProps } from "./import-requests";
 import { MappingRow } from "./mapping-row";
-
-const OUTCOME_OPTIONS = buildOptions({
-  ...CASE_OUTCOME_LABELS,
-  not_recorded: NOT_RECORDED_LABEL,
-});
 
 export function RoleMapping({
   preview,

@@ -1,11 +1,10 @@
 import type { Schemas } from "@sutura/api/types";
-import { formatDate } from "@sutura/domain/time";
 import { Link } from "@tanstack/react-router";
 import { Button } from "@/components/ui/button";
 import { createTableColumnHelper } from "@/components/ui/data-table";
 import { Tag } from "@/components/ui/tag";
+import { Timestamp } from "@/components/ui/timestamp";
 import { UserRow } from "@/components/ui/user-name";
-import { useCurrentUser } from "@/lib/auth/current-user";
 import { SuspensionButton } from "./suspension-button";
 
 type Member = Schemas["MemberAccountResponse"];
@@ -31,14 +30,10 @@ function StatusTag({ member }: { member: Member }) {
   );
 }
 
-function JoinDate({ member }: { member: Member }) {
-  return formatDate(member.createdAt, useCurrentUser().timezone);
-}
+const columnHelper = createTableColumnHelper<Member>();
 
-const helper = createTableColumnHelper<Member>();
-
-export const MEMBER_COLUMNS = helper.columns([
-  helper.display({
+export const MEMBER_COLUMNS = columnHelper.columns([
+  columnHelper.display({
     header: "Member",
     cell: ({ row: { original: member } }) => (
       <UserRow
@@ -48,22 +43,22 @@ export const MEMBER_COLUMNS = helper.columns([
     ),
     meta: { className: "w-2/5 min-w-44 max-w-0" },
   }),
-  helper.accessor(getRoleLabel, {
+  columnHelper.accessor(getRoleLabel, {
     header: "Role",
     meta: { className: "max-lg:hidden" },
   }),
-  helper.display({
+  columnHelper.display({
     header: "Joined",
-    cell: ({ row }) => <JoinDate member={row.original} />,
+    cell: ({ row }) => <Timestamp isDateOnly time={row.original.createdAt} />,
     meta: {
       className: "whitespace-nowrap text-muted-foreground max-lg:hidden",
     },
   }),
-  helper.display({
+  columnHelper.display({
     header: "Status",
     cell: ({ row }) => <StatusTag member={row.original} />,
   }),
-  helper.display({
+  columnHelper.display({
     id: "actions",
     header: () => <span className="sr-only">Actions</span>,
     cell: ({ row: { original: member } }) => (

@@ -1,13 +1,15 @@
 import type { Schemas } from "@sutura/api/types";
 import { Button } from "@/components/ui/button";
-import { confirmAction, presentDialog } from "@/components/ui/confirm";
+import { confirmAction } from "@/components/ui/confirm";
 import { Dialog } from "@/components/ui/dialog";
+import { presentDialog } from "@/components/ui/dialog-host";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { RowsSkeleton } from "@/components/ui/skeleton";
 import { Tag } from "@/components/ui/tag";
+import { ProviderSearch } from "@/features/provider-search/provider-search";
+import { UserList } from "@/features/provider-search/user-list";
 import { api } from "@/lib/api/client";
 import { invalidateRoutes } from "@/lib/api/query-client";
-import { ProviderSearch, UserList } from "./provider-search";
 
 type Organization = Schemas["OrganizationResponse"];
 type User = Schemas["UserSummary"];

@@ -7,14 +7,15 @@ import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "@/components/ui/button";
-import { confirmAction, presentDialog } from "@/components/ui/confirm";
 import { Dialog, DialogFooter } from "@/components/ui/dialog";
+import { presentDialog } from "@/components/ui/dialog-host";
 import { SelectField, TextareaField, TextField } from "@/components/ui/field";
 import { buildOptions } from "@/components/ui/input";
 import { showToast } from "@/components/ui/toast";
 import { apiClient } from "@/lib/api/client";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import { showFormError } from "@/lib/forms/show-form-error";
+import { useDiscardGuard } from "@/lib/forms/use-discard-guard";
 import { LogoField } from "./logo-field";
 import { useLogo } from "./use-logo";
 
@@ -50,7 +51,10 @@ function OrganizationDialog({
     defaultValues: { name, type, description },
   });
   const logo = useLogo(logoUrl);
-  const hasChanges = form.formState.isDirty || logo.key !== undefined;
+  const requestClose = useDiscardGuard(
+    form.formState.isDirty || logo.key !== undefined,
+    onClose
+  );
   const save = useMutation({
     mutationFn: (body: Schemas["OrganizationCreateRequest"]) =>
       organization
@@ -68,24 +72,9 @@ function OrganizationDialog({
     meta: { hasInlineError: true },
   });
 
-  async function confirmClose() {
-    const canClose =
-      !hasChanges ||
-      (await confirmAction({
-        title: "Discard your changes?",
-        message: "What you’ve entered here hasn’t been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }));
-    if (canClose) {
-      onClose();
-    }
-  }
-
   return (
     <Dialog
-      onClose={confirmClose}
+      onClose={requestClose}
       title={organization ? "Edit organization" : "New organization"}
     >
       <form
@@ -115,7 +104,7 @@ function OrganizationDialog({
         />
         <LogoField logo={logo} />
         <DialogFooter>
-          <Button onClick={confirmClose} variant="secondary">
+          <Button onClick={requestClose} variant="secondary">
             Cancel
           </Button>
           <Button

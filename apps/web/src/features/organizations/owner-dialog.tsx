@@ -1,11 +1,12 @@
 import type { Schemas } from "@sutura/api/types";
 import { Button } from "@/components/ui/button";
-import { confirmAction, presentDialog } from "@/components/ui/confirm";
+import { confirmAction } from "@/components/ui/confirm";
 import { Dialog } from "@/components/ui/dialog";
+import { presentDialog } from "@/components/ui/dialog-host";
 import { showToast } from "@/components/ui/toast";
+import { ProviderSearch } from "@/features/provider-search/provider-search";
 import { api } from "@/lib/api/client";
 import { invalidateRoutes } from "@/lib/api/query-client";
-import { ProviderSearch } from "./provider-search";
 
 interface OwnerDialogProps {
   group: Schemas["GroupSummary"];

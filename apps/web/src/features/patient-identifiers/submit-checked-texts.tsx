@@ -9,8 +9,8 @@ import {
   type IdentifierWarningOptions,
 } from "@sutura/domain/submit-checked-texts";
 import { Button } from "@/components/ui/button";
-import { presentDialog } from "@/components/ui/confirm";
 import { Dialog, DialogFooter } from "@/components/ui/dialog";
+import { presentDialog } from "@/components/ui/dialog-host";
 
 interface MatchExcerptProps {
   match: IdentifierMatch;

@@ -14,7 +14,7 @@ export function useTicketSummary() {
   ).data;
 }
 
-export function refreshTickets() {
+export function invalidateTickets() {
   return invalidateRoutes(
     "/staff/support-tickets",
     "/staff/support-tickets/summary",

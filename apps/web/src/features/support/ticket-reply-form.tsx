@@ -15,7 +15,7 @@ import {
   useShortcut,
 } from "@/features/review-queue/use-shortcut";
 import { api, apiClient } from "@/lib/api/client";
-import { refreshTickets, type StaffTicket } from "./ticket-queries";
+import { invalidateTickets, type StaffTicket } from "./ticket-queries";
 
 const replySchema = buildTextSchema(
   FIELD_LIMITS.TicketReplyRequest.text,
@@ -60,7 +60,7 @@ export function TicketReplyForm({
       if (response) {
         onDraftChange(undefined);
         showToast(`Reply sent to ${ticket.user.displayName}.`);
-        await refreshTickets();
+        await invalidateTickets();
       }
     },
     onError: (error) => setErrorMessage(getErrorMessage(error)),
@@ -72,7 +72,7 @@ export function TicketReplyForm({
     {
       onSuccess() {
         showToast("Ticket closed.");
-        return refreshTickets();
+        return invalidateTickets();
       },
     }
   );

@@ -12,7 +12,10 @@ import {
   type Decision,
   RefusalDialog,
 } from "./decision-dialogs";
-import { refreshReviews, type VerificationReview } from "./review-queries";
+import {
+  invalidateVerifications,
+  type VerificationReview,
+} from "./review-queries";
 
 const OUTCOME_LABELS = {
   approve: "Approved",
@@ -52,7 +55,7 @@ export function DecisionBar({ review, onDecided }: DecisionBarProps) {
         setOpenAction(null);
       }
     },
-    onSettled: refreshReviews,
+    onSettled: invalidateVerifications,
   });
 
   useShortcut("a", () => setOpenAction("approve"), status === "pending");

@@ -5,7 +5,10 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { api } from "@/lib/api/client";
 import { useCurrentUser } from "@/lib/auth/current-user";
-import { refreshReviews, type VerificationReview } from "./review-queries";
+import {
+  invalidateVerifications,
+  type VerificationReview,
+} from "./review-queries";
 
 const MISMATCH_MESSAGES = {
   active:
@@ -24,7 +27,7 @@ function RegistryNotice({ review: { request, registryStatus } }: ReviewProps) {
     "post",
     "/staff/verification-requests/{request_id}/registry-check",
     {
-      onSuccess: refreshReviews,
+      onSuccess: invalidateVerifications,
     }
   );
 

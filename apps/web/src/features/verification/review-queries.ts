@@ -14,7 +14,7 @@ export function useVerificationSummary() {
   ).data;
 }
 
-export function refreshReviews() {
+export function invalidateVerifications() {
   return invalidateRoutes(
     "/staff/verification-requests",
     "/staff/verification-requests/summary",

@@ -21,14 +21,12 @@ export function IdleSignOut({ children }: PropsWithChildren) {
   );
 }
 
-/** Counts as activity in every tab while isEnabled, as a live call does. */
-export function usePreventIdleSignOut(isEnabled = true): void {
+/** Counts as activity in every tab while the component is mounted, as a live call does. */
+export function usePreventIdleSignOut(): void {
   const { activate } = useIdleTimerContext();
 
   useEffect(() => {
-    if (isEnabled) {
-      const interval = setInterval(() => activate(), millisecondsInMinute);
-      return () => clearInterval(interval);
-    }
-  }, [activate, isEnabled]);
+    const interval = setInterval(() => activate(), millisecondsInMinute);
+    return () => clearInterval(interval);
+  }, [activate]);
 }

@@ -1,7 +1,7 @@
 import type { CaseLog } from "@sutura/domain/cases";
 import { Button } from "@/components/ui/button";
-import { presentDialog } from "@/components/ui/confirm";
 import { Dialog, DialogFooter } from "@/components/ui/dialog";
+import { presentDialog } from "@/components/ui/dialog-host";
 import { CaseDetails } from "../case-details";
 
 /** Resolves with the version to keep, or undefined when the user returns to the editor. */

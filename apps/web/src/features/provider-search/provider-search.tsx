@@ -1,53 +1,17 @@
-import type { Schemas } from "@sutura/api/types";
 import { SHORT_QUERY_HINT, toSearchQuery } from "@sutura/domain/search";
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { SearchInput } from "@/components/ui/search-input";
 import { RowsSkeleton } from "@/components/ui/skeleton";
-import { UserRow } from "@/components/ui/user-name";
 import { api } from "@/lib/api/client";
+import { useCurrentUser } from "@/lib/auth/current-user";
+import { UserList, type UserListProps } from "./user-list";
 
-type User = Schemas["UserSummary"];
-
-interface UserListProps {
-  emptyMessage: string;
-  label: string;
-  renderAction: (user: User) => ReactNode;
-  users: User[];
-}
-
-export function UserList({
-  label,
-  users,
-  emptyMessage,
-  renderAction,
-}: UserListProps) {
-  if (users.length === 0) {
-    return (
-      <p className="py-2 text-caption text-muted-foreground" role="status">
-        {emptyMessage}
-      </p>
-    );
-  }
-  return (
-    <ul aria-label={label} className="divide-y">
-      {users.map((user) => (
-        <li
-          className="flex items-center justify-between gap-3 py-2"
-          key={user.id}
-        >
-          <UserRow caption={user.headline} user={user} />
-          {renderAction(user)}
-        </li>
-      ))}
-    </ul>
-  );
-}
-
-/** Finds verified Providers by name. */
+/** Finds verified Providers by name, other than the current user. */
 export function ProviderSearch({
   renderAction,
 }: Pick<UserListProps, "renderAction">) {
+  const currentUser = useCurrentUser();
   const [searchText, setSearchText] = useState<string>();
   const searchQuery = toSearchQuery(searchText ?? "");
   const usersQuery = api.useQuery(
@@ -79,7 +43,11 @@ export function ProviderSearch({
             }
             label="Search results"
             renderAction={renderAction}
-            users={usersQuery.data?.items ?? []}
+            users={
+              usersQuery.data?.items.filter(
+                ({ id }) => id !== currentUser.id
+              ) ?? []
+            }
           />
         )}
       </div>
