@@ -1,8 +1,9 @@
 """Converts an uploaded image to an upright sRGB JPEG without metadata, and a WebP thumbnail."""
 
-from contextlib import suppress
+from contextlib import nullcontext, suppress
 from dataclasses import dataclass
 from io import BytesIO
+from threading import Lock
 
 from PIL import Image, ImageCms, ImageOps
 from pillow_heif import register_heif_opener
@@ -20,6 +21,9 @@ register_heif_opener()
 # Pillow's own limit only warns at first; open_image enforces MAX_PIXEL_COUNT instead.
 Image.MAX_IMAGE_PIXELS = None
 
+# One image at MAX_PIXEL_COUNT takes over half of an API container's 1 GB while it is decoded.
+large_image_lock = Lock()
+
 
 @dataclass(frozen=True)
 class ProcessedImage:
@@ -36,8 +40,6 @@ def open_image(content: bytes) -> Image.Image:
             ErrorCode.IMAGE_RESOLUTION_TOO_HIGH,
             f"an image must have at most {MAX_PIXEL_COUNT} pixels, got {image.width} x {image.height}",
         )
-    image.draft(None, (MAX_SIDE_PX, MAX_SIDE_PX))
-    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 
@@ -54,6 +56,17 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
             )
             return transform.apply(image)
     return image.convert(output_mode)
+
+
+def decode_image(content: bytes) -> Image.Image:
+    """Return an upright sRGB image whose sides are at most MAX_SIDE_PX."""
+    image = open_image(content)
+    with large_image_lock if max(image.size) > MAX_SIDE_PX else nullcontext():
+        image.draft(None, (MAX_SIDE_PX, MAX_SIDE_PX))
+        ImageOps.exif_transpose(image, in_place=True)
+        image = convert_to_srgb(image)
+        image.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX))
+    return image
 
 
 def flatten_image(image: Image.Image) -> Image.Image:
@@ -81,12 +94,11 @@ def create_thumbnail(image: Image.Image) -> bytes:
 
 def process_image(content: bytes) -> ProcessedImage:
     try:
-        image = convert_to_srgb(open_image(content))
+        image = decode_image(content)
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
         raise InvalidInputError(
             ErrorCode.UNREADABLE_IMAGE, f"decoding the image failed with {type(error).__name__}"
         ) from error
-    image.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX))
     image = flatten_image(image)
     return ProcessedImage(
         jpeg=encode_image(image, "JPEG", quality=88),
