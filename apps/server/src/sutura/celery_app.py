@@ -1,4 +1,5 @@
 import asyncio
+import ssl
 
 import structlog
 from celery import Celery
@@ -58,4 +59,7 @@ def create_celery_app(settings: Settings, integrations: Integrations) -> Celery:
             for sweep_name, sweep in sweeps_by_name.items()
         },
     )
+    if settings.redis_url.startswith("rediss://"):
+        # By default, Celery accepts any certificate.
+        celery_app.conf.update(broker_use_ssl={"ssl_cert_reqs": ssl.CERT_REQUIRED})
     return celery_app
