@@ -35,11 +35,10 @@ def create_app(
         compresslevel=4,
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
     )
-    app.add_middleware(RequestLogMiddleware)
 
-    # The 413 of max_body_size bypasses add_middleware, so these two wrap the application.
+    # The 413 of max_body_size bypasses add_middleware, so these wrap the application.
     return CORSMiddleware(
-        SecurityHeadersMiddleware(app),
+        SecurityHeadersMiddleware(RequestLogMiddleware(app)),
         allow_origins=[settings.web_app_url, *settings.cors_origins],
         allow_methods=["GET", "POST", "PUT", "PATCH", "DELETE"],
         allow_headers=["Authorization", "Content-Type"],

@@ -53,3 +53,8 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(
             ServiceUnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL or Redis is unavailable")
         )
+
+    # Starlette then raises the exception again, and RequestLogMiddleware logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "unhandled exception"))

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.account.export_records import Record, decrypt_record, fetch_export_records
 from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
-from sutura.context import AppContext
+from sutura.context import AppContext, commit_transaction
 from sutura.database import Base
 from sutura.encryption import Cipher
 from sutura.media.files import read_media_content
@@ -62,8 +62,13 @@ async def stream_archive(
 async def export_account(context: AppContext, db_session: AsyncSession, user: User) -> AsyncIterator[bytes]:
     """Read the database now, and return the archive's chunks, which need no connection."""
     records_by_model = await fetch_export_records(db_session, user)
-    media_files = await db_session.scalars(
+    result = await db_session.scalars(
         select(MediaFile).where(MediaFile.uploader_id == user.id, MediaFile.purge_at.is_(None))
     )
+    media_files = result.all()
+    await commit_transaction(db_session)
+    if media_files:
+        # Once the response has started, an outage of the file store can only truncate it.
+        await read_media_content(context, media_files[0].key, MediaVariant.ORIGINAL)
     record_audit_event(db_session, AuditAction.DATA_EXPORTED, actor_id=user.id)
-    return stream_archive(context, records_by_model, media_files.all())
+    return stream_archive(context, records_by_model, media_files)

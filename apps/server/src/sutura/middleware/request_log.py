@@ -3,8 +3,6 @@ import time
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from sutura.error_handlers import build_error_response
-from sutura.errors import ApiError, ErrorCode
 from sutura.metrics import REQUEST_DURATION
 
 logger = structlog.get_logger()
@@ -13,7 +11,7 @@ logger = structlog.get_logger()
 class RequestLogMiddleware:
     """Logs and times each request by route name, since paths and query strings can hold users' text.
 
-    It also answers unhandled exceptions, which Uvicorn would otherwise log with their message.
+    It also catches unhandled exceptions, which Uvicorn would otherwise log with their message.
     """
 
     def __init__(self, app: ASGIApp) -> None:
@@ -37,9 +35,6 @@ class RequestLogMiddleware:
             await self.app(scope, receive, record_status)
         except Exception:
             logger.exception("request_failed")
-            if status_code is None:
-                response = build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "unhandled exception"))
-                await response(scope, receive, record_status)
 
         route_name = getattr(scope.get("route"), "name", "unmatched")
         duration_seconds = time.perf_counter() - start_time
