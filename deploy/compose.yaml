@@ -93,6 +93,7 @@ services:
     ports:
       - ${APP_IP_ADDRESS:?}:80:80
       - ${APP_IP_ADDRESS:?}:443:443
+      - ${APP_IP_ADDRESS:?}:443:443/udp
     volumes:
       - caddy:/data
     networks:
