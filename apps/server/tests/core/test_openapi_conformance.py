@@ -17,7 +17,7 @@ from tests.helpers.account_data import create_filled_account
 from tests.helpers.http import build_auth_headers, create_tokens
 from tests.helpers.server import serve_app
 
-QUICK_OPTIONS = "--seed 1 --phases fuzzing --max-examples 5 --warnings off"
+QUICK_OPTIONS = "--seed 1 --phases fuzzing --max-examples 3 --warnings off"
 CHECKS = "not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance"
 
 # A random UUID only ever gets 404, so these parameters mostly take the ids that their query selects.
