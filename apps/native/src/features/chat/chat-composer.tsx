@@ -26,9 +26,13 @@ interface ChatComposerProps extends ConversationProps {
 export function ChatComposer({ conversation, onSent }: ChatComposerProps) {
   const paddingBottom = useBottomClearance();
   const promptForPush = usePushPermissionPrompt();
-  const { draft, setText, addAttachments, removeAttachment } = useDraft(
-    getChatDraftKey(conversation.id)
-  );
+  const {
+    draft,
+    setText,
+    addAttachments,
+    removeAttachment,
+    replaceAttachment,
+  } = useDraft(getChatDraftKey(conversation.id));
   const { chooseAttachments, isPreparing } = useAttachmentPicker();
   const hasAttachments = draft.attachments.length > 0;
   const maxImageCount = MAX_ATTACHMENT_COUNT - draft.attachments.length;
@@ -71,13 +75,14 @@ export function ChatComposer({ conversation, onSent }: ChatComposerProps) {
     <>
       {hasAttachments ? (
         <ScrollView
-          className="max-h-44 grow-0"
+          className="max-h-52 grow-0"
           contentContainerClassName="px-4 py-2"
           keyboardShouldPersistTaps="handled"
         >
           <AttachmentList
             attachments={draft.attachments}
             onRemove={removeAttachment}
+            onReplace={replaceAttachment}
             progressByPath={{}}
           />
         </ScrollView>

@@ -10,7 +10,7 @@ interface AttachmentListProps {
   attachments: Attachment[];
   onRemove: (attachment: Attachment) => void;
   /** Called with a photo and its redacted copy. Like onRemove, it deletes the file of attachment. */
-  onReplace?: (attachment: Attachment, replacement: Attachment) => void;
+  onReplace: (attachment: Attachment, replacement: Attachment) => void;
   progressByPath: Record<string, number>;
 }
 
@@ -56,7 +56,7 @@ export function AttachmentList({
                 {removeButton}
               </View>
             )}
-            {attachment.kind === "image" && !isUploading && onReplace ? (
+            {attachment.kind === "image" && !isUploading ? (
               <RedactButton
                 attachment={attachment}
                 name={name}
