@@ -13,7 +13,12 @@ export const REDACTION_SCREENS = {
 export const MEDIA_SCREENS = {
   ImageViewer: {
     screen: ImageViewerScreen,
-    options: { animation: "fade", orientation: "all" } as const,
+    // On iOS 26, a swipe anywhere would go back instead of panning.
+    options: {
+      animation: "fade",
+      orientation: "all",
+      fullScreenGestureEnabled: false,
+    } as const,
   },
   ...REDACTION_SCREENS,
 };
