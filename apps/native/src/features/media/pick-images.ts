@@ -1,5 +1,5 @@
 import { ApiError } from "@sutura/api/api-error";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { SaveFormat } from "expo-image-manipulator";
 import {
   type ImagePickerAsset,
   launchCameraAsync,
@@ -7,8 +7,8 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import type { PickedFile } from "./attachment";
+import { convertImage } from "./convert-image";
 import { explainDeniedPermission } from "./explain-denied-permission";
-import { saveImage } from "./save-image";
 
 const MAX_PHOTO_SIDE_PX = 2048;
 const MAX_AVATAR_SIDE_PX = 384;
@@ -20,27 +20,22 @@ export interface ImagePickOptions {
   maxImageCount?: number;
 }
 
-async function compressImage(
+function compressImage(
   asset: ImagePickerAsset,
   maxSidePx: number
 ): Promise<PickedFile> {
-  const context = ImageManipulator.manipulate(asset.uri);
-  // The rendered image is upright, whereas a picker can report the size before rotation.
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > maxSidePx) {
-    image = await context
-      .resize(
-        image.width > image.height
-          ? { width: maxSidePx }
-          : { height: maxSidePx }
-      )
-      .renderAsync();
-  }
   // JPEG would turn transparent pixels black. WebP keeps them, and the server makes them white.
   const format = TRANSPARENT_MIME_TYPES.includes(asset.mimeType ?? "")
     ? SaveFormat.WEBP
     : SaveFormat.JPEG;
-  return saveImage(image, format);
+  // The decoded image is upright, whereas a picker can report the size before rotation.
+  return convertImage(asset.uri, format, (context, { width, height }) => {
+    if (Math.max(width, height) > maxSidePx) {
+      context.resize(
+        width > height ? { width: maxSidePx } : { height: maxSidePx }
+      );
+    }
+  });
 }
 
 /** The system's gallery picker needs no permission. A camera photo is not written to the gallery. */

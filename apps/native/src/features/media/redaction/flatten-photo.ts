@@ -1,8 +1,8 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { SaveFormat } from "expo-image-manipulator";
 import type { View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import type { PickedFile } from "../attachment";
-import { saveImage } from "../save-image";
+import { convertImage } from "../convert-image";
 import type { Size } from "./box-geometry";
 
 // A layout size in fractional points is rounded, by less than one point.
@@ -21,23 +21,20 @@ export async function flattenPhoto(
     // On iOS, the default method returns a blank image for a large view and reports success.
     useRenderInContext: true,
   });
-  const context = ImageManipulator.manipulate(dataUri);
-  const capture = await context.renderAsync();
-  if (
-    Math.abs(capture.width - width) > MAX_ROUNDING_ERROR_PX ||
-    Math.abs(capture.height - height) > MAX_ROUNDING_ERROR_PX
-  ) {
-    throw new Error(
-      `the capture must be ${width}x${height} px, got ${capture.width}x${capture.height}`
-    );
-  }
-  const image = await context
-    .crop({
+  return convertImage(dataUri, SaveFormat.JPEG, (context, capture) => {
+    if (
+      Math.abs(capture.width - width) > MAX_ROUNDING_ERROR_PX ||
+      Math.abs(capture.height - height) > MAX_ROUNDING_ERROR_PX
+    ) {
+      throw new Error(
+        `the capture must be ${width}x${height} px, got ${capture.width}x${capture.height}`
+      );
+    }
+    context.crop({
       originX: 0,
       originY: 0,
       width: Math.min(width, capture.width),
       height: Math.min(height, capture.height),
-    })
-    .renderAsync();
-  return saveImage(image, SaveFormat.JPEG);
+    });
+  });
 }

@@ -13,14 +13,20 @@ jest.mock("react-native-view-shot", () => ({
   captureRef: jest.fn(async () => ({ width: 2049, height: 1536 })),
 }));
 jest.mock("expo-image-manipulator", () => {
-  const manipulate = ({ width, height }) => ({
-    crop: manipulate,
-    renderAsync: async () => ({
-      width,
-      height,
-      saveAsync: async () => ({ uri: "file:///cache/a.jpeg", width, height }),
-    }),
-  });
+  function manipulate(initialSize) {
+    let size = initialSize;
+    return {
+      crop({ width, height }) {
+        size = { width, height };
+      },
+      release: jest.fn(),
+      renderAsync: async () => ({
+        ...size,
+        release: jest.fn(),
+        saveAsync: async () => ({ ...size, uri: "file:///cache/a.jpeg" }),
+      }),
+    };
+  }
   return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg" } };
 });
 
