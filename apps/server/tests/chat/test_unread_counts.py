@@ -1,6 +1,12 @@
+from datetime import timedelta
+from uuid import uuid4
+
 import pytest
 
+from sutura.chat.models import Message
+from sutura.chat.queries import MAX_UNREAD_COUNT
 from sutura.clock import get_current_time
+from sutura.context import open_transaction
 from sutura.users.models import User
 from tests.helpers.chat import delete_message, get_conversation, send_message
 from tests.helpers.http import build_auth_headers
@@ -29,6 +35,16 @@ async def mark_read(client, viewer, conversation, last_read_at):
 async def test_only_incoming_messages_are_unread(client, sender, recipient, direct_chat, messages):
     assert await get_unread_counts(client, recipient, direct_chat) == (2, 2)
     assert await get_unread_counts(client, sender, direct_chat) == (0, 0)
+
+
+async def test_unread_count_stops_at_the_maximum(client, context, sender, recipient, direct_chat):
+    async with open_transaction(context) as db_session:
+        for index in range(MAX_UNREAD_COUNT + 1):
+            sent_at = get_current_time() + timedelta(seconds=index + 1)
+            ids = {"client_id": uuid4(), "conversation_id": direct_chat["id"], "sender_id": sender.id}
+            db_session.add(Message(**ids, sent_at=sent_at, updated_at=sent_at))
+
+    assert await get_unread_counts(client, recipient, direct_chat) == (MAX_UNREAD_COUNT, MAX_UNREAD_COUNT)
 
 
 async def test_deleted_message_is_not_unread(client, sender, recipient, direct_chat, messages):

@@ -24,17 +24,22 @@ LAST_ACTIVITY_AT = func.greatest(
     Conversation.last_message_at, ConversationMember.joined_at, type_=DateTime(timezone=True)
 )
 
-UNREAD_COUNT = (
-    select(func.count())
+# The limit bounds the work per conversation. A badge shows "99+" long before it.
+MAX_UNREAD_COUNT = 1000
+UNREAD_MESSAGES = (
+    select(Message.sent_at)
     .where(
         Message.conversation_id == ConversationMember.conversation_id,
         Message.sent_at > ConversationMember.last_read_at,
         Message.sender_id != ConversationMember.user_id,
         ~Message.is_removed,
     )
+    .order_by(Message.sent_at)
+    .limit(MAX_UNREAD_COUNT)
     .correlate(ConversationMember)
-    .scalar_subquery()
+    .subquery()
 )
+UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGES).scalar_subquery()
 
 # Selects the arguments of build_conversation_response.
 SELECT_CONVERSATION_ROWS = (

@@ -95,7 +95,7 @@ async def store_optimistically(
                 connection, context.cipher, sender, event, message_id=uuid4(), media=[]
             )
     except DBAPIError as error:
-        # This pool does not ping, so its connections can predate a database restart.
+        # The pool cannot detect a connection that was dropped without being closed.
         if error.connection_invalidated:
             return None
         raise
