@@ -27,6 +27,10 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from sutura.clock import get_current_time
 from sutura.config import DatabaseSettings
 
+# Compiling a statement or forking workers for it takes longer than running it. The default random_page_cost
+# assumes rotating disks, and makes the planner scan a whole table instead of reading a few hundred rows.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
+
 UuidPrimaryKey = Annotated[
     UUID, mapped_column(primary_key=True, default=uuid4, server_default=func.gen_random_uuid())
 ]
@@ -83,7 +87,7 @@ def create_database_engine(
     )
     engine = create_async_engine(
         build_driver_url(settings.database_url),
-        connect_args={"options": "-c timezone=UTC -c jit=off", "connect_timeout": 5},
+        connect_args={"options": CONNECTION_OPTIONS, "connect_timeout": 5},
         hide_parameters=True,
         **(pool_options | overrides),
     )

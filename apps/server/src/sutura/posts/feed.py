@@ -8,10 +8,11 @@ from sutura.groups.visibility import select_joined_group_ids
 from sutura.organizations.visibility import select_joined_organization_ids
 from sutura.pagination import Page, PageRequest, build_page, decode_cursor
 from sutura.posts.models import Post
-from sutura.posts.queries import POST_SORT_COLUMNS, SELECT_POST_ROWS, VIEWER_ID, build_post_response
+from sutura.posts.queries import POST_SORT_COLUMNS, SELECT_POST_ROWS, build_post_response
 from sutura.posts.schemas import PostResponse
 from sutura.posts.visibility import build_visibility_within_target
 from sutura.users.models import Follow
+from sutura.users.visibility import VIEWER_ID
 
 FIRST_PAGE_SORT_VALUES = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 ROW_LIMIT = bindparam("row_limit", type_=Integer())

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, bindparam, case, exists, func, select
+from sqlalchemy import and_, bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.errors import NotFoundError
@@ -17,9 +17,8 @@ from sutura.posts.schemas import PostResponse
 from sutura.posts.visibility import build_post_visibility
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
-from sutura.users.visibility import build_user_visibility
+from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 POST_SORT_COLUMNS = (Post.created_at, Post.id)
 IS_NEWS = Post.target_type == PostTargetType.ORGANIZATION
 
