@@ -17,5 +17,7 @@ COPY --from=build /app /app
 COPY alembic.ini ./
 COPY migrations migrations
 ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1
+# Returns the buffers of password hashing and image decoding to the system.
+ENV GLIBC_TUNABLES=glibc.malloc.mmap_threshold=1048576:glibc.malloc.trim_threshold=1048576
 USER sutura
 CMD ["python", "-m", "sutura.main"]
