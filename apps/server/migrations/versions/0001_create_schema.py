@@ -563,8 +563,7 @@ def upgrade() -> None:
         "posts",
         ["target_id", "created_at", "id"],
         unique=False,
-        postgresql_include=["author_id", "target_type", "is_clinical"],
-        postgresql_where=sa.text("NOT hidden"),
+        postgresql_include=["author_id", "target_type", "is_clinical", "hidden"],
     )
     op.create_table(
         "reports",

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sutura.database import Base, CreationTime, UuidPrimaryKey
@@ -27,8 +27,7 @@ class Post(Base):
             "target_id",
             "created_at",
             "id",
-            postgresql_include=["author_id", "target_type", "is_clinical"],
-            postgresql_where=text("NOT hidden"),
+            postgresql_include=["author_id", "target_type", "is_clinical", "hidden"],
         ),
     )
 
