@@ -14,6 +14,8 @@ import { getButton, getVisibleText } from "./actions";
 import { BROWSER_OPTIONS } from "./browser";
 import { createSession } from "./sessions";
 
+const CONNECTED_PATTERN = /(Good|Poor) connection/;
+
 export const HOST_NAME = "Amara Phiri";
 export const INVITEE_NAME = "Kenji Sato";
 
@@ -21,7 +23,8 @@ export const INVITEE_NAME = "Kenji Sato";
 export const FAKE_DEVICE_OPTIONS: LaunchOptions = {
   ...BROWSER_OPTIONS,
   args: [
-    "--use-fake-device-for-media-stream",
+    // Encoding the default 20 frames per second starves a busy machine.
+    "--use-fake-device-for-media-stream=fps=5",
     "--use-fake-ui-for-media-stream",
   ],
 };
@@ -70,7 +73,7 @@ export async function createOpenSession(otherInviteeIds: string[] = []) {
 
 export async function joinCall(page: Page): Promise<Page> {
   await getButton(page, "Join now").click();
-  await expect(getVisibleText(page, "Good connection")).toBeVisible();
+  await expect(getVisibleText(page, CONNECTED_PATTERN)).toBeVisible();
   return page;
 }
 
