@@ -177,6 +177,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
     )
     op.create_index(
+        op.f("ix_users_country_display_name_id"),
+        "users",
+        ["country", "display_name", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_open_to_mentoring"),
+    )
+    op.create_index(
         op.f("ix_users_deletion_requested_at"),
         "users",
         ["deletion_requested_at"],

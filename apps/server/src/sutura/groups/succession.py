@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.audit.models import AuditAction
@@ -18,7 +18,10 @@ from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.appointments import IS_APPOINTABLE_USER, require_appointable_user
 from sutura.users.models import User
 
-IS_OWNERLESS = ~exists().where(User.id == Group.owner_id, IS_APPOINTABLE_USER)
+# A scalar subquery reads one user per group, whereas the planner answers NOT EXISTS by reading all users.
+IS_OWNERLESS = (
+    select(User.id).where(User.id == Group.owner_id, IS_APPOINTABLE_USER).scalar_subquery().is_(None)
+)
 
 
 async def lock_user_groups(db_session: AsyncSession, user_id: UUID) -> list[Group]:
