@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from sutura.chat.models import ConversationMember
 from sutura.clock import get_current_time
 from sutura.groups.models import Group
 from sutura.push.models import DeviceToken
@@ -72,6 +73,12 @@ async def test_request_passes_on_owned_groups(client, factory, filled_user, coll
     await request_deletion(client, filled_user)
 
     assert {group.owner_id for group in await factory.list_rows(Group)} == {colleague.id}
+
+
+async def test_request_leaves_group_chats(client, factory, filled_user, colleague):
+    await request_deletion(client, filled_user)
+
+    assert [member.user_id for member in await factory.list_rows(ConversationMember)] == [colleague.id]
 
 
 async def test_request_locks_groups_before_sessions(client, context, filled_user):

@@ -4,7 +4,7 @@ from sutura.audit.models import AuditEvent
 from sutura.clock import get_current_time
 from tests.helpers.factory import PASSWORD
 from tests.helpers.http import get_error
-from tests.helpers.mail import read_mailed_code
+from tests.helpers.mail import get_different_code, read_mailed_code
 
 EMAIL = "amara@example.com"
 CREDENTIALS = {"email": EMAIL, "password": PASSWORD}
@@ -59,3 +59,13 @@ async def test_staff_login_succeeds_with_the_mailed_code(client, factory, mailer
     )
 
     assert response.status_code == 200
+
+
+async def test_staff_login_with_a_wrong_code_is_refused(client, factory, mailer):
+    await factory.create_staff_user(email=EMAIL)
+    await client.post("/auth/login", json=CREDENTIALS)
+    wrong_code = get_different_code(await read_mailed_code(mailer, EMAIL))
+
+    response = await client.post("/auth/login", json={**CREDENTIALS, "code": wrong_code})
+
+    assert get_error(response) == (422, "invalid_code")

@@ -17,6 +17,7 @@ BODY = {"email": "amara@example.com", "password": PASSWORD, "acceptsTerms": True
         ("/auth/password-reset/confirm", 15),
         ("/auth/refresh", 60),
         ("/auth/logout", 60),
+        ("/account/deletion", 10),
     ],
 )
 async def test_first_request_past_the_limit_returns_429(client, factory, path, max_count):

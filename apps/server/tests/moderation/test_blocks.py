@@ -52,6 +52,27 @@ async def test_block_hides_each_profile_from_the_other(client, blocker, blocked)
     assert await get_profile_status(client, blocked, blocker) == 404
 
 
+@pytest.mark.parametrize("is_author_blocker", [True, False])
+async def test_block_hides_posts_in_a_shared_group(client, factory, blocker, blocked, is_author_blocker):
+    author, viewer = (blocker, blocked) if is_author_blocker else (blocked, blocker)
+    group = await factory.create_group(await factory.create_verified_provider(), [author, viewer])
+    await factory.create_post(author, group)
+
+    await send_block_request(client, blocker, blocked.id)
+
+    assert get_item_values(await client.get("/feed", headers=build_auth_headers(viewer)), "id") == []
+
+
+async def test_blocked_commenter_is_a_former_member(client, factory, blocker, blocked):
+    post = await factory.create_post(await factory.create_user())
+    await factory.create_comment(blocked, post)
+
+    await send_block_request(client, blocker, blocked.id)
+
+    response = await client.get(f"/posts/{post['id']}/comments", headers=build_auth_headers(blocker))
+    assert get_item_values(response, "author") == [None]
+
+
 async def test_unblock_restores_the_profile(client, blocker, blocked):
     await send_block_request(client, blocker, blocked.id)
 

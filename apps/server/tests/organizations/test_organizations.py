@@ -1,9 +1,10 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
 from sutura.users.models import User
-from tests.helpers.http import build_auth_headers, get_item_values
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.queries import record_queries
 
 
@@ -80,6 +81,21 @@ async def test_news_shows_the_organization_as_its_author(client, factory, admin,
 
     [post] = response.json()["items"]
     assert (post["author"], post["targetName"]) == (None, organization.name)
+
+
+async def test_verified_member_cannot_publish(client, factory):
+    member = await factory.create_verified_provider()
+    organization = await factory.create_organization(members=[member])
+    body = {
+        "clientId": str(uuid4()),
+        "text": "News",
+        "targetType": "organization",
+        "targetId": str(organization.id),
+    }
+
+    response = await client.post("/posts", json=body, headers=build_auth_headers(member))
+
+    assert get_error(response) == (403, "forbidden")
 
 
 async def test_admin_whose_verification_was_revoked_cannot_publish(client, factory, admin, organization):

@@ -10,6 +10,7 @@ from sutura.context import open_transaction
 from sutura.integrations.push import PushOutcome
 from sutura.push.models import DeviceToken, PendingPush
 from sutura.push.service import build_message_push_insert, record_reminder_pushes
+from sutura.users.models import User
 from tests.helpers.clock import advance_clock
 from tests.helpers.http import build_auth_headers, create_tokens, get_error
 from tests.helpers.push import deliver_pushes, register_device
@@ -118,6 +119,13 @@ async def test_block_stops_only_the_push_to_the_blocker(client, context, factory
     pushes = await deliver_pushes(context)
 
     assert [push.endpoint_id for push in pushes] == ["phone-token"]
+
+
+async def test_suspended_recipient_gets_no_push(context, factory, recipient):
+    await record_reminder_push(context, recipient)
+    await factory.update_row(User, recipient.id, suspended_at=get_current_time())
+
+    assert await deliver_pushes(context) == []
 
 
 async def test_failed_push_is_retried(context, sender, recipient):
