@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import (
     URL,
+    AdaptedConnection,
     ColumnElement,
     DateTime,
     Enum,
@@ -22,7 +23,6 @@ from sqlalchemy import (
 from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
-from sqlalchemy.pool import ConnectionPoolEntry
 
 from sutura.clock import get_current_time
 from sutura.config import DatabaseSettings
@@ -67,10 +67,10 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def reject_closed_connection(_connection: object, entry: ConnectionPoolEntry, _proxy: object) -> None:
+def reject_closed_connection(connection: AdaptedConnection, _entry: object, _proxy: object) -> None:
     """Detect a database restart without the round trip of pool_pre_ping. The pool then reconnects."""
     poller = poll()
-    poller.register(entry.driver_connection, POLLIN)
+    poller.register(connection.driver_connection, POLLIN)
     # An idle connection becomes readable only when PostgreSQL closes it.
     if poller.poll(0):
         raise InvalidatePoolError("PostgreSQL closed an idle connection")
