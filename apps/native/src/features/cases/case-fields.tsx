@@ -8,6 +8,7 @@ import {
   type CaseFormValues,
 } from "@sutura/domain/cases";
 import { useQuery } from "@tanstack/react-query";
+import { memo } from "react";
 import { type Control, useController } from "react-hook-form";
 import { DateField } from "@/components/ui/date-field";
 import { Field } from "@/components/ui/field";
@@ -32,7 +33,12 @@ interface CaseFieldsProps {
   today: string;
 }
 
-export function CaseFields({ control, hasAutoFocus, today }: CaseFieldsProps) {
+/** Memoized, because the editor renders again whenever a keystroke saves the draft. */
+export const CaseFields = memo(function CaseFields({
+  control,
+  hasAutoFocus,
+  today,
+}: CaseFieldsProps) {
   const { data: history } = useQuery(CASE_SUGGESTIONS_QUERY);
   const date = useController({ control, name: "date" });
   const { field: role } = useController({ control, name: "role" });
@@ -83,4 +89,4 @@ export function CaseFields({ control, hasAutoFocus, today }: CaseFieldsProps) {
       />
     </>
   );
-}
+});

@@ -15,12 +15,13 @@ import { Text } from "@/components/ui/text";
 import { ReviewsButton } from "@/features/case-reviews/reviews-button";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
-import { CaseCard, CaseCardSkeletons, CaseTags } from "./case-card";
+import { CaseCardSkeletons } from "./case-card";
 import { useQueuedCases } from "./case-outbox";
 import { CASE_SUMMARY_QUERY } from "./case-queries";
 import { CaseSummaryCard } from "./case-summary-card";
 import { DashboardNote } from "./dashboard-note";
 import { QueuedCaseCard } from "./queued-case-card";
+import { SavedCaseCard } from "./saved-case-card";
 import { useCaseListQuery } from "./use-case-list-query";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -78,14 +79,7 @@ export function CasesScreen() {
             title={formatCalendarDate(caseLog.date, "MMMM yyyy")}
           />
         ) : null}
-        <CaseCard
-          fields={caseLog}
-          onPress={() =>
-            navigation.navigate("CaseDetail", { caseId: caseLog.id })
-          }
-        >
-          <CaseTags outcome={caseLog.outcome} role={caseLog.role} />
-        </CaseCard>
+        <SavedCaseCard caseLog={caseLog} />
       </View>
     );
   }
