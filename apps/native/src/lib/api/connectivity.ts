@@ -1,6 +1,7 @@
 import {
   addEventListener as addNetworkListener,
   configure as configureNetInfo,
+  type NetInfoState,
 } from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
@@ -24,10 +25,17 @@ export async function probeServer(): Promise<void> {
   await Promise.allSettled([publicClient.GET("/health")]);
 }
 
+/** NetInfo also reports the initial state and changes of signal strength, which need no request. */
+function probeOnMismatch({ isConnected }: NetInfoState): void {
+  if (isConnected !== onlineManager.isOnline()) {
+    probeServer();
+  }
+}
+
 export function useConnectivityMonitor(): void {
   const isOnline = useIsOnline();
 
-  useEffect(() => addNetworkListener(probeServer), []);
+  useEffect(() => addNetworkListener(probeOnMismatch), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) =>
