@@ -6,15 +6,28 @@ import { ChatsScreen } from "@/features/chat/chats-screen";
 import { FeedScreen } from "@/features/feed/feed-screen";
 import { MenuDrawer } from "@/features/menu/menu-drawer";
 import { SearchScreen } from "@/features/search/search-screen";
+import { queryClient } from "@/lib/api/query-client";
 import { useIsVerifiedProvider } from "./conditions";
 import { MemberEffects } from "./member-effects";
 import { TabBar } from "./tab-bar";
+
+// A tab stays mounted, and no socket event announces a new post.
+function refetchStaleFeed(): void {
+  queryClient.refetchQueries(
+    { queryKey: ["get", "/feed"], stale: true },
+    { cancelRefetch: false }
+  );
+}
 
 const TabNavigator = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: {
-    Feed: { screen: FeedScreen, linking: "feed" },
+    Feed: {
+      screen: FeedScreen,
+      linking: "feed",
+      listeners: { tabPress: refetchStaleFeed },
+    },
     Search: { screen: SearchScreen, linking: "search" },
     Chats: { screen: ChatsScreen, linking: "chats" },
     Calendar: {
@@ -34,6 +47,9 @@ export const HomeNavigator = createDrawerNavigator({
     </>
   ),
   drawerContent: () => <MenuDrawer />,
+  screenListeners: ({ navigation }) => ({
+    blur: () => navigation.closeDrawer(),
+  }),
   screenOptions: {
     headerShown: false,
     drawerPosition: "right",

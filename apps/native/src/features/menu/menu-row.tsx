@@ -1,4 +1,3 @@
-import { DrawerActions, useNavigation } from "@react-navigation/native";
 import type { Tone } from "@sutura/theme/tones";
 import type { ReactNode } from "react";
 import type { IconName } from "@/components/ui/icon";
@@ -21,15 +20,11 @@ export function MenuRow({
   trailing,
   onPress,
 }: MenuRowProps) {
-  const navigation = useNavigation();
   return (
     <ListRow
       hasChevron={trailing === undefined}
       leading={<IconTile icon={icon} size={40} tone={tone} />}
-      onPress={() => {
-        navigation.dispatch(DrawerActions.closeDrawer());
-        onPress();
-      }}
+      onPress={onPress}
       title={label}
       trailing={trailing}
     />
