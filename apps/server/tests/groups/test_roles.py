@@ -76,6 +76,15 @@ async def test_manager_can_remove_a_post(client, factory, owner, manager, public
     assert response.status_code == 204
 
 
+async def test_revoked_manager_cannot_remove_a_post(client, factory, owner, manager, public_group):
+    post = await factory.create_post(owner, group=public_group)
+    await factory.update_row(User, manager.id, verification="rejected")
+
+    response = await client.delete(f"/posts/{post['id']}", headers=build_auth_headers(manager))
+
+    assert get_error(response) == (403, "forbidden")
+
+
 async def test_demoted_manager_cannot_manage(client, owner, manager, public_group):
     await send_group_request(client, owner, public_group, f"DELETE /managers/{manager.id}")
 

@@ -57,6 +57,15 @@ async def test_followers_are_listed_newest_first(client, factory, mentor):
     assert get_item_values(response, "displayName") == ["Second", "First"]
 
 
+async def test_followers_omit_a_user_who_blocked_the_viewer(client, factory, mentor):
+    viewer = await factory.create_user()
+    await factory.create_block(await factory.create_user(following=[mentor]), viewer)
+
+    response = await client.get(f"/users/{mentor.id}/followers", headers=build_auth_headers(viewer))
+
+    assert get_item_values(response, "id") == []
+
+
 async def test_following_lists_the_followed_users(client, factory, mentor):
     follower = await factory.create_user(following=[mentor])
 

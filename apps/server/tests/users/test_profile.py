@@ -64,6 +64,15 @@ async def test_photo_url_serves_the_photo_to_other_users(client, factory, user):
     assert response.headers["Content-Type"] == "image/jpeg"
 
 
+async def test_photo_is_not_served_to_a_blocked_user(client, factory, user):
+    key = await factory.upload_media(user)
+    (await update_profile(client, user, photoKey=key)).raise_for_status()
+    viewer = await factory.create_user()
+    await factory.create_block(user, viewer)
+
+    assert (await client.get(f"/media/{key}", headers=build_auth_headers(viewer))).status_code == 404
+
+
 async def test_removed_photo_is_no_longer_served(client, factory, user):
     key = await factory.upload_media(user)
     await update_profile(client, user, photoKey=key)
