@@ -57,7 +57,7 @@ const REVIEW_EVENT_LABELS: Record<CaseReview["status"], string> = {
 };
 
 export function hasActiveReviewer({ review }: CaseLog): boolean {
-  return Boolean(review?.hasAccess && review.reviewer);
+  return Boolean(review?.hasAccess && review.reviewer?.isVerified);
 }
 
 export function describeReview(review: CaseReview, timeZone: string): string {
