@@ -15,7 +15,7 @@ import { CallView } from "./call-view";
 import { LobbyLayout } from "./lobby-layout";
 import { PreJoinView } from "./pre-join-view";
 
-const routeApi = getRouteApi("/_app/sessions/$sessionId/live");
+const route = getRouteApi("/_app/sessions/$sessionId/live");
 
 /** The theme is set on the body, so that dialogs and toasts follow it. */
 function useDarkTheme(): void {
@@ -53,7 +53,7 @@ function CallFlow({ session, onStop }: CallFlowProps) {
 }
 
 export function LiveSessionPage() {
-  const { sessionId } = routeApi.useParams();
+  const { sessionId } = route.useParams();
   const sessionQuery = api.useQuery("get", "/sessions/{session_id}", {
     params: { path: { session_id: sessionId } },
   });

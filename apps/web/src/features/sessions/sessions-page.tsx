@@ -13,10 +13,10 @@ import { SessionRow } from "./session-row";
 // Each refetch also advances the time by which the Join buttons open.
 const REFETCH_INTERVAL_MS = 15_000;
 
-const routeApi = getRouteApi("/_app/_shell/sessions");
+const route = getRouteApi("/_app/_shell/sessions");
 
 function SessionList() {
-  const search = routeApi.useSearch();
+  const search = route.useSearch();
   const query = api.useQuery(
     "get",
     "/sessions/upcoming",
