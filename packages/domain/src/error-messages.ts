@@ -38,6 +38,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   user_not_verified: "Choose a verified Provider.",
   membership_required: "Join the group first.",
   owner_cannot_leave: "Transfer or delete the group before you leave.",
+  private_group_has_posts:
+    "Members have posted here in private, so this group stays private.",
   invalid_npi: "That NPI has a typing error. Check its 10 digits.",
   verification_already_submitted: "You’ve already sent a verification request.",
   already_decided: "A decision has already been made on this.",

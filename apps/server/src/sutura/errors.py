@@ -43,6 +43,7 @@ class ErrorCode(StrEnum):
     USER_NOT_VERIFIED = auto()
     MEMBERSHIP_REQUIRED = auto()
     OWNER_CANNOT_LEAVE = auto()
+    PRIVATE_GROUP_HAS_POSTS = auto()
     INVALID_NPI = auto()
     VERIFICATION_ALREADY_SUBMITTED = auto()
     ALREADY_DECIDED = auto()

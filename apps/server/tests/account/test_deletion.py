@@ -4,7 +4,7 @@ from sutura.chat.models import ConversationMember
 from sutura.clock import get_current_time
 from sutura.groups.models import Group
 from sutura.push.models import DeviceToken
-from sutura.surgical_sessions.models import SurgicalSession
+from sutura.surgical_sessions.models import SessionInvite, SurgicalSession
 from tests.helpers.deletion import request_deletion
 from tests.helpers.factory import PASSWORD
 from tests.helpers.http import build_auth_headers, get_error
@@ -67,6 +67,12 @@ async def test_request_cancels_hosted_sessions(client, factory, filled_user):
 
     [session] = await factory.list_rows(SurgicalSession, SurgicalSession.host_id == filled_user.id)
     assert session.status == "cancelled"
+
+
+async def test_request_declines_invitations(client, factory, filled_user):
+    await request_deletion(client, filled_user)
+
+    assert [invite.response for invite in await factory.list_rows(SessionInvite)] == ["declined"]
 
 
 async def test_request_passes_on_owned_groups(client, factory, filled_user, colleague):

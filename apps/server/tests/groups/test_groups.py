@@ -146,3 +146,13 @@ async def test_group_content_list_runs_3_queries(client, factory, owner, private
         response = await send_group_request(client, owner, private_group, f"GET /{list_name}")
 
     assert (len(response.json()["items"]), len(statements)) == (2, 3)
+
+
+async def test_private_group_with_posts_cannot_become_public(client, factory, owner, member, private_group):
+    await factory.create_post(member, group=private_group)
+
+    response = await client.patch(
+        f"/groups/{private_group.id}", json={"visibility": "public"}, headers=build_auth_headers(owner)
+    )
+
+    assert get_error(response) == (409, "private_group_has_posts")

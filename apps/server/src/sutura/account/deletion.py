@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.audit.models import AuditAction
@@ -15,6 +15,7 @@ from sutura.errors import ErrorCode, ForbiddenError
 from sutura.integrations.mail import Mail
 from sutura.live_sessions.rooms import queue_room_access_check
 from sutura.search.index import remove_indexed_name
+from sutura.surgical_sessions.models import InviteResponse, SessionInvite
 from sutura.surgical_sessions.service import cancel_hosted_sessions
 from sutura.users.memberships import remove_memberships
 from sutura.users.models import User
@@ -56,6 +57,9 @@ async def request_deletion(db_session: AsyncSession, user: User) -> None:
     # Groups are locked before sessions, in the same order as when a group is deleted or left.
     await remove_memberships(db_session, user.id)
     await cancel_hosted_sessions(db_session, user.id)
+    await db_session.execute(
+        update(SessionInvite).where(SessionInvite.user_id == user.id).values(response=InviteResponse.DECLINED)
+    )
     await queue_room_access_check(db_session, [user.id])
     await leave_group_chats(db_session, user)
     record_audit_event(db_session, AuditAction.DELETION_REQUESTED, actor_id=user.id)

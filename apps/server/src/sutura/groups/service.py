@@ -3,8 +3,10 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sutura.database import has_row
+from sutura.errors import ConflictError, ErrorCode
 from sutura.groups.memberships import approve_unrestricted_requests
-from sutura.groups.models import Group, GroupMembership, GroupRole, MembershipStatus
+from sutura.groups.models import Group, GroupMembership, GroupRole, GroupVisibility, MembershipStatus
 from sutura.groups.schemas import GroupCreateRequest, GroupUpdateRequest
 from sutura.notifications.models import Notification
 from sutura.posts.models import Post
@@ -32,6 +34,17 @@ async def create_group(db_session: AsyncSession, request: GroupCreateRequest, *,
     return group
 
 
+async def require_no_private_posts(db_session: AsyncSession, group: Group) -> None:
+    """What members wrote for a private group is never opened to everyone."""
+    if group.visibility == GroupVisibility.PRIVATE and await has_row(
+        db_session, Post.target_id == group.id, ~Post.hidden
+    ):
+        raise ConflictError(
+            ErrorCode.PRIVATE_GROUP_HAS_POSTS,
+            f"visibility must stay private while group {group.id} has posts",
+        )
+
+
 async def update_group(
     db_session: AsyncSession, group: Group, request: GroupUpdateRequest, *, manager_id: UUID
 ) -> None:
@@ -41,6 +54,7 @@ async def update_group(
     if request.description is not None:
         group.description = request.description
     if request.visibility and request.visibility != group.visibility:
+        await require_no_private_posts(db_session, group)
         group.visibility = request.visibility
         await approve_unrestricted_requests(db_session, group, manager_id=manager_id)
 
