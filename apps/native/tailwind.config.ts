@@ -8,14 +8,14 @@ export default {
   darkMode: "class",
   theme: {
     colors: TAILWIND_COLORS,
-    // On a phone each weight is a family of its own.
-    fontFamily: {
-      sans: "Poppins_400Regular",
-      "sans-medium": "Poppins_500Medium",
-      serif: "PlayfairDisplay_500Medium",
-      "serif-italic": "PlayfairDisplay_500Medium_Italic",
-    },
     extend: {
+      // On a phone each weight is a family of its own. Outside extend, the native preset would override sans and serif.
+      fontFamily: {
+        sans: "Poppins_400Regular",
+        "sans-medium": "Poppins_500Medium",
+        serif: "PlayfairDisplay_500Medium",
+        "serif-italic": "PlayfairDisplay_500Medium_Italic",
+      },
       borderRadius: {
         header: "32px",
         sheet: "28px",
