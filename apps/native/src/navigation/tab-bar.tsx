@@ -38,7 +38,7 @@ function TabButton({
     <PressableScale
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       aria-selected={isSelected}
-      className="items-center justify-center gap-0.5"
+      className="h-14 items-center justify-center gap-0.5"
       containerClassName="min-w-11 shrink grow"
       onPress={() => {
         selectionAsync();

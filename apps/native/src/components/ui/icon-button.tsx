@@ -23,10 +23,10 @@ export function IconButton({
     <PressableScale
       aria-label={label}
       className={clsx(
-        "items-center justify-center rounded-full",
+        "h-11 items-center justify-center rounded-full",
         appearance.className
       )}
-      containerClassName="h-11 w-11"
+      containerClassName="w-11"
       disabled={isDisabled}
       onPress={() => onPress()}
     >

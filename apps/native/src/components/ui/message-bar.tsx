@@ -1,12 +1,15 @@
 import { countCharacters, formatCount } from "@sutura/domain/text";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { Field } from "./field";
 import { IconButton } from "./icon-button";
 import { formatCounter } from "./text-field";
 import { TextInput } from "./text-input";
+
+const LINE_HEIGHT = 24;
+const VERTICAL_PADDING = 24;
 
 interface MessageBarProps {
   characterLimit: number;
@@ -30,6 +33,8 @@ export function MessageBar({
 }: MessageBarProps) {
   const bottomClearance = useBottomClearance();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { fontScale } = useWindowDimensions();
+  const emptyHeight = LINE_HEIGHT * fontScale + VERTICAL_PADDING;
   const isTooLong = countCharacters(text.trim()) > characterLimit;
 
   return (
@@ -50,12 +55,13 @@ export function MessageBar({
           <View className="flex-1">
             <TextInput
               aria-label={label}
-              className={text ? "max-h-32" : "h-12"}
+              className="max-h-32"
               isInvalid={isTooLong}
               isRound
               multiline
               onChangeText={onChange}
               placeholder={label}
+              style={{ height: text ? undefined : emptyHeight }}
               value={text}
             />
           </View>

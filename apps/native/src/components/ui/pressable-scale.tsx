@@ -10,7 +10,7 @@ import Animated, {
 
 const PRESS_DURATION_MS = 90;
 
-export interface PressableScaleProps extends Omit<PressableProps, "children"> {
+interface PressableScaleProps extends Omit<PressableProps, "children"> {
   children: ReactNode;
   /** Classes that position the control in its parent, such as flex-1. className styles its surface. */
   containerClassName?: string;
@@ -31,7 +31,7 @@ export function PressableScale({
 
   return (
     <Pressable
-      className={containerClassName}
+      className={clsx("justify-center", containerClassName)}
       onPressIn={() =>
         pressProgress.set(withTiming(1, { duration: PRESS_DURATION_MS }))
       }
@@ -41,8 +41,9 @@ export function PressableScale({
       role="button"
       {...pressableProps}
     >
-      <Animated.View style={[{ flexGrow: 1 }, pressStyle]}>
-        <View className={clsx("grow", className)}>{children}</View>
+      {/* With flexGrow here, Yoga would expand a content-sized control to the height of the screen. */}
+      <Animated.View style={pressStyle}>
+        <View className={className}>{children}</View>
       </Animated.View>
     </Pressable>
   );

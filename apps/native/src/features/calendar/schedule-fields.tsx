@@ -3,7 +3,7 @@ import { formatTime, formatZone } from "@sutura/domain/time";
 import { isValid } from "date-fns";
 import { useEffect } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { DateField } from "@/components/ui/date-field";
 import { Field } from "@/components/ui/field";
 import { FormTextField } from "@/components/ui/text-field";
@@ -11,9 +11,14 @@ import { showToast } from "@/components/ui/toast";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { getTimeSpan, type ScheduleValues } from "./schedule-values";
 
+// Without a flex basis, Yoga measures a field as wide as its row, and the two would never share a line.
+const DATE_FIELD_BASIS = 192;
+const TIME_FIELD_BASIS = 112;
+
 /** The start and duration fields of the enclosing FormProvider. */
 export function ScheduleFields() {
   const { timezone } = useCurrentUser();
+  const { fontScale } = useWindowDimensions();
   const { control } = useFormContext<ScheduleValues>();
   // Errors about the start belong to time, so a new date validates that field again.
   const { field: dateField } = useController({
@@ -46,14 +51,20 @@ export function ScheduleFields() {
         hint={`Your time · ${formatZone(span.startAt, timezone)}`}
       >
         <View className="flex-row flex-wrap gap-3">
-          <View className="min-w-48 grow-[2]">
+          <View
+            className="max-w-full grow-[2]"
+            style={{ flexBasis: DATE_FIELD_BASIS * fontScale }}
+          >
             <DateField
               label="Date"
               onChange={dateField.onChange}
               value={dateField.value}
             />
           </View>
-          <View className="min-w-28 grow">
+          <View
+            className="max-w-full grow"
+            style={{ flexBasis: TIME_FIELD_BASIS * fontScale }}
+          >
             <DateField
               label="Start"
               mode="time"
