@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { Text } from "./text";
 
 interface FieldProps {
@@ -13,6 +14,8 @@ interface FieldProps {
 /** Surrounds a control with its label, and its hint or error. */
 export function Field({ label, children, error, hint, counter }: FieldProps) {
   const message = error ?? hint;
+  useAnnouncement(error);
+
   return (
     <View className="gap-1.5">
       {label ? <Text variant="label">{label}</Text> : null}

@@ -1,6 +1,7 @@
 import { getErrorMessage } from "@sutura/domain/error-messages";
 import { TONES, type Tone } from "@sutura/theme/tones";
 import { useIsOnline } from "@/lib/api/connectivity";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { ToneView } from "./tone-view";
@@ -29,12 +30,11 @@ export function Notice({ icon, message, tone = "primary" }: NoticeProps) {
 
 /** Shows a failed request in the user's words, and nothing when error is null. */
 export function ErrorNotice({ error }: { error: unknown }) {
-  return error ? (
-    <Notice
-      icon="alert-circle"
-      message={getErrorMessage(error)}
-      tone="destructive"
-    />
+  const message = error ? getErrorMessage(error) : undefined;
+  useAnnouncement(message);
+
+  return message ? (
+    <Notice icon="alert-circle" message={message} tone="destructive" />
   ) : null;
 }
 

@@ -11,8 +11,8 @@ import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { Screen } from "./screen";
 import { TopBar } from "./top-bar";
 
-// Room under the caret for the field's edge and its message.
-const FIELD_CLEARANCE = 48;
+// Room under the caret for the field's edge, and its message or a row of suggestions.
+const FIELD_CLEARANCE = 96;
 
 interface ScrollScreenProps {
   action?: ReactNode;

@@ -27,6 +27,7 @@ export function SelectField({
   return (
     <Field error={error} hint={hint} label={label}>
       <PressableScale
+        accessibilityHint={error ?? hint}
         aria-label={`${label}: ${valueLabel || placeholder}`}
         className={clsx(
           "min-h-[50px] flex-row items-center gap-2 rounded-field border bg-card px-4 py-2",

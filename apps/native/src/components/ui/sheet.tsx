@@ -10,6 +10,7 @@ import {
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { useBackButton } from "@/lib/hooks/use-back-button";
 import { FadeInView } from "./fade-in-view";
 import { IconButton } from "./icon-button";
@@ -66,6 +67,7 @@ function dismissAllSheets(): void {
 function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
   const insets = useSafeAreaInsets();
   useBackButton(dismiss);
+  useAnnouncement(title);
 
   return (
     <FadeInView style={StyleSheet.absoluteFill}>

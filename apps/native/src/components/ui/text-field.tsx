@@ -21,7 +21,7 @@ export function formatCounter(
   }
 }
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   /** Shows a counter. Unlike maxLength, it never cuts pasted text. */
   characterLimit?: number;
   error?: string;
@@ -44,6 +44,7 @@ export function TextField({
       label={label}
     >
       <TextInput
+        accessibilityHint={error ?? hint}
         aria-label={label}
         className={inputProps.multiline ? "min-h-32" : undefined}
         isInvalid={Boolean(error)}

@@ -62,6 +62,10 @@ export function TextInput({
         placeholderTextColor={palette["muted-foreground"]}
         selectionColor={palette.accent}
         style={[{ color: palette.foreground }, style]}
+        // By default the keyboard closes, and opens again when the next field takes focus.
+        submitBehavior={
+          inputProps.enterKeyHint === "next" ? "submit" : undefined
+        }
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         {...inputProps}
       />

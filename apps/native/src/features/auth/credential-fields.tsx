@@ -21,6 +21,8 @@ export function EmailField<Values extends FieldValues>(
       inputMode="email"
       label="Email"
       placeholder="name@hospital.org"
+      // iOS pairs a saved password only with a field of this type.
+      textContentType="username"
       {...props}
     />
   );

@@ -47,18 +47,17 @@ function SessionForm(options: SessionFormOptions) {
         <FormTextField
           characterLimit={SESSION_LIMITS.title.maxLength}
           control={form.control}
+          enterKeyHint="next"
           label="Title"
           name="title"
           onSubmitEditing={() => form.setFocus("procedure")}
-          returnKeyType="next"
-          submitBehavior="submit"
         />
         <FormTextField
           characterLimit={SESSION_LIMITS.procedure.maxLength}
           control={form.control}
+          enterKeyHint="done"
           label="Procedure"
           name="procedure"
-          returnKeyType="done"
         />
         <ScheduleFields />
         {session?.invites.length && (dirtyFields.date || dirtyFields.time) ? (
