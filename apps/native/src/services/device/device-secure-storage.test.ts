@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
 import { deviceSecureStorage } from "./device-secure-storage";
 
@@ -9,11 +10,22 @@ jest.mock("expo-secure-store", () => ({
 }));
 
 describe("deviceSecureStorage", () => {
+  it("ignores a keychain item from an earlier installation", async () => {
+    getItemAsync.mockResolvedValue("secret");
+    await deviceSecureStorage.setItem("token", "secret");
+
+    await AsyncStorage.clear();
+
+    expect(await deviceSecureStorage.getItem("token")).toBeNull();
+  });
+
   it.each([
     ["getItem", getItemAsync, ["token"]],
     ["setItem", setItemAsync, ["token", "secret"]],
     ["deleteItem", deleteItemAsync, ["token"]],
   ])("%s uses the keychain class that works on a locked phone", async (methodName, nativeFunction, parameters) => {
+    await deviceSecureStorage.setItem("token", "earlier");
+
     await deviceSecureStorage[methodName](...parameters);
 
     expect(nativeFunction).toHaveBeenCalledWith(...parameters, {
