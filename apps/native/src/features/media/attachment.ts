@@ -7,6 +7,7 @@ import { randomUUID } from "expo-crypto";
 import { authorize } from "@/lib/api/client";
 import { probeServer } from "@/lib/api/connectivity";
 import { API_ORIGIN } from "@/lib/env";
+import { sanitizeFileName } from "@/lib/sanitize-file-name";
 import type { FileService } from "@/services/file-service";
 
 const CREATED_STATUS = 201;
@@ -35,8 +36,7 @@ export async function keepAttachment(
   userId: string,
   { uri, ...description }: PickedFile
 ): Promise<Attachment> {
-  // These characters have a meaning in a file URI or in a multipart header.
-  const path = `${userId}/${randomUUID()}/${description.fileName.replace(/["#%/?\\[\]^`{|}<>]/g, "_")}`;
+  const path = `${userId}/${randomUUID()}/${sanitizeFileName(description.fileName)}`;
   try {
     const sizeBytes = await files.keepFile(uri, path);
     validateFileSize(description.kind, sizeBytes);

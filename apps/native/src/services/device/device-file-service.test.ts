@@ -57,6 +57,18 @@ describe("deviceFileService", () => {
     ).toBe("%PDF");
   });
 
+  it("replaces the brackets that Android refuses in a file URI", async () => {
+    await deviceFileService.openFile({
+      bytes: new Uint8Array([1]),
+      fileName: "Notes[1].pdf",
+      mime: "application/pdf",
+    });
+
+    expect(new File(Paths.cache, "downloads", "Notes_1_.pdf").exists).toBe(
+      true
+    );
+  });
+
   it("opens a file with the platform's viewer", async () => {
     await deviceFileService.openFile({
       bytes: new Uint8Array([1]),

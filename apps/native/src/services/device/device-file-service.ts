@@ -2,6 +2,7 @@ import { Directory, File, Paths, UploadType } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import { sanitizeFileName } from "@/lib/sanitize-file-name";
 import type { FileService } from "../file-service";
 
 const KEPT_DIRECTORY_NAME = "attachments";
@@ -15,6 +16,14 @@ const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function getKeptFile(path: string): File {
   return new File(Paths.document, KEPT_DIRECTORY_NAME, path);
+}
+
+function getDownloadFile(fileName: string): File {
+  return new File(
+    Paths.cache,
+    DOWNLOAD_DIRECTORY_NAME,
+    sanitizeFileName(fileName)
+  );
 }
 
 function deleteIfPresent(directory: Directory): void {
@@ -56,14 +65,14 @@ export const deviceFileService: FileService = {
   },
 
   async shareRemoteFile({ url, headers, fileName }) {
-    const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
+    const file = getDownloadFile(fileName);
     file.parentDirectory.create({ idempotent: true });
     await File.downloadFileAsync(url, file, { headers, idempotent: true });
     await shareAsync(file.uri);
   },
 
   async openFile({ bytes, fileName, mime }) {
-    const file = new File(Paths.cache, DOWNLOAD_DIRECTORY_NAME, fileName);
+    const file = getDownloadFile(fileName);
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     if (Platform.OS === "android") {
