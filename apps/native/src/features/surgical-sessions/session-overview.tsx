@@ -1,43 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { API_PATH_PREFIX } from "@sutura/api/client";
 import {
   formatTimeRange,
   SESSION_STATUS_TAGS,
 } from "@sutura/domain/surgical-sessions";
 import { formatZone } from "@sutura/domain/time";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
 import { Card, Divider } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
-import { useOpenFile } from "@/features/media/use-open-file";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { AddToCalendarButton } from "./add-to-calendar-button";
 import type { SurgicalSession } from "./session-queries";
-
-function AddToCalendarButton({ sessionId }: { sessionId: string }) {
-  const openFile = useOpenFile();
-  return (
-    <View className="-mb-1.5 pt-1.5">
-      <Divider />
-      <Button
-        icon="download"
-        isCompact
-        isLoading={openFile.isPending}
-        label="Add to phone calendar"
-        onPress={() =>
-          openFile.mutate({
-            url: `${API_PATH_PREFIX}/sessions/${sessionId}/calendar-file`,
-            fileName: "sutura-session.ics",
-            mime: "text/calendar",
-          })
-        }
-        variant="link"
-      />
-    </View>
-  );
-}
 
 interface SessionOverviewProps {
   isActive: boolean;
@@ -82,7 +57,12 @@ export function SessionOverview({
             title={groupName}
           />
         ) : null}
-        {isActive ? <AddToCalendarButton sessionId={session.id} /> : null}
+        {isActive ? (
+          <View className="-mb-1.5 pt-1.5">
+            <Divider />
+            <AddToCalendarButton session={session} />
+          </View>
+        ) : null}
       </Card>
     </>
   );
