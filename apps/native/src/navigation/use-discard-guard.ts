@@ -1,9 +1,9 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { CommonActions, type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { confirmAction } from "@/components/ui/dialog";
 
-/** Asks before a changed form is left. Call the returned function after a save, before navigating away. */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+/** Asks before a changed form is left. After a save, leaveScreen leaves without asking. */
+export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useNavigation();
   const isReleased = useRef(false);
 
@@ -23,7 +23,11 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
     }
   });
 
-  return function releaseGuard() {
-    isReleased.current = true;
-  };
+  function leaveScreen(action: NavigationAction = CommonActions.goBack()) {
+ isReleased.current = true;
+ // A slow save can finish after the user has left. The action would then remove the screen that they are on.
+ if (navigation.isFocused()) { navigation.dispatch(action); }
+}
+
+return { leaveScreen };
 }

@@ -1,7 +1,11 @@
+import { mockApi } from "@test/mock-api";
 import { createMockServices } from "@test/mock-services";
+import { buildUser } from "@test/records";
 import { renderScreen } from "@test/render-screen";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState, Text } from "react-native";
+import { startSession } from "@/lib/auth/auth-session";
+import { CurrentUserProvider } from "@/lib/auth/current-user-provider";
 import { AppLock } from "./app-lock";
 import { useAppLockStore } from "./app-lock-store";
 
@@ -46,6 +50,34 @@ describe("AppLock", () => {
     );
 
     expect(await screen.findByText("Case notes")).toBeOnTheScreen();
+  });
+
+  it("closes when the user signs out to use their password", async () => {
+    mockApi({ "GET /me": buildUser() });
+    const services = createMockServices({
+      biometrics: { authenticateOwner: async () => false },
+    });
+    await startSession(services.secureStorage, {
+      accessToken: "access",
+      refreshToken: "refresh",
+    });
+    useAppLockStore.setState({ isEnabled: true });
+    renderScreen(
+      () => (
+        <CurrentUserProvider>
+          <LockedContent />
+        </CurrentUserProvider>
+      ),
+      { services, currentUser: null }
+    );
+
+    await userEvent.press(
+      await screen.findByRole("button", { name: "Sign in with your password" })
+    );
+
+    await waitFor(() =>
+      expect(screen.queryByText("Sutura is locked")).not.toBeOnTheScreen()
+    );
   });
 
   it.each([

@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { View } from "react-native";
+import { BackHandler, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { DiscBackdrop } from "@/components/ui/step-screen";
 import { endSession } from "@/lib/auth/auth-session";
+import { useBackButton } from "@/lib/hooks/use-back-button";
 import { useServices } from "@/services/app-services";
 
 export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
@@ -19,6 +20,8 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   });
 
   useEffect(() => authenticateOwner(), [authenticateOwner]);
+  // Back would otherwise close the screens under the lock.
+  useBackButton(BackHandler.exitApp);
 
   return (
     <Screen backdrop={<DiscBackdrop />}>

@@ -41,21 +41,20 @@ export interface EventFormOptions {
 }
 
 export function useEventForm({ defaultValues, event }: EventFormOptions) {
-  const navigation = useNavigation();
+  
   const { timezone } = useCurrentUser();
   const form = useForm({
     resolver: zodResolver(buildEventSchema(timezone)),
     defaultValues,
   });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const [eventId] = useState(() => event?.id ?? randomUUID());
   const params = { path: { event_id: eventId } };
 
-  function leaveScreen(message: string) {
+  function finishChange(message: string) {
     invalidateRoutes("/calendar");
     showToast(message);
-    releaseGuard();
-    navigation.goBack();
+    leaveScreen();
   }
 
   const save = useMutation({
@@ -74,14 +73,14 @@ export function useEventForm({ defaultValues, event }: EventFormOptions) {
     onSuccess(savedEvent) {
       if (savedEvent) {
         cacheEvent(savedEvent);
-        leaveScreen("Event saved.");
+        finishChange("Event saved.");
       }
     },
     onError: (error) => showFormError(form, error),
     meta: { hasInlineError: true },
   });
   const deletion = api.useMutation("delete", "/calendar/events/{event_id}", {
-    onSuccess: () => leaveScreen("Event deleted."),
+    onSuccess: () => finishChange("Event deleted."),
   });
 
   async function confirmDeletion() {

@@ -12,16 +12,11 @@ import { GroupLoader } from "./group-loader";
 import { buildGroupRequest } from "./group-queries";
 
 export function CreateGroupScreen() {
-  const navigation = useNavigation();
+  
   return (
     <GroupForm
       defaultValues={{ name: "", description: "", visibility: "public" }}
-      onSaved={(group) =>
-        navigation.dispatch(
-          StackActions.replace("Group", { groupId: group.id })
-        )
-      }
-      saveGroup={(body) => readData(apiClient.POST("/groups", { body }))}
+      getExitAction={(group) => StackActions.replace("Group", { groupId: group.id })} saveGroup={(body) => readData(apiClient.POST("/groups", { body }))}
       submitLabel="Create"
       title="Create group"
     />
@@ -31,7 +26,7 @@ export function CreateGroupScreen() {
 export function EditGroupScreen({
   route,
 }: StaticScreenProps<{ groupId: string }>) {
-  const navigation = useNavigation();
+  
   return (
     <GroupLoader groupId={route.params.groupId} title="Edit group">
       {({ id, name, description, visibility, canManage }) =>
@@ -39,7 +34,7 @@ export function EditGroupScreen({
           <GroupForm
             defaultValues={{ name, description, visibility }}
             key={id}
-            onSaved={() => navigation.goBack()}
+            
             saveGroup={(body) =>
               readData(
                 apiClient.PATCH("/groups/{group_id}", {

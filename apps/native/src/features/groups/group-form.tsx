@@ -1,3 +1,4 @@
+import type { NavigationAction } from "@react-navigation/native";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import { buildTextSchema } from "@sutura/domain/text";
@@ -30,7 +31,8 @@ type GroupValues = z.infer<typeof groupSchema>;
 
 interface GroupFormProps {
   defaultValues: GroupValues;
-  onSaved: (group: Group) => void;
+  /** Where a save leads. The default is back. */
+getExitAction?: (group: Group) => NavigationAction;
   saveGroup: (values: GroupValues) => Promise<Group>;
   submitLabel: string;
   title: string;
@@ -52,11 +54,10 @@ export function GroupForm({
   submitLabel,
   defaultValues,
   saveGroup,
-  onSaved,
-}: GroupFormProps) {
+  getExitAction, }: GroupFormProps) {
   const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(groupSchema), defaultValues });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const save = useMutation({
     mutationFn: saveGroup,
     onSuccess: cacheSavedGroup,
@@ -71,10 +72,7 @@ export function GroupForm({
       return;
     }
     save.mutate(values, {
-      onSuccess(group) {
-        releaseGuard();
-        onSaved(group);
-      },
+      onSuccess: (group) => leaveScreen(getExitAction?.(group)),
     });
   }
 

@@ -28,13 +28,13 @@ import { usePostQuery } from "./use-post-query";
 const editSchema = z.object({ text: postTextSchema });
 
 function EditPostForm({ post }: { post: Post }) {
-  const navigation = useNavigation();
+  
   const isOnline = useIsOnline();
   const form = useForm({
     resolver: zodResolver(editSchema),
     defaultValues: { text: post.text },
   });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const save = useMutation({
     mutationFn: (texts: z.infer<typeof editSchema>) =>
       submitCheckedTexts({
@@ -51,8 +51,7 @@ function EditPostForm({ post }: { post: Post }) {
     onSuccess(savedPost) {
       if (savedPost) {
         updateCachedPost(post.id, () => savedPost);
-        releaseGuard();
-        navigation.goBack();
+        leaveScreen();
       }
     },
   });

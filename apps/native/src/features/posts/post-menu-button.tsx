@@ -18,7 +18,7 @@ export function PostMenuButton({ post, onDeleted }: PostMenuButtonProps) {
     onSuccess(_response, { params }) {
       removeCachedPost(params.path.post_id);
       showToast("Post deleted.");
-      onDeleted?.();
+      
     },
   });
 
@@ -31,7 +31,7 @@ export function PostMenuButton({ post, onDeleted }: PostMenuButtonProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate({ params: { path: { post_id: post.id } } });
+      deletion.mutate({ params: { path: { post_id: post.id } } }, { onSuccess: () => onDeleted?.() });
     }
   }
 

@@ -8,15 +8,10 @@ import { ProfileFields } from "./profile-fields";
 import { useProfileForm } from "./use-profile-form";
 
 export function EditProfileScreen() {
-  const navigation = useNavigation();
+  
   const isOnline = useIsOnline();
-  const profileForm = useProfileForm(leaveScreen);
-  const releaseGuard = useDiscardGuard(profileForm.hasChanges);
-
-  function leaveScreen() {
-    releaseGuard();
-    navigation.goBack();
-  }
+  const profileForm = useProfileForm((): void => leaveScreen());
+  const { leaveScreen } = useDiscardGuard(profileForm.hasChanges);
 
   return (
     <ScrollScreen

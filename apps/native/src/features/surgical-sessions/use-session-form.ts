@@ -31,14 +31,14 @@ export interface SessionFormOptions {
 }
 
 export function useSessionForm({ defaultValues, session }: SessionFormOptions) {
-  const navigation = useNavigation();
+  
   const { timezone } = useCurrentUser();
   const promptForPush = usePushPermissionPrompt();
   const form = useForm({
     resolver: zodResolver(buildSessionSchema(timezone)),
     defaultValues,
   });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const [initialInviteeIds] = useState(session?.inviteeIds ?? []);
 
   function sendSession(body: Schemas["SessionCreateRequest"]) {
@@ -90,8 +90,7 @@ export function useSessionForm({ defaultValues, session }: SessionFormOptions) {
         return;
       }
       cacheSavedSession(savedSession);
-      releaseGuard();
-      navigation.dispatch(
+      leaveScreen(
         session
           ? StackActions.popTo("SessionDetail", { sessionId: session.id })
           : StackActions.replace("SessionDetail", {

@@ -1,0 +1,33 @@
+import { StackActions } from "@react-navigation/native";
+import { renderScreen } from "@test/render-screen";
+import { act } from "@testing-library/react-native";
+import { useDiscardGuard } from "./use-discard-guard";
+
+function renderGuard({ hasChanges }) {
+  let guard: ReturnType<typeof useDiscardGuard>;
+  function GuardedScreen() {
+    guard = useDiscardGuard(hasChanges);
+    return null;
+  }
+  const { navigationRef } = renderScreen(GuardedScreen);
+  return { navigationRef, leaveScreen: guard.leaveScreen };
+}
+
+describe("leaveScreen", () => {
+  it("leaves a changed form without asking", async () => {
+    const { navigationRef, leaveScreen } = renderGuard({ hasChanges: true });
+
+    await act(async () => leaveScreen());
+
+    expect(navigationRef.getCurrentRoute().name).toBe("Previous");
+  });
+
+  it("does nothing once the user has left", () => {
+    const { navigationRef, leaveScreen } = renderGuard({ hasChanges: false });
+    act(() => navigationRef.goBack());
+
+    act(() => leaveScreen(StackActions.replace("Subject")));
+
+    expect(navigationRef.getCurrentRoute().name).toBe("Previous");
+  });
+});
