@@ -34,6 +34,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// StartupGate loads the icon font in the app. Without it, each icon would update outside act.
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  isLoaded: () => true,
+}));
+// This hook only serves the onLoad prop, and sets state in an animation frame, outside act.
+jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
+  useOnListLoad: jest.fn(),
+}));
+
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction(act);
 // The cache's garbage-collection timers must not keep the process alive.

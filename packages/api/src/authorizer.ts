@@ -6,7 +6,7 @@ export interface AuthSession {
   id: string;
 }
 
-export interface AuthSessionSource {
+interface AuthSessionSource {
   /** Called when the server refuses the sign-in for good. */
   endSession(error: ApiError): void;
   getSession(): AuthSession | null;

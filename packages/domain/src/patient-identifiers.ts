@@ -7,13 +7,12 @@ const EXCERPT_CONTEXT_LENGTH = 18;
 export const IDENTIFIER_REMINDER =
   "Leave out names, birth dates and record numbers.";
 
-export const IDENTIFIER_KIND_LABELS: Record<Schemas["IdentifierKind"], string> =
-  {
-    birth_date: "a date of birth",
-    record_number: "a record number",
-    social_security_number: "a Social Security number",
-    patient_name: "a patient’s name",
-  };
+const IDENTIFIER_KIND_LABELS: Record<Schemas["IdentifierKind"], string> = {
+  birth_date: "a date of birth",
+  record_number: "a record number",
+  social_security_number: "a Social Security number",
+  patient_name: "a patient’s name",
+};
 
 /** The server counts a match's span in code points of the trimmed text. */
 function splitCodePoints(text: string): string[] {

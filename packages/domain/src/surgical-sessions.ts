@@ -17,9 +17,9 @@ export interface TimeSpan {
 
 type SessionTiming = TimeSpan & { status: Schemas["SessionStatus"] };
 
-export type JoinState = "early" | "open" | "closed";
+type JoinState = "early" | "open" | "closed";
 
-export const JOIN_LEAD_TIME_MIN = 10;
+const JOIN_LEAD_TIME_MIN = 10;
 export const MAX_PARTICIPANT_COUNT =
   FIELD_LIMITS.SessionSummary.participantCount.maximum;
 
@@ -36,7 +36,7 @@ export function getEndTime({ startAt, durationMin }: TimeSpan): Date {
   return addMinutes(startAt, durationMin);
 }
 
-export function getJoinOpenTime({ startAt }: TimeSpan): Date {
+function getJoinOpenTime({ startAt }: TimeSpan): Date {
   return subMinutes(startAt, JOIN_LEAD_TIME_MIN);
 }
 

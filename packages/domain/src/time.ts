@@ -124,7 +124,7 @@ export function getZoneCity(timeZone: string): string {
 }
 
 /** Returns "UTC+2", "UTC+5:45" or "UTC". It is computed, because iOS formats many offsets as a bare "GMT". */
-export function formatUtcOffset(instant: Instant, timeZone: string): string {
+function formatUtcOffset(instant: Instant, timeZone: string): string {
   const { date, time } = getWallClock(instant, timeZone);
   const offsetMin = differenceInMinutes(`${date}T${time}:00Z`, instant, {
     roundingMethod: "ceil",

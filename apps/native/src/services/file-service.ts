@@ -5,7 +5,7 @@ export interface FileUpload {
   url: string;
 }
 
-export interface DownloadedFile {
+interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
   fileName: string;
   mime: string;

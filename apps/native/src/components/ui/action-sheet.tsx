@@ -4,7 +4,7 @@ import { IconTile } from "./icon-tile";
 import { ListRow } from "./list-row";
 import { presentSheet } from "./sheet";
 
-export interface SheetChoice {
+interface SheetChoice {
   icon: IconName;
   isDestructive?: boolean;
   label: string;

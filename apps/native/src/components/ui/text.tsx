@@ -35,7 +35,7 @@ const HEADING_VARIANTS: TextVariant[] = [
 // At 200% a heading would break inside its words.
 const MAX_HEADING_SCALE = 1.3;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   color?: ColorToken;
   variant?: TextVariant;
 }

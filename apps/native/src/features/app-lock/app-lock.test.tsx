@@ -2,7 +2,13 @@ import { mockApi } from "@test/mock-api";
 import { createMockServices } from "@test/mock-services";
 import { buildUser } from "@test/records";
 import { renderScreen } from "@test/render-screen";
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from "@testing-library/react-native";
 import { AppState, Text } from "react-native";
 import { startSession } from "@/lib/auth/auth-session";
 import { CurrentUserProvider } from "@/lib/auth/current-user-provider";
@@ -71,7 +77,7 @@ describe("AppLock", () => {
       { services, currentUser: null }
     );
 
-    await userEvent.press(
+    fireEvent.press(
       await screen.findByRole("button", { name: "Sign in with your password" })
     );
 

@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { useIsOnline } from "@/lib/api/connectivity";
+import { listPageItems } from "@/lib/api/pagination";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { useAgendaQuery } from "./calendar-queries";
 import { DayHeading, getHeadingDates } from "./day-heading";
@@ -16,7 +17,7 @@ export function AgendaView() {
   const isOnline = useIsOnline();
   const agendaQuery = useAgendaQuery();
   const headingDates = getHeadingDates(
-    agendaQuery.data?.pages.flatMap((page) => page.items) ?? [],
+    listPageItems(agendaQuery.data),
     timezone
   );
 

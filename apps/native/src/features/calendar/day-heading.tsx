@@ -1,6 +1,6 @@
 import { formatCalendarDate, getWallClock } from "@sutura/domain/time";
 import { isSameYear, parseISO } from "date-fns";
-import { Text } from "@/components/ui/text";
+import { ListHeading } from "@/components/ui/list-heading";
 import { useToday } from "@/lib/hooks/use-today";
 
 /** Maps the id of each date's first entry to that date. entries must be sorted by startAt. */
@@ -29,14 +29,9 @@ export function DayHeading({ date }: { date: string | undefined }) {
     ? "EEEE d MMMM"
     : "EEEE d MMMM yyyy";
   return (
-    <Text
-      className="pt-1"
-      color="accent-text"
-      role="heading"
-      variant="overline"
-    >
+    <ListHeading className="pt-1">
       {date === today ? "Today · " : ""}
       {formatCalendarDate(date, pattern)}
-    </Text>
+    </ListHeading>
   );
 }

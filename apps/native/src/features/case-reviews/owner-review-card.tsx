@@ -10,7 +10,7 @@ import { confirmAction } from "@/components/ui/dialog";
 import { Text } from "@/components/ui/text";
 import { UserRow } from "@/components/ui/user-row";
 import { setCachedCase } from "@/features/cases/case-queries";
-import { chooseUser } from "@/features/search/user-picker";
+import { chooseUser } from "@/features/search/user-sheets";
 import { api } from "@/lib/api/client";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";

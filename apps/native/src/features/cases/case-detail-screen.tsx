@@ -15,10 +15,10 @@ import { CardSkeletons } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { CaseCommentBar } from "@/features/case-reviews/case-comment-bar";
-import { CaseCommentRow } from "@/features/case-reviews/case-comment-row";
 import { OwnerReviewCard } from "@/features/case-reviews/owner-review-card";
 import { ReviewerCard } from "@/features/case-reviews/reviewer-card";
 import { useCaseCommentsQuery } from "@/features/case-reviews/use-case-comments-query";
+import { CommentLayout } from "@/features/comments/comment-layout";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { CaseDetails } from "./case-details";
 import { CaseMenuButton } from "./case-menu-button";
@@ -79,7 +79,7 @@ export function CaseDetailScreen({
         listRef={listRef}
         onRefresh={caseQuery.refetch}
         query={commentsQuery}
-        renderItem={(comment) => <CaseCommentRow comment={comment} />}
+        renderItem={(comment) => <CommentLayout comment={comment} />}
         skeleton={null}
       />
       {hasActiveReviewer(caseLog) ? (

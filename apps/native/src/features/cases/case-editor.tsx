@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { Keyboard, View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -36,7 +35,6 @@ export function CaseEditor({
   queuedCase,
   isSignedOff = false,
 }: CaseEditorProps) {
-  const navigation = useNavigation();
   const { files } = useServices();
   const isOnline = useIsOnline();
   const today = useToday();
@@ -50,22 +48,14 @@ export function CaseEditor({
     isRestored,
   } = useCaseForm({ draftKey, initialDraft, today });
   const { save, progressByPath } = useSaveCase();
-  const releaseGuard = useDiscardGuard(hasChanges);
-
-  function closeEditor() {
-    releaseGuard();
-    // A slow upload can finish after the user has left the screen.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const { leaveScreen } = useDiscardGuard(hasChanges);
 
   const submitCase = form.handleSubmit((values) => {
     Keyboard.dismiss();
     save.mutate(
       { ...draft, values },
       {
-        onSuccess: (isSaved) => isSaved && closeEditor(),
+        onSuccess: (isSaved) => isSaved && leaveScreen(),
         onError: (error) =>
           showFormError(form, error, { case_date_in_future: "date" }),
       }
@@ -93,7 +83,7 @@ export function CaseEditor({
     });
     if (isConfirmed) {
       dequeueCase(files, draft.id);
-      closeEditor();
+      leaveScreen();
     }
   }
 

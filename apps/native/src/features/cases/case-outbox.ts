@@ -3,6 +3,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 import { type Attachment, deleteAttachment } from "@/features/media/attachment";
 import { isTransientError } from "@/lib/api/transient-error";
+import { measureJsonBytes } from "@/lib/storage/encrypted-storage";
 import { createUserStore } from "@/lib/storage/user-stores";
 import type { FileService } from "@/services/file-service";
 import type { CaseDraft } from "./case-draft";
@@ -66,8 +67,7 @@ export function enqueueCase(draft: CaseDraft): boolean {
     ...getQueuedCases().filter(({ id }) => id !== draft.id),
     { ...draft, refusalCode: undefined },
   ];
-  const sizeBytes = new TextEncoder().encode(JSON.stringify(cases)).length;
-  if (sizeBytes > MAX_OUTBOX_SIZE_BYTES) {
+  if (measureJsonBytes(cases) > MAX_OUTBOX_SIZE_BYTES) {
     return false;
   }
   useCaseOutbox.setState({ cases });

@@ -1,7 +1,7 @@
 import { type CaseLog, isDiagnosisCode } from "@sutura/domain/cases";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { api } from "@/lib/api/client";
-import { replaceListedRecord } from "@/lib/api/list-cache";
+import { findListedRecord, replaceListedRecord } from "@/lib/api/list-cache";
 import { type PagedData, updatePageItems } from "@/lib/api/pagination";
 import { invalidateRoutes, queryClient } from "@/lib/api/query-client";
 
@@ -29,18 +29,11 @@ function getCaseQueryOptions(caseId: string) {
   });
 }
 
-function findListedCase(caseId: string): CaseLog | undefined {
-  return queryClient
-    .getQueriesData<PagedData<CaseLog>>(CASE_LIST_FILTER)
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((caseLog) => caseLog.id === caseId);
-}
-
 /** Starts from the copy in a list, so that a case opens at once, and offline too. */
 export function useCaseQuery(caseId: string) {
   return useQuery({
     ...getCaseQueryOptions(caseId),
-    initialData: () => findListedCase(caseId),
+    initialData: () => findListedRecord<CaseLog>(CASE_LIST_FILTER, caseId),
     staleTime: 0,
   });
 }
@@ -66,7 +59,7 @@ export function useDiagnosisDescription(text: string): string | undefined {
 }
 
 /** Refetches the lists and counts that a change of any case can affect. */
-export function refetchCaseLists(): Promise<void> {
+function refetchCaseLists(): Promise<void> {
   return invalidateRoutes(
     "/cases",
     "/case-summary",

@@ -8,6 +8,7 @@ import { formatCount } from "@sutura/domain/text";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
+import { ListHeading } from "@/components/ui/list-heading";
 import { presentSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { type CaseDraft, createEditDraft } from "./case-draft";
@@ -36,9 +37,7 @@ function VersionCard({
   const texts = formatCaseValues(draft.values);
   return (
     <View className="gap-2 rounded-card bg-muted p-4">
-      <Text color="accent-text" variant="overline">
-        {title}
-      </Text>
+      <ListHeading>{title}</ListHeading>
       {listChangedFields(draft.values, otherDraft.values).map((field) => (
         <LabelledValue
           key={field}

@@ -11,7 +11,7 @@ import { RowSkeletons } from "@/components/ui/skeleton";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { UserRow } from "@/components/ui/user-row";
-import { chooseUsers } from "@/features/search/user-picker";
+import { chooseUsers } from "@/features/search/user-sheets";
 import { apiClient } from "@/lib/api/client";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";

@@ -1,6 +1,10 @@
 import type { Schemas } from "@sutura/api/types";
 import { api } from "@/lib/api/client";
-import { type PagedData, updatePageItems } from "@/lib/api/pagination";
+import {
+  listPageItems,
+  type PagedData,
+  updatePageItems,
+} from "@/lib/api/pagination";
 import { queryClient } from "@/lib/api/query-client";
 import { refetchRoute } from "@/lib/realtime/refetch-route";
 import type { Message } from "./thread";
@@ -27,10 +31,9 @@ export function buildConversationQuery(conversationId: string) {
 export function findListedConversation(
   isMatch: (conversation: Conversation) => boolean
 ): Conversation | undefined {
-  return queryClient
-    .getQueryData<PagedData<Conversation>>(LIST_KEY)
-    ?.pages.flatMap((page) => page.items)
-    .find(isMatch);
+  return listPageItems(
+    queryClient.getQueryData<PagedData<Conversation>>(LIST_KEY)
+  ).find(isMatch);
 }
 
 function updateList(

@@ -1,14 +1,11 @@
-import { formatAge } from "@sutura/domain/time";
-import { View } from "react-native";
 import { showActionSheet } from "@/components/ui/action-sheet";
 import { confirmAction } from "@/components/ui/dialog";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
-import { UserRow } from "@/components/ui/user-row";
 import { reportContent } from "@/features/moderation/report-content";
 import { api } from "@/lib/api/client";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { copyText } from "@/lib/copy-text";
+import { CommentLayout } from "./comment-layout";
 import { applyCommentChange, type Comment } from "./comment-queries";
 
 export function CommentRow({ comment }: { comment: Comment }) {
@@ -53,20 +50,16 @@ export function CommentRow({ comment }: { comment: Comment }) {
   }
 
   return (
-    <View>
-      <UserRow
-        action={
-          <IconButton
-            icon="more-horizontal"
-            label="Comment options"
-            onPress={openMenu}
-            variant="plain"
-          />
-        }
-        subtitle={formatAge(comment.createdAt, currentUser.timezone)}
-        user={comment.author}
-      />
-      <Text className="-mt-1 pr-2 pl-14">{comment.text}</Text>
-    </View>
+    <CommentLayout
+      action={
+        <IconButton
+          icon="more-horizontal"
+          label="Comment options"
+          onPress={openMenu}
+          variant="plain"
+        />
+      }
+      comment={comment}
+    />
   );
 }

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import { Avatar, OrganizationLogo } from "@/components/ui/avatar";
+import { ListHeading } from "@/components/ui/list-heading";
 import { ListRow } from "@/components/ui/list-row";
 import { ErrorNotice } from "@/components/ui/notice";
 import { presentSheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
 import type { PostTarget } from "@/features/drafts/use-draft";
 import { JoinedGroupOptions } from "@/features/groups/group-picker";
 import { api } from "@/lib/api/client";
@@ -41,14 +41,7 @@ function TargetOptions({
         />
       ))}
       <ErrorNotice error={organizationsQuery.error} />
-      <Text
-        className="pt-3 pb-2"
-        color="accent-text"
-        role="heading"
-        variant="overline"
-      >
-        Your groups
-      </Text>
+      <ListHeading className="pt-3 pb-2">Your groups</ListHeading>
       <JoinedGroupOptions
         onSelect={({ id }) => onSelect({ targetType: "group", targetId: id })}
       />

@@ -5,7 +5,7 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { presentSheet } from "@/components/ui/sheet";
 import { RowSkeletons } from "@/components/ui/skeleton";
 import { api } from "@/lib/api/client";
-import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
+import { listPageItems, PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import type { Group } from "./group-queries";
 import { GroupRow } from "./group-row";
 
@@ -21,9 +21,9 @@ export function JoinedGroupOptions({
     {},
     { ...PAGINATION_OPTIONS, meta: { isPersisted: true } }
   );
-  const groups = groupsQuery.data?.pages.flatMap((page) => page.items);
+  const groups = listPageItems(groupsQuery.data);
 
-  if (!groups) {
+  if (!groupsQuery.data) {
     return <QueryFallback query={groupsQuery} skeleton={<RowSkeletons />} />;
   }
   if (groups.length === 0) {

@@ -1,6 +1,6 @@
 import { View } from "react-native";
+import { ListHeading } from "@/components/ui/list-heading";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { api } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { GroupCard } from "./group-card";
@@ -22,9 +22,7 @@ export function SuggestedGroups() {
   }
   return (
     <View className="mt-2 gap-3">
-      <Text color="accent-text" role="heading" variant="overline">
-        Suggested groups
-      </Text>
+      <ListHeading>Suggested groups</ListHeading>
       {suggestionsQuery.isLoading ? (
         <SkeletonGroup repeatCount={SUGGESTION_COUNT}>
           <Skeleton className="h-[74px]" />

@@ -17,9 +17,7 @@ interface RemoteFile {
   url: string;
 }
 
-export async function downloadBytes(
-  url: string
-): Promise<Uint8Array<ArrayBuffer>> {
+async function downloadBytes(url: string): Promise<Uint8Array<ArrayBuffer>> {
   const response = await authorize((accessToken) =>
     sendRequest(
       new Request(API_ORIGIN + url, { headers: buildAuthHeaders(accessToken) }),

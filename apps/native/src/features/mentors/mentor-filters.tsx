@@ -8,7 +8,7 @@ import { ReferenceField } from "@/features/reference/reference-field";
 /** An empty value does not filter. */
 export const NO_FILTERS = { specialty: "", language: "", country: "" };
 
-export type MentorFilters = typeof NO_FILTERS;
+type MentorFilters = typeof NO_FILTERS;
 
 const FILTER_FIELDS = [
   { name: "specialty", label: "Specialty", listName: "specialties" },

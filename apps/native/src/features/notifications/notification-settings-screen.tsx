@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { Card, Divider } from "@/components/ui/card";
+import { ListHeading } from "@/components/ui/list-heading";
 import { Notice, OfflineNotice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SwitchRow } from "@/components/ui/switch-row";
-import { Text } from "@/components/ui/text";
 import { PushPermissionCard } from "@/features/push/push-permission-card";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { updateCurrentUser, useCurrentUser } from "@/lib/auth/current-user";
@@ -42,9 +42,7 @@ export function NotificationSettingsScreen() {
     <ScrollScreen title="Notification settings">
       <OfflineNotice consequence="Changing these needs a connection." />
       <PushPermissionCard />
-      <Text className="mt-1" color="accent-text" variant="overline">
-        Push
-      </Text>
+      <ListHeading className="mt-1">Push</ListHeading>
       <Card className="px-4">
         <SettingSwitch
           description="Except in chats you’ve muted."
@@ -58,9 +56,7 @@ export function NotificationSettingsScreen() {
           name="isReminderPushEnabled"
         />
       </Card>
-      <Text className="mt-1" color="accent-text" variant="overline">
-        Email
-      </Text>
+      <ListHeading className="mt-1">Email</ListHeading>
       <Card className="px-4">
         <SettingSwitch
           description="Invitations, changes and cancellations."

@@ -5,23 +5,23 @@ import { type Draft, useDraft } from "@/features/drafts/use-draft";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { submitCheckedTexts } from "./submit-checked-texts";
 
-interface CheckedMessageBarProps {
+interface CheckedMessageBarProps<Result> {
   characterLimit: number;
   draftKey: string;
   isCase?: boolean;
   label: string;
-  onSent: () => Promise<void>;
-  submit: (body: Schemas["CommentCreateRequest"]) => Promise<object>;
+  onSent: (result: Result) => unknown;
+  submit: (body: Schemas["CommentCreateRequest"]) => Promise<Result>;
 }
 
 /** A MessageBar that keeps its draft, and shows the identifier warning when it sends. */
-export function CheckedMessageBar({
+export function CheckedMessageBar<Result extends object>({
   draftKey,
   isCase,
   submit,
   onSent,
   ...barProps
-}: CheckedMessageBarProps) {
+}: CheckedMessageBarProps<Result>) {
   const isOnline = useIsOnline();
   const { draft, setText, discardDraft } = useDraft(draftKey);
   const send = useMutation({
@@ -32,15 +32,15 @@ export function CheckedMessageBar({
         isCase,
         submit: (fields) => submit({ ...fields, clientId }),
       }),
-    async onSuccess(response, sentDraft) {
-      if (!response) {
+    async onSuccess(result, sentDraft) {
+      if (!result) {
         return;
       }
       // Text that was typed while the request ran stays in the field.
       if (sentDraft.clientId === draft.clientId) {
         discardDraft();
       }
-      await onSent();
+      await onSent(result);
     },
   });
 

@@ -1,6 +1,7 @@
 import type { Schemas } from "@sutura/api/types";
 import type { QueryFilters } from "@tanstack/react-query";
 import { api } from "@/lib/api/client";
+import { findListedRecord } from "@/lib/api/list-cache";
 import { type PagedData, updatePageItems } from "@/lib/api/pagination";
 import { queryClient } from "@/lib/api/query-client";
 
@@ -19,10 +20,7 @@ export function getPostQueryOptions(postId: string) {
 }
 
 export function findListedPost(postId: string): Post | undefined {
-  return queryClient
-    .getQueriesData<PagedData<Post>>(POST_LIST_FILTER)
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
-    .find((post) => post.id === postId);
+  return findListedRecord<Post>(POST_LIST_FILTER, postId);
 }
 
 /** Applies a change to the post in every list and detail query that holds it. */

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
+import { ListHeading } from "@/components/ui/list-heading";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Stitch } from "@/components/ui/stitch";
 import { Tag } from "@/components/ui/tag";
@@ -124,9 +125,7 @@ export function ProfileHeader({ profile }: { profile: UserProfile }) {
       <ProfileActions profile={profile} />
       {profile.bio ? (
         <Card className="mt-1 gap-1 p-4">
-          <Text color="accent-text" variant="overline">
-            About
-          </Text>
+          <ListHeading>About</ListHeading>
           <Text>{profile.bio}</Text>
         </Card>
       ) : null}

@@ -4,9 +4,9 @@ import { SHORT_QUERY_HINT } from "@sutura/domain/search";
 import type { ReactElement } from "react";
 import { Divider } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ListHeading } from "@/components/ui/list-heading";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { RowSkeletons } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { api } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { useCurrentUser } from "@/lib/auth/current-user";
@@ -78,9 +78,7 @@ export function UserOptionList({
       }
       ListHeaderComponent={
         users?.length && !searchQuery ? (
-          <Text className="pt-2 pb-1" color="accent-text" variant="overline">
-            People you follow
-          </Text>
+          <ListHeading className="pt-2 pb-1">People you follow</ListHeading>
         ) : null
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,28 +1,25 @@
 import type { Schemas } from "@sutura/api/types";
 import { formatCount } from "@sutura/domain/text";
-import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
 import { CheckMark } from "@/components/ui/checkbox";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { RemovableChip } from "@/components/ui/removable-chip";
 import { SearchField } from "@/components/ui/search-field";
-import { presentSheet } from "@/components/ui/sheet";
 import { UserName } from "@/components/ui/user-name";
 import { useSearchText } from "./use-search-text";
 import { type UserFilter, UserOptionList } from "./user-option-list";
 
 type User = Schemas["UserSummary"];
 
-interface UserSelection extends UserFilter {
+export interface UserSelection extends UserFilter {
   maxCount?: number;
   selectedUsers: User[];
 }
 
-interface UserPickerProps extends UserSelection {
+export interface UserPickerProps extends UserSelection {
   onChange: (users: User[]) => void;
 }
 
@@ -102,71 +99,4 @@ export function UserPicker({
       />
     </View>
   );
-}
-
-function MultipleUserSheet({
-  onChange,
-  selectedUsers,
-  ...pickerProps
-}: UserPickerProps) {
-  const [users, setUsers] = useState(selectedUsers);
-  return (
-    <>
-      <UserPicker onChange={setUsers} selectedUsers={users} {...pickerProps} />
-      <Button label="Done" onPress={() => onChange(users)} />
-    </>
-  );
-}
-
-function SingleUserSheet({
-  onSelect,
-  ...filter
-}: UserFilter & { onSelect: (user: User) => void }) {
-  const { searchText, setSearchText, searchQuery } = useSearchText();
-  return (
-    <View className="flex-1 gap-2">
-      <SearchField
-        label="Search people"
-        onChange={setSearchText}
-        value={searchText}
-      />
-      <UserOptionList
-        renderOption={(user) => (
-          <ListRow
-            leading={<Avatar user={user} />}
-            onPress={() => onSelect(user)}
-            subtitle={user.headline}
-            title={<UserName user={user} />}
-          />
-        )}
-        searchQuery={searchQuery}
-        {...filter}
-      />
-    </View>
-  );
-}
-
-/** Opens the picker in a sheet. Resolves with the new selection, or undefined when dismissed. */
-export function chooseUsers(
-  title: string,
-  selection: UserSelection
-): Promise<User[] | undefined> {
-  return presentSheet<User[]>({
-    title,
-    isTall: true,
-    renderContent: (close) => (
-      <MultipleUserSheet onChange={close} {...selection} />
-    ),
-  });
-}
-
-export function chooseUser(
-  title: string,
-  filter: UserFilter = {}
-): Promise<User | undefined> {
-  return presentSheet<User>({
-    title,
-    isTall: true,
-    renderContent: (close) => <SingleUserSheet onSelect={close} {...filter} />,
-  });
 }

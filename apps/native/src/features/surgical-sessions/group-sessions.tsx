@@ -8,7 +8,7 @@ import { DayHeading, getHeadingDates } from "@/features/calendar/day-heading";
 import { ScheduleSkeletons } from "@/features/calendar/schedule-card";
 import { api } from "@/lib/api/client";
 import { useIsOnline } from "@/lib/api/connectivity";
-import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
+import { listPageItems, PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { SessionCard } from "./session-card";
 
@@ -29,7 +29,7 @@ export function GroupSessions({ groupId }: { groupId: string }) {
     return null;
   }
 
-  const sessions = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const sessions = listPageItems(query.data);
   const headingDates = getHeadingDates(sessions, timezone);
   return (
     <View className="gap-2">

@@ -10,7 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
 import { UserName } from "@/components/ui/user-name";
-import { chooseUsers } from "@/features/search/user-picker";
+import { chooseUsers } from "@/features/search/user-sheets";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import type { Invite, SessionFormValues } from "./session-form-values";
 

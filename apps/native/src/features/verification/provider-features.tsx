@@ -1,14 +1,12 @@
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
+import { ListHeading } from "@/components/ui/list-heading";
 import { ListRow } from "@/components/ui/list-row";
-import { Text } from "@/components/ui/text";
 
 export function ProviderFeatures() {
   return (
     <Card className="px-4 pt-4 pb-2">
-      <Text className="mb-1" color="accent-text" variant="overline">
-        Once you’re verified
-      </Text>
+      <ListHeading className="mb-1">Once you’re verified</ListHeading>
       <ListRow
         leading={<IconTile icon="calendar" size={40} />}
         subtitle="Schedule and host live video"

@@ -9,6 +9,10 @@ export const PAGINATION_OPTIONS = {
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
 
+export function listPageItems<Item>(data: PagedData<Item> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
 export function updatePageItems<Item>(
   data: PagedData<Item> | undefined,
   updateItems: (items: Item[], pageIndex: number) => Item[]

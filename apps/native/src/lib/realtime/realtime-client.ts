@@ -10,7 +10,7 @@ const INITIAL_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** The server does not repeat events, so a listener refetches its data on connection.opened. */
-export type RealtimeEvent =
+type RealtimeEvent =
   | ServerEvent
   | { type: "connection.opened" }
   | { type: "connection.closed" };

@@ -1,7 +1,7 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
+import { useAnnouncement } from "@/lib/hooks/use-announcement";
 import { describeBox } from "./box-geometry";
 import type { EditorAction, EditorState } from "./editor-state";
 
@@ -25,14 +25,11 @@ export function BoxControls({
   dispatch,
 }: BoxControlsProps) {
   const selectedBox = boxes[selectedIndex];
-  const announcement =
-    selectedBox && !drag && describeBox(selectedBox, selectedIndex, photoSize);
-
-  useEffect(() => {
-    if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement]);
+  useAnnouncement(
+    selectedBox && !drag
+      ? describeBox(selectedBox, selectedIndex, photoSize)
+      : undefined
+  );
 
   return (
     <>

@@ -1,7 +1,4 @@
-import {
-  type StaticScreenProps,
-  useNavigation,
-} from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useReducer } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -31,7 +28,7 @@ export function RedactionScreen({
   height: number;
 }>) {
   const { handlerId, ...photo } = route.params;
-  const navigation = useNavigation();
+
   const paddingBottom = useBottomClearance();
   const [state, dispatch] = useReducer(
     reduceEditorState,
@@ -40,18 +37,13 @@ export function RedactionScreen({
   );
   const { redaction, captureSurface } = useSaveRedaction(photo, handlerId);
   const hasBoxes = state.boxes.length > 0;
-  const releaseGuard = useDiscardGuard(hasBoxes);
+  const { leaveScreen } = useDiscardGuard(hasBoxes);
 
   // A box that was added during the save would show here and be missing from the file.
   function dispatchUnlessSaving(action: EditorAction) {
     if (!redaction.isPending) {
       dispatch(action);
     }
-  }
-
-  function closeEditor() {
-    releaseGuard();
-    navigation.goBack();
   }
 
   return (
@@ -96,7 +88,7 @@ export function RedactionScreen({
             isLoading={redaction.isPending}
             label={redaction.isError ? "Retry" : "Save photo"}
             onPress={() =>
-              redaction.mutate(state.boxes, { onSuccess: closeEditor })
+              redaction.mutate(state.boxes, { onSuccess: () => leaveScreen() })
             }
           />
         </View>
