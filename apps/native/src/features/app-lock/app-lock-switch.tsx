@@ -1,8 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
+import { Platform } from "react-native";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { showToast } from "@/components/ui/toast";
 import { useServices } from "@/services/app-services";
 import { useAppLockStore } from "./app-lock-store";
+
+const DESCRIPTION =
+  "Ask for your fingerprint, face or passcode after a minute away.";
 
 export function AppLockSwitch() {
   const { biometrics } = useServices();
@@ -26,7 +30,11 @@ export function AppLockSwitch() {
 
   return (
     <SwitchRow
-      description="Ask for your fingerprint, face or passcode after a minute away."
+      description={
+        Platform.OS === "android"
+          ? `${DESCRIPTION} Also blocks screenshots.`
+          : DESCRIPTION
+      }
       isOn={isEnabled}
       label="App lock"
       onChange={(shouldEnable) => change.mutate(shouldEnable)}

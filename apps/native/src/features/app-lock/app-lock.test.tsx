@@ -9,11 +9,17 @@ import {
   userEvent,
   waitFor,
 } from "@testing-library/react-native";
-import { AppState, Text } from "react-native";
+import { usePreventScreenCapture } from "expo-screen-capture";
+import { AppState, Platform, Text } from "react-native";
 import { startSession } from "@/lib/auth/auth-session";
+import { useAuthStore } from "@/lib/auth/auth-store";
 import { CurrentUserProvider } from "@/lib/auth/current-user-provider";
 import { AppLock } from "./app-lock";
 import { useAppLockStore } from "./app-lock-store";
+
+jest.mock("expo-screen-capture", () => ({
+  usePreventScreenCapture: jest.fn(),
+}));
 
 function LockedContent() {
   return (
@@ -24,6 +30,7 @@ function LockedContent() {
 }
 
 function renderLock(authenticateOwner) {
+  useAuthStore.setState({ session: { userId: "user" } });
   useAppLockStore.setState({ isEnabled: true });
   renderScreen(LockedContent, {
     services: createMockServices({ biometrics: { authenticateOwner } }),
@@ -56,6 +63,16 @@ describe("AppLock", () => {
     );
 
     expect(await screen.findByText("Case notes")).toBeOnTheScreen();
+  });
+
+  it("blocks screen capture on Android only", async () => {
+    renderLock(async () => true);
+
+    await screen.findByText("Case notes");
+
+    expect(usePreventScreenCapture.mock.calls.length > 0).toBe(
+      Platform.OS === "android"
+    );
   });
 
   it("closes when the user signs out to use their password", async () => {

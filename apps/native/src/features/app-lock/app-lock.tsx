@@ -1,14 +1,24 @@
+import { usePreventScreenCapture } from "expo-screen-capture";
 import { type ReactNode, useEffect, useState } from "react";
-import { AppState, Keyboard, View } from "react-native";
+import { AppState, Keyboard, Platform, View } from "react-native";
+import { useAuthStore } from "@/lib/auth/auth-store";
 import { useAppLockStore } from "./app-lock-store";
 import { LockScreen } from "./lock-screen";
 
 // Long enough to take a photo or answer a system prompt without unlocking again.
 const LOCK_DELAY_MS = 60_000;
 
+/** Android takes the app switcher's snapshot before JavaScript can cover the screen. */
+function ScreenCaptureBlock() {
+  usePreventScreenCapture();
+  return null;
+}
+
 /** Covers its children instead of unmounting them, so that a call or a half-written form continues. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const isEnabled = useAppLockStore((state) => state.isEnabled);
+  // A sign-out remounts this component before it resets the store.
+  const isSignedIn = useAuthStore((state) => state.session !== null);
+  const isEnabled = useAppLockStore((state) => state.isEnabled) && isSignedIn;
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isActive, setIsActive] = useState(true);
 
@@ -36,6 +46,7 @@ export function AppLock({ children }: { children: ReactNode }) {
       <View aria-hidden={isLocked} className="flex-1" collapsable={false}>
         {children}
       </View>
+      {isEnabled && Platform.OS === "android" ? <ScreenCaptureBlock /> : null}
       {/* Keeps the content out of the app switcher's snapshot. */}
       {isEnabled && !isActive ? (
         <View className="absolute inset-0 bg-background" />
