@@ -9,6 +9,7 @@ import {
 import type { PickedFile } from "./attachment";
 import { convertImage } from "./convert-image";
 import { explainDeniedPermission } from "./explain-denied-permission";
+import { recoverPhoto } from "./recover-photo";
 
 const MAX_PHOTO_SIDE_PX = 2048;
 const MAX_AVATAR_SIDE_PX = 384;
@@ -54,13 +55,16 @@ export async function pickImages(
   }
   const launchPicker =
     source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
-  const { assets } = await launchPicker({
-    mediaTypes: "images",
-    allowsEditing: isAvatar,
-    aspect: [1, 1],
-    allowsMultipleSelection: maxImageCount > 1,
-    selectionLimit: maxImageCount,
-  });
+  const recoveredResult = source === "camera" ? await recoverPhoto() : null;
+  const { assets } =
+    recoveredResult ??
+    (await launchPicker({
+      mediaTypes: "images",
+      allowsEditing: isAvatar,
+      aspect: [1, 1],
+      allowsMultipleSelection: maxImageCount > 1,
+      selectionLimit: maxImageCount,
+    }));
 
   const images: PickedFile[] = [];
   // One at a time: a decoded 48-megapixel photo takes 190 MB.

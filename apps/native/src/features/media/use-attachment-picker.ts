@@ -13,7 +13,7 @@ export const ATTACHMENT_SOURCES = [
   { source: "pdf", icon: "file-text", label: "PDF" },
 ] as const;
 
-export type AttachmentSource = (typeof ATTACHMENT_SOURCES)[number]["source"];
+type AttachmentSource = (typeof ATTACHMENT_SOURCES)[number]["source"];
 
 interface ChooseOptions extends ImagePickOptions {
   allowsPdf: boolean;

@@ -76,6 +76,7 @@ export async function endSession(
   queryClient.clear();
   await closeUserStores({ keepsUnsentItems: isForced });
   files.deleteDownloads();
+  files.deletePickerCache();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   if (!isForced) {
     files.deleteDirectory(session.userId);
