@@ -43,7 +43,7 @@ function confirmPublication(): Promise<boolean> {
     icon: "globe",
     title: "Make this group public?",
     message:
-      "Everyone on Sutura will see its members, posts and files, including those shared while it was private. People who asked to join will become members.",
+      "Everyone on Sutura will see its members and future posts, and people who asked to join will become members. This works only while the group has no posts.",
     confirmLabel: "Make public",
     isDestructive: true,
   });
