@@ -1,4 +1,9 @@
-import { CommonActions, type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+  CommonActions,
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from "@react-navigation/native";
 import { useRef } from "react";
 import { confirmAction } from "@/components/ui/dialog";
 
@@ -24,10 +29,12 @@ export function useDiscardGuard(hasChanges: boolean) {
   });
 
   function leaveScreen(action: NavigationAction = CommonActions.goBack()) {
- isReleased.current = true;
- // A slow save can finish after the user has left. The action would then remove the screen that they are on.
- if (navigation.isFocused()) { navigation.dispatch(action); }
-}
+    isReleased.current = true;
+    // A slow save can finish after the user has left. The action would then remove the screen that they are on.
+    if (navigation.isFocused()) {
+      navigation.dispatch(action);
+    }
+  }
 
-return { leaveScreen };
+  return { leaveScreen };
 }

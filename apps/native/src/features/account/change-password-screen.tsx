@@ -32,14 +32,15 @@ export function ChangePasswordScreen() {
     onSuccess() {
       invalidateRoutes("/me/auth-sessions");
       showToast("Password changed.");
-      
     },
     onError: (error) =>
       showFormError(form, error, { incorrect_password: "currentPassword" }),
     meta: { hasInlineError: true },
     gcTime: 0,
   });
-  const submitForm = form.handleSubmit((body) => change.mutate({ body }, { onSuccess: () => navigation.goBack() }));
+  const submitForm = form.handleSubmit((body) =>
+    change.mutate({ body }, { onSuccess: () => navigation.goBack() })
+  );
 
   return (
     <ScrollScreen

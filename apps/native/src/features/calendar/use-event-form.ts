@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import { readData } from "@sutura/api/client";
 import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import type { Schemas } from "@sutura/api/types";
@@ -41,7 +40,6 @@ export interface EventFormOptions {
 }
 
 export function useEventForm({ defaultValues, event }: EventFormOptions) {
-  
   const { timezone } = useCurrentUser();
   const form = useForm({
     resolver: zodResolver(buildEventSchema(timezone)),

@@ -1,8 +1,4 @@
-import {
-  StackActions,
-  type StaticScreenProps,
-  useNavigation,
-} from "@react-navigation/native";
+import { StackActions, type StaticScreenProps } from "@react-navigation/native";
 import { readData } from "@sutura/api/client";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
@@ -12,11 +8,13 @@ import { GroupLoader } from "./group-loader";
 import { buildGroupRequest } from "./group-queries";
 
 export function CreateGroupScreen() {
-  
   return (
     <GroupForm
       defaultValues={{ name: "", description: "", visibility: "public" }}
-      getExitAction={(group) => StackActions.replace("Group", { groupId: group.id })} saveGroup={(body) => readData(apiClient.POST("/groups", { body }))}
+      getExitAction={(group) =>
+        StackActions.replace("Group", { groupId: group.id })
+      }
+      saveGroup={(body) => readData(apiClient.POST("/groups", { body }))}
       submitLabel="Create"
       title="Create group"
     />
@@ -26,7 +24,6 @@ export function CreateGroupScreen() {
 export function EditGroupScreen({
   route,
 }: StaticScreenProps<{ groupId: string }>) {
-  
   return (
     <GroupLoader groupId={route.params.groupId} title="Edit group">
       {({ id, name, description, visibility, canManage }) =>
@@ -34,7 +31,6 @@ export function EditGroupScreen({
           <GroupForm
             defaultValues={{ name, description, visibility }}
             key={id}
-            
             saveGroup={(body) =>
               readData(
                 apiClient.PATCH("/groups/{group_id}", {

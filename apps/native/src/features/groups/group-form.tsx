@@ -1,5 +1,5 @@
-import type { NavigationAction } from "@react-navigation/native";
 import { zodResolver } from "@hookform/resolvers/zod";
+import type { NavigationAction } from "@react-navigation/native";
 import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import { buildTextSchema } from "@sutura/domain/text";
 import { useMutation } from "@tanstack/react-query";
@@ -32,7 +32,7 @@ type GroupValues = z.infer<typeof groupSchema>;
 interface GroupFormProps {
   defaultValues: GroupValues;
   /** Where a save leads. The default is back. */
-getExitAction?: (group: Group) => NavigationAction;
+  getExitAction?: (group: Group) => NavigationAction;
   saveGroup: (values: GroupValues) => Promise<Group>;
   submitLabel: string;
   title: string;
@@ -54,7 +54,8 @@ export function GroupForm({
   submitLabel,
   defaultValues,
   saveGroup,
-  getExitAction, }: GroupFormProps) {
+  getExitAction,
+}: GroupFormProps) {
   const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(groupSchema), defaultValues });
   const { leaveScreen } = useDiscardGuard(form.formState.isDirty);

@@ -1,8 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  type StaticScreenProps,
-  useNavigation,
-} from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { readData } from "@sutura/api/client";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
@@ -28,7 +25,6 @@ import { usePostQuery } from "./use-post-query";
 const editSchema = z.object({ text: postTextSchema });
 
 function EditPostForm({ post }: { post: Post }) {
-  
   const isOnline = useIsOnline();
   const form = useForm({
     resolver: zodResolver(editSchema),

@@ -18,7 +18,6 @@ export function PostMenuButton({ post, onDeleted }: PostMenuButtonProps) {
     onSuccess(_response, { params }) {
       removeCachedPost(params.path.post_id);
       showToast("Post deleted.");
-      
     },
   });
 
@@ -31,7 +30,10 @@ export function PostMenuButton({ post, onDeleted }: PostMenuButtonProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deletion.mutate({ params: { path: { post_id: post.id } } }, { onSuccess: () => onDeleted?.() });
+      deletion.mutate(
+        { params: { path: { post_id: post.id } } },
+        { onSuccess: () => onDeleted?.() }
+      );
     }
   }
 

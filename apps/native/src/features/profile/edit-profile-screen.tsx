@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/ui/button";
 import { OfflineNotice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
@@ -8,7 +7,6 @@ import { ProfileFields } from "./profile-fields";
 import { useProfileForm } from "./use-profile-form";
 
 export function EditProfileScreen() {
-  
   const isOnline = useIsOnline();
   const profileForm = useProfileForm((): void => leaveScreen());
   const { leaveScreen } = useDiscardGuard(profileForm.hasChanges);

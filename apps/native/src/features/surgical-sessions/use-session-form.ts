@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { StackActions } from "@react-navigation/native";
 import { readData } from "@sutura/api/client";
 import type { Schemas } from "@sutura/api/types";
 import { useMutation } from "@tanstack/react-query";
@@ -31,7 +31,6 @@ export interface SessionFormOptions {
 }
 
 export function useSessionForm({ defaultValues, session }: SessionFormOptions) {
-  
   const { timezone } = useCurrentUser();
   const promptForPush = usePushPermissionPrompt();
   const form = useForm({
