@@ -39,13 +39,14 @@ jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   isLoaded: () => true,
 }));
-// This hook only serves the onLoad prop, and sets state in an animation frame, outside act.
-jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
-  useOnListLoad: jest.fn(),
-}));
 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction(act);
+
+// FlashList sets state in an animation frame after its first layout.
+const scheduleFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  scheduleFrame((timeMs) => act(() => callback(timeMs)));
 // The cache's garbage-collection timers must not keep the process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
