@@ -22,7 +22,9 @@ class Subscription:
     """The payloads for one socket. Once one may have been lost, the subscription is interrupted for good."""
 
     def __init__(self) -> None:
-        self._payloads: asyncio.Queue[str | None] = asyncio.Queue()
+        # An empty asyncio.Queue would add 2 KiB to each idle socket.
+        self._payloads: list[str] = []
+        self._changed = asyncio.Event()
         self.is_interrupted = False
         # Set by Redis's confirmation, or by an interruption.
         self.settled = asyncio.Event()
@@ -30,19 +32,23 @@ class Subscription:
     def put_payload(self, payload: str) -> None:
         if self.is_interrupted:
             return
-        if self._payloads.qsize() < MAX_QUEUED_PAYLOAD_COUNT:
-            self._payloads.put_nowait(payload)
+        if len(self._payloads) < MAX_QUEUED_PAYLOAD_COUNT:
+            self._payloads.append(payload)
+            self._changed.set()
         else:
             self.interrupt_delivery()
 
     def interrupt_delivery(self) -> None:
         self.is_interrupted = True
-        self._payloads.put_nowait(None)
+        self._changed.set()
         self.settled.set()
 
     async def get_payload(self) -> str | None:
         """Return the next payload, or None at the interruption."""
-        return await self._payloads.get()
+        while not (self._payloads or self.is_interrupted):
+            self._changed.clear()
+            await self._changed.wait()
+        return self._payloads.pop(0) if self._payloads else None
 
 
 class EventHub:
