@@ -24,6 +24,16 @@ async def test_access_token_expires_after_15_minutes(client, user):
     assert get_error(response) == (401, "invalid_token")
 
 
+async def test_cached_access_token_expires(client, user):
+    headers = build_auth_headers(user)
+    (await client.get("/me", headers=headers)).raise_for_status()
+
+    with advance_clock(minutes=15):
+        response = await client.get("/me", headers=headers)
+
+    assert get_error(response) == (401, "invalid_token")
+
+
 async def test_refresh_token_is_not_an_access_token(client, user):
     response = await client.get(
         "/me", headers={"Authorization": f"Bearer {create_tokens(user).refresh_token}"}
