@@ -14,6 +14,9 @@ export type AudioOutput =
   | "bluetooth";
 
 export interface CallAudio {
+  /** The output that the user has selected during this call, if any. */
+  getSelectedOutput(): AudioOutput | null;
+  /** In order of preference: without a selection, sound plays through the first. */
   listOutputs(): Promise<AudioOutput[]>;
   selectOutput(output: AudioOutput): Promise<void>;
   /** Routes audio for a call, and keeps it running while the phone is locked. Call it again once the microphone is permitted. */

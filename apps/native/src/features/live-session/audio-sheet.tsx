@@ -1,8 +1,9 @@
 import type { AudioOnlyMode } from "@sutura/live-session/use-audio-only-mode";
 import { View } from "react-native";
+import { CheckMark } from "@/components/ui/checkbox";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { presentSheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
@@ -19,11 +20,36 @@ const OUTPUT_APPEARANCES: Record<
   earpiece: { icon: "smartphone", label: "Phone earpiece" },
 };
 
+interface OutputRowProps {
+  isChecked: boolean;
+  onPress: () => void;
+  output: AudioOutput;
+}
+
+function OutputRow({ output, isChecked, onPress }: OutputRowProps) {
+  const { icon, label } = OUTPUT_APPEARANCES[output];
+  return (
+    <PressableScale
+      aria-checked={isChecked}
+      className="min-h-14 flex-row items-center gap-3 py-2"
+      onPress={onPress}
+      role="radio"
+    >
+      <IconTile icon={icon} size={40} />
+      <Text className="flex-1">{label}</Text>
+      <CheckMark isChecked={isChecked} isRound />
+    </PressableScale>
+  );
+}
+
 export async function showAudioSheet(
   audio: CallAudio,
   audioOnlyMode: AudioOnlyMode
 ): Promise<void> {
   const outputs = await audio.listOutputs();
+  const currentOutput =
+    outputs.find((output) => output === audio.getSelectedOutput()) ??
+    outputs[0];
   const selectedOutput = await presentSheet<AudioOutput>({
     title: "Audio",
     renderContent: (close) => (
@@ -40,16 +66,16 @@ export async function showAudioSheet(
         <Text className="mt-2" color="accent-text" variant="overline">
           Play sound through
         </Text>
-        {outputs.map((output) => (
-          <ListRow
-            key={output}
-            leading={
-              <IconTile icon={OUTPUT_APPEARANCES[output].icon} size={40} />
-            }
-            onPress={() => close(output)}
-            title={OUTPUT_APPEARANCES[output].label}
-          />
-        ))}
+        <View aria-label="Play sound through" role="radiogroup">
+          {outputs.map((output) => (
+            <OutputRow
+              isChecked={output === currentOutput}
+              key={output}
+              onPress={() => close(output)}
+              output={output}
+            />
+          ))}
+        </View>
       </View>
     ),
   });

@@ -30,6 +30,7 @@ async function renderCall(microphone = buildDevice()) {
   const audio = {
     startSession: jest.fn(async () => undefined),
     stopSession: jest.fn(),
+    getSelectedOutput: () => null,
     listOutputs: async () => ["speaker", "earpiece"],
     selectOutput: jest.fn(),
   };
@@ -87,11 +88,19 @@ describe("CallView", () => {
     expect(impactAsync).toHaveBeenCalled();
   });
 
+  it("marks the preferred output while none is selected", async () => {
+    await renderCall();
+
+    fireEvent.press(screen.getByRole("button", { name: "Audio options" }));
+
+    expect(await screen.findByRole("radio", { name: "Speaker" })).toBeChecked();
+  });
+
   it("routes audio to the chosen output", async () => {
     const { audio } = await renderCall();
 
     fireEvent.press(screen.getByRole("button", { name: "Audio options" }));
-    const earpieceButton = await screen.findByRole("button", {
+    const earpieceButton = await screen.findByRole("radio", {
       name: "Phone earpiece",
     });
     await act(async () => fireEvent.press(earpieceButton));

@@ -75,4 +75,18 @@ describe("deviceCallAudio", () => {
       isAndroid ? "speaker" : "force_speaker"
     );
   });
+
+  it("reports the selected output", async () => {
+    await deviceCallAudio.selectOutput("speaker");
+
+    expect(deviceCallAudio.getSelectedOutput()).toBe("speaker");
+  });
+
+  it("clears the selected output when the session stops", async () => {
+    await deviceCallAudio.selectOutput("speaker");
+
+    await deviceCallAudio.stopSession();
+
+    expect(deviceCallAudio.getSelectedOutput()).toBeNull();
+  });
 });

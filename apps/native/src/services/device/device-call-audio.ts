@@ -23,6 +23,8 @@ const OUTPUTS: { output: AudioOutput; deviceId: string }[] =
       ];
 
 let isInCall = false;
+// The SDK cannot report the current route.
+let selectedOutput: AudioOutput | null = null;
 const taskResolvers: (() => void)[] = [];
 
 /** Android pauses JavaScript timers in the background unless a headless task runs, and reconnecting needs them. */
@@ -47,6 +49,7 @@ export const deviceCallAudio: CallAudio = {
 
   async stopSession() {
     isInCall = false;
+    selectedOutput = null;
     for (const resolveTask of taskResolvers.splice(0)) {
       resolveTask();
     }
@@ -56,6 +59,8 @@ export const deviceCallAudio: CallAudio = {
     ]);
   },
 
+  getSelectedOutput: () => selectedOutput,
+
   async listOutputs() {
     const deviceIds = await AudioSession.getAudioOutputs();
     return OUTPUTS.filter(({ deviceId }) => deviceIds.includes(deviceId)).map(
@@ -63,10 +68,11 @@ export const deviceCallAudio: CallAudio = {
     );
   },
 
-  async selectOutput(selectedOutput) {
-    const entry = OUTPUTS.find(({ output }) => output === selectedOutput);
+  async selectOutput(newOutput) {
+    const entry = OUTPUTS.find(({ output }) => output === newOutput);
     if (entry) {
       await AudioSession.selectAudioOutput(entry.deviceId);
+      selectedOutput = newOutput;
     }
   },
 };
