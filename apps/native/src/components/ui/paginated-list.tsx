@@ -28,6 +28,8 @@ function Gap() {
 const SEPARATORS = { gap: Gap, divider: Divider };
 
 interface PaginatedListProps<Item> {
+  /** Precedes the notices, so that it stays attached to the top bar. */
+  cover?: ReactNode;
   emptyState: ReactNode;
   hasFloatingButton?: boolean;
   header?: ReactNode;
@@ -44,6 +46,7 @@ interface PaginatedListProps<Item> {
 export function PaginatedList<Item extends { id: string }>({
   query,
   renderItem,
+  cover,
   header,
   emptyState,
   skeleton,
@@ -119,6 +122,7 @@ export function PaginatedList<Item extends { id: string }>({
       }
       ListHeaderComponent={
         <View className="gap-3">
+          {cover}
           {data ? <OfflineNotice /> : null}
           {data && isOnline && query.isRefetchError ? (
             <ErrorNotice error={query.error} />

@@ -2,35 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { formatNumber } from "@sutura/domain/text";
 import { formatTime } from "@sutura/domain/time";
 import { View } from "react-native";
-import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { ListHeading } from "@/components/ui/list-heading";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Stitch } from "@/components/ui/stitch";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { useCurrentTime } from "@/lib/hooks/use-current-time";
 import { ProfileActions } from "./profile-actions";
 import type { UserProfile } from "./profile-queries";
-
-const STITCH_PATH = "M2 58C50 0 84 44 128 40S200-14 300 28";
-
-function ProfileCover({ profile }: { profile: UserProfile }) {
-  return (
-    <View className="pb-10">
-      <View className="h-24 overflow-hidden rounded-header bg-primary-soft">
-        <View className="absolute top-2 -right-8 h-44 w-44 rounded-full bg-accent-soft" />
-        <View className="absolute top-6 left-[120px]">
-          <Stitch height={62} path={STITCH_PATH} width={302} />
-        </View>
-      </View>
-      <View className="absolute bottom-0 left-3 rounded-full border-4 border-background">
-        <Avatar size={92} user={profile} />
-      </View>
-    </View>
-  );
-}
 
 export function ProfileFact({
   icon,
@@ -78,7 +58,6 @@ export function ProfileHeader({ profile }: { profile: UserProfile }) {
 
   return (
     <View className="gap-2">
-      <ProfileCover profile={profile} />
       <View>
         <Text className="text-left" variant="title">
           {profile.displayName}

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
+import { View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import {
@@ -19,14 +20,17 @@ import { PostCard } from "@/features/posts/post-card";
 import { api } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { ProfileBackdrop, ProfileCover } from "./profile-cover";
 import { ProfileHeader } from "./profile-header";
 import { getProfileQueryOptions } from "./profile-queries";
 
 function ProfileSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton className="h-24" />
-      <Skeleton className="mt-12 h-8 w-2/3" />
+      <View className="mt-4 w-24 overflow-hidden rounded-full">
+        <Skeleton className="h-24" />
+      </View>
+      <Skeleton className="mt-4 h-8 w-2/3" />
       <Skeleton className="mt-3 h-4 w-5/6" />
       <Skeleton className="mt-3 h-4 w-1/2" />
       <Skeleton className="mt-6 h-control" />
@@ -56,12 +60,15 @@ export function UserProfileScreen({
     );
   }
   return (
-    <Screen>
-      <TopBar
-        action={isOwnProfile ? null : <ProfileMenuButton user={profile} />}
-        title="Profile"
-      />
+    <Screen backdrop={<ProfileBackdrop />}>
+      <View className="bg-primary-soft">
+        <TopBar
+          action={isOwnProfile ? null : <ProfileMenuButton user={profile} />}
+          title="Profile"
+        />
+      </View>
       <PaginatedList
+        cover={<ProfileCover profile={profile} />}
         emptyState={
           <EmptyState
             icon="edit-3"
