@@ -22,6 +22,16 @@ describe("getMatchExcerpt", () => {
       after: " reviewed",
     });
   });
+
+  it("truncates the context at word boundaries", () => {
+    const text = "Perforated at the base. MRN 4471902. Washout and drain.";
+
+    expect(getMatchExcerpt(text, { ...MATCH, start: 24, end: 35 })).toEqual({
+      before: "…at the base. ",
+      matched: "MRN 4471902",
+      after: ". Washout and…",
+    });
+  });
 });
 
 describe("removeMatches", () => {

@@ -3,6 +3,8 @@ import type { Schemas } from "@sutura/api/types";
 export type IdentifierMatch = Schemas["IdentifierMatchResponse"];
 
 const EXCERPT_CONTEXT_LENGTH = 18;
+const FIRST_WORD_PATTERN = /^\S*\s+(?=\S)/;
+const LAST_WORD_PATTERN = /(\S)\s+\S*$/;
 
 export const IDENTIFIER_REMINDER =
   "Leave out names, birth dates and record numbers.";
@@ -25,18 +27,21 @@ export function describeMatches(matches: IdentifierMatch[]): string {
   ].join(" and ");
 }
 
+/** A truncated side omits its outermost word, which may be incomplete. */
 export function getMatchExcerpt(text: string, { start, end }: IdentifierMatch) {
   const codePoints = splitCodePoints(text);
   const excerptStart = Math.max(0, start - EXCERPT_CONTEXT_LENGTH);
   const excerptEnd = end + EXCERPT_CONTEXT_LENGTH;
+  const before = codePoints.slice(excerptStart, start).join("");
+  const after = codePoints.slice(end, excerptEnd).join("");
   return {
     before:
-      (excerptStart > 0 ? "…" : "") +
-      codePoints.slice(excerptStart, start).join(""),
+      excerptStart > 0 ? `…${before.replace(FIRST_WORD_PATTERN, "")}` : before,
     matched: codePoints.slice(start, end).join(""),
     after:
-      codePoints.slice(end, excerptEnd).join("") +
-      (excerptEnd < codePoints.length ? "…" : ""),
+      excerptEnd < codePoints.length
+        ? `${after.replace(LAST_WORD_PATTERN, "$1")}…`
+        : after,
   };
 }
 
