@@ -1,4 +1,6 @@
+import { clsx } from "clsx";
 import { View } from "react-native";
+import { useScheme } from "@/lib/theme/theme-scope";
 import { PressableScale } from "./pressable-scale";
 import { RAISED_SHADOW } from "./shadows";
 import { Text } from "./text";
@@ -21,6 +23,10 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  // The shadow is invisible in the dark theme, so the outline marks the selection.
+  const outlineClass =
+    useScheme() === "dark" ? "border-input" : "border-border";
+
   return (
     <View
       aria-label={label}
@@ -40,7 +46,10 @@ export function SegmentedControl<Value extends string>({
           >
             {isSelected ? (
               <View
-                className="absolute inset-[3px] rounded-xl border border-border bg-card"
+                className={clsx(
+                  "absolute inset-[3px] rounded-xl border bg-card",
+                  outlineClass
+                )}
                 style={RAISED_SHADOW}
               />
             ) : null}

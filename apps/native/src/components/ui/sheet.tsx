@@ -66,6 +66,7 @@ function dismissAllSheets(): void {
 
 function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
   const insets = useSafeAreaInsets();
+  const heading = <Text variant="section">{title}</Text>;
   useBackButton(dismiss);
   useAnnouncement(title);
 
@@ -100,10 +101,7 @@ function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
           }}
         >
           <View className="flex-row items-center gap-3">
-            {emblem}
-            <Text className="flex-1" variant="section">
-              {title}
-            </Text>
+            <View className="flex-1">{emblem ?? heading}</View>
             <IconButton
               icon="x"
               label="Close"
@@ -111,6 +109,7 @@ function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
               variant="plain"
             />
           </View>
+          {emblem ? heading : null}
           {isTall ? (
             content
           ) : (

@@ -33,7 +33,7 @@ export function StepScreen({
 }: StepScreenProps) {
   return (
     <ScrollScreen action={action} backdrop={<DiscBackdrop />} footer={footer}>
-      <View className="gap-3 px-2 pt-4 pb-3">
+      <View className="gap-3 pt-4 pb-3">
         <Text color="accent-text" variant="overline">
           {overline}
         </Text>

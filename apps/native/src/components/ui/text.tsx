@@ -3,6 +3,7 @@ import { clsx } from "clsx";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
+  type TextStyle,
 } from "react-native";
 import { usePalette } from "@/lib/theme/theme-scope";
 
@@ -34,6 +35,8 @@ const HEADING_VARIANTS: TextVariant[] = [
 ];
 // At 200% a heading would break inside its words.
 const MAX_HEADING_SCALE = 1.3;
+// The serif font defaults to old-style figures, whose 0 resembles the letter o.
+const HEADING_STYLE: TextStyle = { fontVariant: ["lining-nums"] };
 
 interface TextProps extends NativeTextProps {
   color?: ColorToken;
@@ -55,7 +58,7 @@ export function Text({
       className={clsx(VARIANT_CLASSES[variant], className)}
       maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : undefined}
       role={isHeading ? "heading" : undefined}
-      style={[{ color: palette[color] }, style]}
+      style={[{ color: palette[color] }, isHeading && HEADING_STYLE, style]}
       {...textProps}
     />
   );

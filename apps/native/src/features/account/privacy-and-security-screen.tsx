@@ -37,7 +37,8 @@ export function PrivacyAndSecurityScreen() {
           onPress={() => navigation.navigate("BlockedUsers")}
           title="Blocked users"
         />
-        <Divider />
+      </Card>
+      <Card className="px-4 py-1">
         <AppLockSwitch />
       </Card>
       <Card className="px-4 py-1">

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { DiscBackdrop } from "@/components/ui/step-screen";
@@ -10,10 +10,14 @@ import { LegalLinks } from "@/features/legal/legal-links";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 
 const STITCH_PATH = "M4 20C60-24 72 70 108 108S186 112 222 112S262 170 330 215";
+// In a shorter window, the wordmark would cut STITCH_PATH off.
+const MIN_TALL_WINDOW_HEIGHT = 780;
+const FLAT_STITCH_PATH = "M4 20C50-14 76 40 112 52S190 20 330 60";
 
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const paddingBottom = useBottomClearance();
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
   return (
     <Screen backdrop={<DiscBackdrop />}>
@@ -28,7 +32,11 @@ export function WelcomeScreen() {
             style={{ width: 60, height: 60 }}
           />
           <View className="absolute top-14 left-[108px]">
-            <Stitch height={220} path={STITCH_PATH} width={334} />
+            <Stitch
+              height={220}
+              path={isTallWindow ? STITCH_PATH : FLAT_STITCH_PATH}
+              width={334}
+            />
           </View>
         </View>
         <View className="grow px-7 pb-6">
