@@ -43,7 +43,7 @@ export function Dialog({
         <DialogPrimitive.Overlay className="fixed inset-0 z-40 bg-scrim motion-safe:animate-fade-in" />
         <DialogPrimitive.Content
           className={cn(
-            "fixed z-40 flex w-[calc(100vw-2rem)] flex-col gap-5 overflow-y-auto rounded-card border bg-card p-6 shadow-overlay outline-none motion-safe:animate-fade-in",
+            "fixed z-40 flex w-[calc(100vw-2rem)] flex-col overflow-hidden rounded-card border bg-card shadow-overlay outline-none motion-safe:animate-fade-in",
             PLACEMENT_CLASSES[placement],
             className
           )}
@@ -52,7 +52,7 @@ export function Dialog({
           }
           onEscapeKeyDown={preventCloseFromCombobox}
         >
-          <div className="pr-10">
+          <div className="pt-6 pr-16 pb-3 pl-6">
             <DialogPrimitive.Title className="wrap-anywhere font-medium font-serif text-section">
               {title}
             </DialogPrimitive.Title>
@@ -60,7 +60,9 @@ export function Dialog({
               {description}
             </DialogPrimitive.Description>
           </div>
-          {children}
+          <div className="relative flex grow flex-col gap-5 overflow-y-auto px-6 pt-2 pb-6">
+            {children}
+          </div>
           <DialogPrimitive.Close asChild>
             <IconButton
               className="absolute top-4 right-4"

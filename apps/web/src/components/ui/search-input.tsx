@@ -44,7 +44,7 @@ export function SearchInput({
       <Search className="pointer-events-none absolute top-3.5 left-3.5 size-4 text-muted-foreground" />
       <Input
         aria-label={label}
-        className="pl-10"
+        className="pl-10 [&::-webkit-search-cancel-button]:grayscale"
         maxLength={100}
         onChange={(event) => setDraft(event.target.value)}
         placeholder={label}

@@ -41,14 +41,13 @@ export function ReplyButtons({ session }: ReplyButtonsProps) {
       <Button
         aria-label={`Decline ${session.title}`}
         onClick={declineInvitation}
-        variant="ghost"
+        variant="secondary"
       >
         Decline
       </Button>
       <Button
         aria-label={`Accept ${session.title}`}
         onClick={() => sendReply({ response: "accepted" })}
-        variant="secondary"
       >
         Accept
       </Button>
