@@ -1,0 +1,108 @@
+import { expect, type Page } from "@playwright/test";
+import { createAccount } from "../helpers/accounts";
+import { getButton, getVisibleText } from "../helpers/actions";
+import { captureScreen } from "../helpers/capture";
+import { test } from "../helpers/fixtures";
+import { abortRequests, failRequests, stallRequests } from "../helpers/network";
+
+// No request for this id reaches the server, so no such row has to exist.
+const ID = "00000000-0000-4000-8000-000000000000";
+
+const PHONE_PATHS = {
+  feed: "/feed",
+  post: `/posts/${ID}`,
+  profile: `/users/${ID}`,
+  following: `/users/${ID}/following`,
+  notifications: "/notifications",
+  "notification-settings": "/notifications/settings",
+  groups: "/groups",
+  group: `/groups/${ID}`,
+  "group-members": `/groups/${ID}/members`,
+  "group-join-requests": `/groups/${ID}/join-requests`,
+  organization: `/organizations/${ID}`,
+  mentors: "/mentors",
+  chats: "/chats",
+  chat: `/chats/${ID}`,
+  "chat-details": `/chats/${ID}/details`,
+  calendar: "/calendar",
+  "calendar-event": `/calendar/events/${ID}`,
+  session: `/sessions/${ID}`,
+  live: `/sessions/${ID}/live`,
+  cases: "/cases",
+  case: `/cases/${ID}`,
+  "case-reviews": "/reviews",
+  verification: "/verification",
+  support: "/support",
+  "support-ticket": `/support/${ID}`,
+  "blocked-users": "/blocked-users",
+  devices: "/account/devices",
+};
+
+const WEB_PATHS = {
+  overview: "/",
+  cases: "/cases",
+  report: "/reports",
+  reviews: "/reviews",
+  sessions: "/sessions",
+  live: `/sessions/${ID}/live`,
+  verifications: "/staff/verifications",
+  "staff-reports": "/staff/reports",
+  support: "/staff/support",
+  members: "/staff/members",
+  organizations: "/staff/organizations",
+  "legal-holds": "/staff/legal-holds",
+  "audit-log": "/staff/audit-log",
+};
+
+const PROVIDER = {
+  displayName: "Ruth Mwale",
+  verification: "verified",
+} as const;
+
+/** Opens path with every request intercepted, except those that sign the user in. */
+async function openIntercepted(
+  page: Page,
+  path: string,
+  interceptRequests: typeof stallRequests
+): Promise<void> {
+  await interceptRequests(page, "/**");
+  await page.route("**/api/v1/{me,health,auth/**}", (route) =>
+    route.continue()
+  );
+  await page.goto(path);
+}
+
+async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  path: string
+): Promise<void> {
+  await openIntercepted(page, path, stallRequests);
+  await expect(page.getByRole("progressbar").first()).toBeVisible();
+  await captureScreen(page, `states/${name}-loading`);
+
+  await openIntercepted(page, path, failRequests);
+  await expect(getButton(page, "Retry").first()).toBeVisible();
+  await captureScreen(page, `states/${name}-error`);
+}
+
+for (const [name, path] of Object.entries(PHONE_PATHS)) {
+  test(`${name} without data`, async ({ openPhone }) => {
+    const page = await openPhone(await createAccount(PROVIDER), "about:blank");
+    await captureLoadingAndError(page, name, path);
+
+    await abortRequests(page);
+    await getButton(page, "Retry").first().click();
+    await expect(getVisibleText(page, "You’re offline").first()).toBeVisible();
+    await captureScreen(page, `states/${name}-offline`);
+  });
+}
+
+for (const [name, path] of Object.entries(WEB_PATHS)) {
+  test(`web ${name} without data`, async ({ openWeb }) => {
+    const isStaff = path.startsWith("/staff");
+    const account = await createAccount({ ...PROVIDER, isStaff });
+    const page = await openWeb(account, "about:blank");
+    await captureLoadingAndError(page, name, path);
+  });
+}
