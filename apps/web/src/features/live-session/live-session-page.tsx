@@ -83,7 +83,13 @@ export function LiveSessionPage() {
       <QueryFallback
         query={sessionQuery}
         skeleton={
-          <Skeleton className="m-auto aspect-video w-full max-w-2xl rounded-card" />
+          <div
+            aria-label="Loading"
+            className="m-auto w-full max-w-2xl"
+            role="progressbar"
+          >
+            <Skeleton className="aspect-video rounded-card" />
+          </div>
         }
       />
     </LobbyLayout>

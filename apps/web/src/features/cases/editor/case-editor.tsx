@@ -98,7 +98,7 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
           >
             Attach photos or PDFs
           </FileButton>
-          <Button onClick={requestClose} variant="ghost">
+          <Button onClick={requestClose} variant="secondary">
             Cancel
           </Button>
           <Button
