@@ -20,7 +20,7 @@ export function HeaderCard({
 }: HeaderCardProps) {
   return (
     <View className="gap-1.5 overflow-hidden rounded-header bg-primary p-5">
-      <View className="absolute -top-14 -right-12 items-center justify-center">
+      <View className="absolute -top-16 -right-12 items-center justify-center">
         <StitchedRing size={126} />
         <View className="absolute h-[98px] w-[98px] rounded-full bg-accent" />
       </View>
