@@ -78,6 +78,9 @@ test("calendar without entries", async ({ openPhone }) => {
   await restoreRequests(page);
   await getButton(page, "Retry").click();
   await captureWithText(page, "Nothing coming up", "calendar-empty");
+
+  await page.goto("/calendar/events/new");
+  await captureWithText(page, "Save event", "calendar-event-new");
 });
 
 test("session detail", async ({ openPhone }) => {

@@ -14,7 +14,6 @@ const PHONE_PATHS = {
   profile: `/users/${ID}`,
   following: `/users/${ID}/following`,
   notifications: "/notifications",
-  "notification-settings": "/notifications/settings",
   groups: "/groups",
   group: `/groups/${ID}`,
   "group-members": `/groups/${ID}/members`,
