@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 
@@ -23,6 +24,8 @@ def create_app(
     @asynccontextmanager
     async def provide_context(_app: FastAPI) -> AsyncIterator[dict[str, AppContext]]:
         async with open_context(settings, integrations) as context:
+            # A full collection would otherwise traverse every imported object, and stall all requests.
+            gc.freeze()
             yield {"context": context}
 
     app = FastAPI(lifespan=provide_context, max_body_size=MAX_JSON_BODY_SIZE_BYTES, openapi_url=None)
