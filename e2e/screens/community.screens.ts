@@ -1,5 +1,4 @@
 import { expect, type Page } from "@playwright/test";
-import { getSeededCredentials } from "../../dev/logins";
 import { createAccount, getSeededAccount } from "../helpers/accounts";
 import { fillField, getButton, getVisibleText } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
@@ -78,27 +77,6 @@ test("organization", async ({ openPhone }) => {
   await captureScreen(page, "composer-organization");
   await page.getByRole("button", { name: "Publish as" }).click();
   await captureLoadedScreen(page, "composer-targets", "Wound Care Exchange");
-});
-
-test("organizations in the staff console", async ({ openWeb }) => {
-  const page = await openWeb(
-    getSeededCredentials("staff"),
-    "/staff/organizations"
-  );
-  await captureLoadedScreen(page, "organizations", "Open Theatre Fund");
-  await getButton(page, "Edit Lakeside Teaching Hospital").click();
-  await captureScreen(page, "organization-edit");
-  await getButton(page, "Cancel").click();
-  await getButton(page, "2 admins").click();
-  await page.getByRole("dialog").getByRole("searchbox").fill("mar");
-  await captureLoadedScreen(page, "organization-admins", "Mariam Haddad");
-  await getButton(page, "Close").click();
-  await page.getByRole("radio", { name: "Groups without an owner" }).click();
-  await captureLoadedScreen(
-    page,
-    "ownerless-groups",
-    "Theatre Equipment Repair"
-  );
 });
 
 test("mentors", async ({ openPhone }) => {

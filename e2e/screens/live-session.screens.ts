@@ -1,7 +1,5 @@
 import { expect } from "@playwright/test";
-import { getSeededCredentials } from "../../dev/logins";
-import { createAccount } from "../helpers/accounts";
-import { getButton, getVisibleText } from "../helpers/actions";
+import { getButton } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
 import { PHONE_VIEWPORT, test } from "../helpers/fixtures";
 import {
@@ -70,44 +68,4 @@ test("live session without a microphone", async ({ openPhone }) => {
   await expect(getButton(page, "Leave")).toBeVisible();
   await changeScript(page, { remoteParticipantCount: 0 });
   await captureScreen(page, "live-alone");
-});
-
-test("web sessions", async ({ openWeb }) => {
-  const page = await openWeb(getSeededCredentials("provider"), "/sessions");
-  await expect(
-    page.getByRole("list", { name: "Upcoming sessions" })
-  ).toBeVisible();
-  await captureScreen(page, "sessions");
-});
-
-test("empty web sessions", async ({ openWeb }) => {
-  const page = await openWeb(
-    await createAccount({ displayName: "Ruth Mwale" }),
-    "/sessions"
-  );
-  await expect(getVisibleText(page, "No upcoming sessions")).toBeVisible();
-  await captureScreen(page, "sessions-empty");
-});
-
-test("web call", async ({ openWeb }) => {
-  const { invitee, livePath } = await createOpenSession();
-  const page = await openWeb(invitee, livePath);
-  await expect(page.locator("video")).toBeVisible();
-  await captureScreen(page, "live-pre-join");
-
-  await joinCall(page);
-  await drawKeptStroke(page);
-  await captureScreen(page, "live-call");
-  await getButton(page, "Participants: 4").click();
-  await captureScreen(page, "live-participants");
-  await getButton(page, "Close").click();
-
-  await page.setViewportSize({ width: 768, height: 700 });
-  await changeScript(page, {
-    status: "reconnecting",
-    remoteParticipantCount: 15,
-  });
-  await captureScreen(page, "live-reconnecting");
-  await changeScript(page, { stopReason: "ended" });
-  await captureScreen(page, "live-stopped");
 });

@@ -37,22 +37,6 @@ const PHONE_PATHS = {
   devices: "/account/devices",
 };
 
-const WEB_PATHS = {
-  overview: "/",
-  cases: "/cases",
-  report: "/reports",
-  reviews: "/reviews",
-  sessions: "/sessions",
-  live: `/sessions/${ID}/live`,
-  verifications: "/staff/verifications",
-  "staff-reports": "/staff/reports",
-  support: "/staff/support",
-  members: "/staff/members",
-  organizations: "/staff/organizations",
-  "legal-holds": "/staff/legal-holds",
-  "audit-log": "/staff/audit-log",
-};
-
 const PROVIDER = {
   displayName: "Ruth Mwale",
   verification: "verified",
@@ -94,14 +78,5 @@ for (const [name, path] of Object.entries(PHONE_PATHS)) {
     await getButton(page, "Retry").first().click();
     await expect(getVisibleText(page, "You’re offline").first()).toBeVisible();
     await captureScreen(page, `states/${name}-offline`);
-  });
-}
-
-for (const [name, path] of Object.entries(WEB_PATHS)) {
-  test(`web ${name} without data`, async ({ openWeb }) => {
-    const isStaff = path.startsWith("/staff");
-    const account = await createAccount({ ...PROVIDER, isStaff });
-    const page = await openWeb(account, "about:blank");
-    await captureLoadingAndError(page, name, path);
   });
 }

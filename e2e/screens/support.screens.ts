@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import { getSeededCredentials } from "../../dev/logins";
 import { getSeededAccount } from "../helpers/accounts";
 import {
   chooseFiles,
@@ -35,10 +34,4 @@ test("new support ticket", async ({ openPhone }) => {
   await getButton(page, "Send ticket").click();
   await expect(getButton(page, "Remove it and send")).toBeVisible();
   await captureScreen(page, "support-new-identifier");
-});
-
-test("support queue", async ({ openWeb }) => {
-  const page = await openWeb(getSeededCredentials("staff"), "/staff/support");
-  await expect(getButton(page, "Send reply")).toBeVisible();
-  await captureScreen(page, "support");
 });

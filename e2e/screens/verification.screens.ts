@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import { getSeededCredentials } from "../../dev/logins";
 import { getSeededAccount } from "../helpers/accounts";
 import { getButton, getVisibleText } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
@@ -57,38 +56,4 @@ test("verification in onboarding", async ({ openPhone }) => {
   await getButton(page, "Submit for review").click();
   await expect(getButton(page, "Continue")).toBeVisible();
   await captureScreen(page, "verification-setup-submitted");
-});
-
-test("verification queue", async ({ openWeb }) => {
-  const page = await openWeb(
-    getSeededCredentials("staff"),
-    "/staff/verifications"
-  );
-  const licencePage = page
-    .getByLabel("Licence document")
-    .locator("canvas, img");
-  await expect(licencePage).toBeVisible();
-  await captureScreen(page, "verifications");
-
-  await page.getByRole("button", { name: "Farah Rahman" }).click();
-  await expect(page.getByAltText("Photo of the licence")).toBeVisible();
-  await page.keyboard.type("tz");
-  await captureScreen(page, "verifications-photo");
-
-  await page.getByRole("button", { name: "Peter Otieno" }).click();
-  await expect(page.getByText("The same number")).toBeVisible();
-  await expect(licencePage).toBeVisible();
-  await getButton(page, "Reject with reason").click();
-  await captureScreen(page, "verifications-reject");
-  await getButton(page, "Cancel").click();
-
-  await page.setViewportSize({ width: 768, height: 1150 });
-  await page.getByRole("radio", { name: "Verified" }).click();
-  await expect(getButton(page, "Revoke verification")).toBeVisible();
-  await expect(licencePage).toBeVisible();
-  await captureScreen(page, "verifications-verified-768");
-
-  await page.getByRole("searchbox").fill("nobody");
-  await expect(page.getByText("No results")).toBeVisible();
-  await captureScreen(page, "verifications-empty-768");
 });

@@ -139,3 +139,25 @@ test("web import", async ({ openWeb }) => {
   await expect(getButton(page, "Undo")).toBeVisible();
   await captureScreen(page, "import");
 });
+
+test("case reviews on the web", async ({ openWeb }) => {
+  const page = await openWeb(getSeededCredentials("mentor"), "/reviews");
+  await expect(
+    page.getByRole("link", { name: "Open appendicectomy" })
+  ).toBeVisible();
+  await captureScreen(page, "case-reviews");
+
+  await page.getByRole("link", { name: "Open appendicectomy" }).click();
+  await expect(page.getByText("I divided the lateral")).toBeVisible();
+  await getButton(page, "Send comment").scrollIntoViewIfNeeded();
+  await captureScreen(page, "case-review");
+
+  await page.goto("/cases");
+  await page.getByRole("link", { name: "Rotation flap" }).click();
+  await getButton(page, "Ask for a review").click();
+  await page
+    .getByRole("searchbox", { name: "Search verified Providers" })
+    .fill("ma");
+  await expect(page.getByRole("button", { name: "Mariam" })).toBeVisible();
+  await captureScreen(page, "case-reviewer-picker");
+});

@@ -47,3 +47,9 @@ test("web shell for a pending Provider", async ({ openWeb }) => {
   await expect(page.getByText("Page not found")).toBeVisible();
   await captureScreen(page, "not-found");
 });
+
+test("web account deletion", async ({ openWeb }) => {
+  const page = await openWeb(null, "/delete-account");
+  await expect(getButton(page, "Delete my account")).toBeVisible();
+  await captureScreen(page, "account-delete");
+});
