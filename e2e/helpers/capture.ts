@@ -1,12 +1,15 @@
 import { fileURLToPath } from "node:url";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
-import { PHONE_VIEWPORT } from "./fixtures";
+import { PREVIEW_ORIGIN } from "./servers";
 
 const OUTPUT_DIRECTORY = fileURLToPath(
   new URL("../screenshots", import.meta.url)
 );
-const NARROW_VIEWPORT = { width: 320, height: 640 };
+const NARROW_VIEWPORTS = {
+  phone: { width: 320, height: 640 },
+  web: { width: 768, height: 1024 },
+};
 // Images and sheets fade in over 220 ms, and no event marks the end.
 const FADE_DURATION_MS = 350;
 const COLOR_RULE_IDS = ["color-contrast", "link-in-text-block"];
@@ -32,10 +35,10 @@ async function listSeriousViolations(
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
 }
 
-/** Saves the current screen in light and dark, and a phone screen also at 320 px. It also checks accessibility. */
+/** Saves the current screen in light, in dark and at its narrowest width. It also checks accessibility. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  const isPhone = page.viewportSize()?.width === PHONE_VIEWPORT.width;
-  const filePrefix = `${isPhone ? "phone" : "web"}/${name}`;
+  const appName = page.url().startsWith(PREVIEW_ORIGIN) ? "phone" : "web";
+  const filePrefix = `${appName}/${name}`;
 
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
@@ -50,9 +53,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       .toEqual([]);
   }
 
-  if (isPhone) {
-    await page.setViewportSize(NARROW_VIEWPORT);
+  const viewport = page.viewportSize();
+  if (viewport) {
+    await page.setViewportSize(NARROW_VIEWPORTS[appName]);
     await saveScreenshot(page, `${filePrefix}-narrow`);
-    await page.setViewportSize(PHONE_VIEWPORT);
+    await page.setViewportSize(viewport);
   }
 }

@@ -28,15 +28,14 @@ test("verification queue", async ({ openWeb }) => {
   await captureScreen(page, "verifications-reject");
   await getButton(page, "Cancel").click();
 
-  await page.setViewportSize({ width: 768, height: 1150 });
   await page.getByRole("radio", { name: "Verified" }).click();
   await expect(getButton(page, "Revoke verification")).toBeVisible();
   await expect(licencePage).toBeVisible();
-  await captureScreen(page, "verifications-verified-768");
+  await captureScreen(page, "verifications-verified");
 
   await page.getByRole("searchbox").fill("nobody");
   await expect(page.getByText("No results")).toBeVisible();
-  await captureScreen(page, "verifications-empty-768");
+  await captureScreen(page, "verifications-empty");
 });
 
 test("console reports", async ({ openWeb }) => {

@@ -1,11 +1,11 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { readData } from "@sutura/api/client";
 import { getSeededCredentials } from "../../dev/logins";
 import { createAccount } from "../helpers/accounts";
 import { chooseFiles, fillField, getButton } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
 import { createPdf, createPhoto } from "../helpers/files";
-import { test, WEB_VIEWPORT } from "../helpers/fixtures";
+import { test } from "../helpers/fixtures";
 import { chooseLogbook, getCombobox, getTableRows } from "../helpers/logbook";
 import { failRequests, stallRequests } from "../helpers/network";
 
@@ -26,17 +26,10 @@ const LOGBOOK_LINES = [
   ",Hydrocelectomy,Lakeside,1,40,Elective,Performed,,,M",
 ];
 
-async function captureBothWidths(page: Page, name: string) {
-  await captureScreen(page, name);
-  await page.setViewportSize({ width: 768, height: 1024 });
-  await captureScreen(page, `${name}-narrow`);
-  await page.setViewportSize(WEB_VIEWPORT);
-}
-
 test("web overview", async ({ openWeb }) => {
   const page = await openWeb(getSeededCredentials("provider"));
   await expect(page.getByText("Cases by month")).toBeVisible();
-  await captureBothWidths(page, "overview");
+  await captureScreen(page, "overview");
 
   await getButton(page, "Last 12 months").click();
   await captureScreen(page, "overview-date-range");
@@ -50,7 +43,7 @@ test("web overview", async ({ openWeb }) => {
 test("web case list", async ({ openWeb }) => {
   const page = await openWeb(getSeededCredentials("provider"), "/cases");
   await expect(getButton(page, "Next")).toBeVisible();
-  await captureBothWidths(page, "cases");
+  await captureScreen(page, "cases");
 
   await getTableRows(page, "Cases").getByRole("link").first().click();
   await expect(getButton(page, "Edit")).toBeVisible();
@@ -113,7 +106,7 @@ test("web case editor", async ({ openWeb }) => {
 test("web report", async ({ openWeb }) => {
   const page = await openWeb(getSeededCredentials("provider"), "/reports");
   await expect(page.getByText("All procedures")).toBeVisible();
-  await captureBothWidths(page, "report");
+  await captureScreen(page, "report");
 
   await page.emulateMedia({ media: "print" });
   await page.setViewportSize(PRINT_VIEWPORT);
@@ -133,7 +126,7 @@ test("web import", async ({ openWeb }) => {
 
   await page.getByRole("radio", { name: "Day first" }).click();
   await expect(getButton(page, "Import 3 cases")).toBeEnabled();
-  await captureBothWidths(page, "import-preview");
+  await captureScreen(page, "import-preview");
 
   await getButton(page, "Import 3 cases").click();
   await expect(getButton(page, "Undo")).toBeVisible();

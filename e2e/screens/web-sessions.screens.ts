@@ -44,7 +44,6 @@ test("web call", async ({ openWeb }) => {
   await captureScreen(page, "live-participants");
   await getButton(page, "Close").click();
 
-  await page.setViewportSize({ width: 768, height: 700 });
   await changeScript(page, {
     status: "reconnecting",
     remoteParticipantCount: 15,
