@@ -1,4 +1,3 @@
-import { useMicrophoneLevel } from "@sutura/live-session/browser/use-microphone-level";
 import { BrowserVideoView } from "@sutura/live-session/browser/video-view";
 import { useDevSession } from "@sutura/live-session/dev/use-dev-session";
 import { useLocalMedia } from "@sutura/live-session/livekit/use-local-media";
@@ -26,6 +25,5 @@ export const browserVideoService: VideoService = {
   audio: fakeCallAudio,
   useLiveSession: useDevSession,
   useLocalMedia,
-  useMicrophoneLevel,
   VideoView: BrowserVideoView,
 };

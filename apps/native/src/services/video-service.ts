@@ -28,8 +28,6 @@ export interface VideoService {
   audio: CallAudio;
   useLiveSession: (options: LiveSessionOptions) => LiveSession;
   useLocalMedia: () => LocalMedia;
-  /** Returns a value from 0 to 1. */
-  useMicrophoneLevel: (localMedia: LocalMedia) => number;
   /** Fills its parent. */
   VideoView: ComponentType<VideoViewProps>;
 }

@@ -6,9 +6,7 @@ import type { JoinFlow } from "@sutura/live-session/use-join-flow";
 import { ScrollView, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
 import { ErrorNotice, OfflineNotice } from "@/components/ui/notice";
-import { ProgressBar } from "@/components/ui/progress-bar";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
@@ -18,24 +16,6 @@ import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { useServices } from "@/services/app-services";
 import { DeviceNotice } from "./call-notices";
 import { ControlBar } from "./control-bar";
-
-function MicrophoneMeter({ localMedia }: { localMedia: LocalMedia }) {
-  const { useMicrophoneLevel } = useServices().video;
-  const level = useMicrophoneLevel(localMedia);
-  const { isOn } = localMedia.microphone;
-
-  return (
-    <View className="absolute bottom-2.5 left-2.5 flex-row items-center gap-2 rounded-full bg-background px-3 py-2">
-      <Icon name={isOn ? "mic" : "mic-off"} size={14} />
-      <View className="w-16">
-        <ProgressBar
-          fraction={isOn ? Math.min(level, 1) : 0}
-          label="Microphone level"
-        />
-      </View>
-    </View>
-  );
-}
 
 interface PreJoinViewProps {
   joinFlow: JoinFlow;
@@ -78,7 +58,6 @@ export function PreJoinView({
             ) : (
               <Avatar size={96} user={currentUser} />
             )}
-            <MicrophoneMeter localMedia={localMedia} />
           </View>
           <ControlBar localMedia={localMedia} />
           <Text

@@ -1,22 +1,16 @@
 // This import installs polyfills that livekit-client needs when it loads, so it stays first.
-import { registerGlobals, useTrackVolume } from "@livekit/react-native";
+import { registerGlobals } from "@livekit/react-native";
 import { useLiveKitSession } from "@sutura/live-session/livekit/use-livekit-session";
 import { useLocalMedia } from "@sutura/live-session/livekit/use-local-media";
-import type { LocalMedia } from "@sutura/live-session/types";
 import type { VideoService } from "../video-service";
 import { deviceCallAudio } from "./device-call-audio";
 import { DeviceVideoView } from "./device-video-view";
 
 registerGlobals();
 
-function useMicrophoneLevel({ microphone }: LocalMedia): number {
-  return useTrackVolume(microphone.track ?? undefined);
-}
-
 export const deviceVideoService: VideoService = {
   audio: deviceCallAudio,
   useLiveSession: useLiveKitSession,
   useLocalMedia,
-  useMicrophoneLevel,
   VideoView: DeviceVideoView,
 };
