@@ -2,6 +2,7 @@ import { ApiError, type ErrorCode } from "@sutura/api/api-error";
 import { onlineManager } from "@tanstack/react-query";
 import { create } from "zustand";
 import { type Attachment, deleteAttachment } from "@/features/media/attachment";
+import { createUploadSubmitter } from "@/features/media/upload-submitter";
 import { isTransientError } from "@/lib/api/transient-error";
 import { measureJsonBytes } from "@/lib/storage/encrypted-storage";
 import { createUserStore } from "@/lib/storage/user-stores";
@@ -97,8 +98,11 @@ async function sendQueuedCase(
 ): Promise<void> {
   useSendingCaseId.setState(queuedCase.id);
   try {
+    const caseLog = await sendCase(queuedCase, {
+      submitWithUploads: createUploadSubmitter(files),
+    });
     // The row leaves the outbox only once the list has the case, so that it never disappears.
-    await setCachedCase(await sendCase(queuedCase, { files }));
+    await setCachedCase(caseLog);
     dequeueCase(files, queuedCase.id);
   } catch (error) {
     if (!isTransientError(error)) {

@@ -6,9 +6,8 @@ import {
   getCaseFormValues,
   listChangedFields,
 } from "@sutura/domain/cases";
-import { uploadAttachment } from "@/features/media/attachment";
+import type { UploadSubmitter } from "@/features/media/upload-submitter";
 import { apiClient } from "@/lib/api/client";
-import type { FileService } from "@/services/file-service";
 import type { CaseDraft } from "./case-draft";
 
 const INITIAL_VERSION = 1;
@@ -17,30 +16,9 @@ export type ConflictChoice = "local" | "server" | undefined;
 
 interface SendOptions {
   confirmNoIdentifiers?: boolean;
-  files: FileService;
-  onUploadProgress?: (path: string, fraction: number) => void;
   /** Without it, or without a choice, a version conflict rejects. */
   resolveConflict?: (serverCase: CaseLog) => Promise<ConflictChoice>;
-}
-
-// A retry, from the editor or the outbox, sends only the files that have not arrived yet.
-const mediaKeysByPath = new Map<string, string>();
-
-async function uploadAttachments(
-  { attachments }: CaseDraft,
-  { files, onUploadProgress }: SendOptions
-): Promise<string[]> {
-  const mediaKeys: string[] = [];
-  for (const attachment of attachments) {
-    const reportProgress = (fraction: number) =>
-      onUploadProgress?.(attachment.path, fraction);
-    const mediaKey =
-      mediaKeysByPath.get(attachment.path) ??
-      (await uploadAttachment(files, attachment, reportProgress)).key;
-    mediaKeysByPath.set(attachment.path, mediaKey);
-    mediaKeys.push(mediaKey);
-  }
-  return mediaKeys;
+  submitWithUploads: UploadSubmitter;
 }
 
 async function updateCase(
@@ -71,15 +49,13 @@ async function updateCase(
 
 async function writeCase(
   draft: CaseDraft,
+  uploadedKeys: string[],
   options: SendOptions
 ): Promise<CaseLog> {
   const body = {
     ...draft.values,
     confirmNoIdentifiers: options.confirmNoIdentifiers,
-    mediaKeys: [
-      ...draft.keptMedia.map(({ key }) => key),
-      ...(await uploadAttachments(draft, options)),
-    ],
+    mediaKeys: [...draft.keptMedia.map(({ key }) => key), ...uploadedKeys],
   };
   if (draft.baseVersion !== null) {
     const version = draft.baseVersion;
@@ -99,20 +75,11 @@ async function writeCase(
 }
 
 /** Uploads the draft's files, then creates or updates its case. Repeating it is safe. */
-export async function sendCase(
+export function sendCase(
   draft: CaseDraft,
   options: SendOptions
 ): Promise<CaseLog> {
-  try {
-    return await writeCase(draft, options);
-  } catch (error) {
-    if (!hasErrorCode(error, "media_not_attachable")) {
-      throw error;
-    }
-    // The server purges an upload that stays unattached for a day.
-    for (const { path } of draft.attachments) {
-      mediaKeysByPath.delete(path);
-    }
-    return writeCase(draft, options);
-  }
+  return options.submitWithUploads(draft.attachments, (uploadedKeys) =>
+    writeCase(draft, uploadedKeys, options)
+  );
 }

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { hasErrorCode } from "@sutura/api/api-error";
 import type { CaseLog } from "@sutura/domain/cases";
 import { onlineManager, useMutation } from "@tanstack/react-query";
-import { useState } from "react";
 import { confirmAction } from "@/components/ui/dialog";
 import { showToast } from "@/components/ui/toast";
+import { useAttachmentUpload } from "@/features/media/use-attachment-upload";
 import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checked-texts";
 import { isTransientError } from "@/lib/api/transient-error";
 import { useServices } from "@/services/app-services";
@@ -41,9 +41,7 @@ function saveToOutbox(draft: CaseDraft): boolean {
 export function useSaveCase() {
   const navigation = useNavigation();
   const { files } = useServices();
-  const [progressByPath, setProgressByPath] = useState<Record<string, number>>(
-    {}
-  );
+  const { submitWithUploads, progressByPath } = useAttachmentUpload();
 
   async function sendWithPrompts(draft: CaseDraft): Promise<CaseLog | null> {
     const { procedure, supervisor, hospital, notes } = draft.values;
@@ -56,13 +54,8 @@ export function useSaveCase() {
           sendCase(
             { ...draft, values: { ...draft.values, ...texts } },
             {
-              files,
               confirmNoIdentifiers,
-              onUploadProgress: (path, fraction) =>
-                setProgressByPath((others) => ({
-                  ...others,
-                  [path]: fraction,
-                })),
+              submitWithUploads,
               resolveConflict: (serverCase) =>
                 chooseCaseVersion(draft, serverCase),
             }
@@ -104,7 +97,6 @@ export function useSaveCase() {
 
   const save = useMutation({
     mutationFn: saveCase,
-    onSettled: () => setProgressByPath({}),
     meta: { hasInlineError: true },
   });
   return { save, progressByPath };
