@@ -20,7 +20,7 @@ export function createMockServices(overrides = {}) {
       })),
       openFile: jest.fn(async () => undefined),
       deleteDirectory: jest.fn(),
-      deleteDownloads: jest.fn(),
+      deleteTransferCache: jest.fn(),
       deletePickerCache: jest.fn(),
     },
     push: createMockPushService(),

@@ -70,7 +70,7 @@ export async function createFakeFileService(): Promise<FileService> {
       saveBlob(await response.blob(), fileName);
     },
     // The browser manages its own downloads and picked files.
-    deleteDownloads: () => undefined,
+    deleteTransferCache: () => undefined,
     deletePickerCache: () => undefined,
   };
 }

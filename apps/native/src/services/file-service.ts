@@ -15,10 +15,10 @@ interface DownloadedFile {
 export interface FileService {
   /** Deletes a directory of kept files, if it exists. */
   deleteDirectory(path: string): void;
-  /** Deletes the files that openFile wrote. */
-  deleteDownloads(): void;
   /** Deletes the pickers' copies, which hold the original pixels and metadata. */
   deletePickerCache(): void;
+  /** Deletes downloaded files, and the copies that interrupted uploads left. */
+  deleteTransferCache(): void;
   getFileUri(path: string): string;
   /** Moves a picker's temporary file to where the system does not evict it, and returns its size in bytes. */
   keepFile(sourceUri: string, path: string): Promise<number>;

@@ -75,7 +75,7 @@ export async function endSession(
   stopQueryPersistence();
   queryClient.clear();
   await closeUserStores({ keepsUnsentItems: isForced });
-  files.deleteDownloads();
+  files.deleteTransferCache();
   files.deletePickerCache();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   if (!isForced) {

@@ -80,4 +80,32 @@ describe("deviceFileService", () => {
       Platform.select({ android: startActivityAsync, ios: shareAsync })
     ).toHaveBeenCalledTimes(1);
   });
+
+  it("shares a remote file from the cache", async () => {
+    jest
+      .spyOn(File, "createDownloadTask")
+      .mockReturnValue({ downloadAsync: jest.fn() });
+
+    await deviceFileService.shareRemoteFile({
+      ...UPLOAD,
+      fileName: "data.zip",
+    });
+
+    expect(shareAsync).toHaveBeenCalledWith(
+      new File(Paths.cache, "downloads", "data.zip").uri
+    );
+  });
+
+  it.each([
+    ["deleteTransferCache", "downloads"],
+    ["deleteTransferCache", "uploads"],
+    ["deletePickerCache", "ImagePicker"],
+  ])("%s deletes the files in %s", (methodName, directoryName) => {
+    const file = new File(Paths.cache, directoryName, "Cached.pdf");
+    file.create({ intermediates: true });
+
+    deviceFileService[methodName]();
+
+    expect(file.exists).toBe(false);
+  });
 });

@@ -7,11 +7,15 @@ import type { FileService } from "../file-service";
 
 const KEPT_DIRECTORY_NAME = "attachments";
 const DOWNLOAD_DIRECTORY_NAME = "downloads";
+// iOS writes an upload's multipart body here, and leaves it when the app is ended meanwhile.
+const UPLOAD_DIRECTORY_NAME = "uploads";
 const PICKER_DIRECTORY_NAMES = [
   "ImagePicker",
   "ImageManipulator",
   "DocumentPicker",
 ];
+// An iOS background session waits for a connection instead of failing, so Retry would never show.
+const SESSION_TYPE = "foreground";
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function getKeptFile(path: string): File {
@@ -32,18 +36,19 @@ function deleteIfPresent(directory: Directory): void {
   }
 }
 
+function deleteCacheDirectories(directoryNames: string[]): void {
+  for (const directoryName of directoryNames) {
+    deleteIfPresent(new Directory(Paths.cache, directoryName));
+  }
+}
+
 export const deviceFileService: FileService = {
   getFileUri: (path) => getKeptFile(path).uri,
   deleteDirectory: (path) =>
     deleteIfPresent(new Directory(Paths.document, KEPT_DIRECTORY_NAME, path)),
-  deleteDownloads: () =>
-    deleteIfPresent(new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME)),
-
-  deletePickerCache() {
-    for (const directoryName of PICKER_DIRECTORY_NAMES) {
-      deleteIfPresent(new Directory(Paths.cache, directoryName));
-    }
-  },
+  deleteTransferCache: () =>
+    deleteCacheDirectories([DOWNLOAD_DIRECTORY_NAME, UPLOAD_DIRECTORY_NAME]),
+  deletePickerCache: () => deleteCacheDirectories(PICKER_DIRECTORY_NAMES),
 
   async keepFile(sourceUri, path) {
     const keptFile = getKeptFile(path);
@@ -57,8 +62,7 @@ export const deviceFileService: FileService = {
       uploadType: UploadType.MULTIPART,
       fieldName: "file",
       headers,
-      // An iOS background session waits for a connection instead of failing, so Retry would never show.
-      sessionType: "foreground",
+      sessionType: SESSION_TYPE,
       onProgress: ({ bytesSent, totalBytes }) =>
         onProgress(bytesSent / totalBytes),
     });
@@ -66,8 +70,11 @@ export const deviceFileService: FileService = {
 
   async shareRemoteFile({ url, headers, fileName }) {
     const file = getDownloadFile(fileName);
-    file.parentDirectory.create({ idempotent: true });
-    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    // On Android, File.downloadFileAsync times out after 10 s of silence, and blocks every other Expo module meanwhile.
+    await File.createDownloadTask(url, file, {
+      headers,
+      sessionType: SESSION_TYPE,
+    }).downloadAsync();
     await shareAsync(file.uri);
   },
 
