@@ -1,4 +1,9 @@
+import pytest
+
 from sutura.audit.models import AuditEvent
+from sutura.auth.codes import issue_code
+from sutura.auth.models import CodePurpose
+from sutura.context import open_transaction
 from tests.helpers.http import build_auth_headers, get_error
 from tests.helpers.mail import read_mailed_code
 
@@ -28,10 +33,14 @@ async def test_reset_revokes_other_sign_ins(client, factory, mailer):
     assert get_error(await client.get("/me", headers=build_auth_headers(user))) == (401, "invalid_token")
 
 
-async def test_unknown_address_gets_the_same_response_as_a_known_one(client):
-    response = await client.post("/auth/password-reset", json={"email": EMAIL})
+@pytest.mark.parametrize("email", [EMAIL, "staff@example.com", "unknown@example.com"])
+async def test_every_address_gets_the_same_response(client, factory, email):
+    await factory.create_user(email=EMAIL)
+    await factory.create_staff_user(email="staff@example.com")
 
-    assert response.status_code == 204
+    response = await client.post("/auth/password-reset", json={"email": email})
+
+    assert (response.status_code, response.content) == (204, b"")
 
 
 async def test_reset_is_audited(client, factory, mailer):
@@ -41,3 +50,22 @@ async def test_reset_is_audited(client, factory, mailer):
 
     [event] = await factory.list_rows(AuditEvent, AuditEvent.action == "password_changed")
     assert event.actor_id == user.id
+
+
+async def test_staff_are_mailed_a_notice_instead_of_a_code(client, factory, mailer):
+    await factory.create_staff_user(email=EMAIL)
+
+    await client.post("/auth/password-reset", json={"email": EMAIL})
+
+    [mail] = await mailer.list_mails(EMAIL)
+    assert mail.subject == "A staff password can’t be reset by email"
+
+
+async def test_correct_code_does_not_reset_a_staff_password(client, context, factory):
+    await factory.create_staff_user(email=EMAIL)
+    async with open_transaction(context) as db_session:
+        code = await issue_code(db_session, EMAIL, CodePurpose.PASSWORD_RESET)
+
+    response = await client.post("/auth/password-reset/confirm", json={**NEW_CREDENTIALS, "code": code})
+
+    assert get_error(response) == (422, "code_expired")

@@ -8,6 +8,7 @@ from sutura.account.deletion import request_deletion
 from sutura.account.export_archive import export_account
 from sutura.account.schemas import AuthSessionResponse, PasswordChangeRequest
 from sutura.auth.dependencies import AccessClaims, CurrentUser
+from sutura.auth.passwords import replace_password
 from sutura.auth.schemas import CredentialsRequest
 from sutura.auth.service import verify_credentials
 from sutura.auth.throttling import LOGIN_LIMIT, limit_ip_address_rate
@@ -31,8 +32,12 @@ async def change_password(
     db_session: DatabaseSession,
 ) -> None:
     await security.require_password(context, db_session, current_user, body.current_password)
-    await security.change_password(
-        db_session, current_user, body.new_password, kept_auth_session_id=claims.auth_session_id
+    await replace_password(
+        db_session,
+        current_user,
+        body.new_password,
+        actor_id=current_user.id,
+        kept_auth_session_id=claims.auth_session_id,
     )
 
 

@@ -4,9 +4,7 @@ from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.account.schemas import AuthSessionResponse
-from sutura.audit.models import AuditAction
-from sutura.audit.service import record_audit_event
-from sutura.auth.hashing import hash_secret, verify_secret
+from sutura.auth.hashing import verify_secret
 from sutura.auth.models import Account, AuthSession
 from sutura.auth.sessions import revoke_auth_sessions
 from sutura.auth.throttling import LOGIN_LIMIT
@@ -24,18 +22,6 @@ async def require_password(context: AppContext, db_session: AsyncSession, user: 
     await context.rate_limiter.enforce_limit(LOGIN_LIMIT, account.email)
     if not await verify_secret(password, account.password_hash):
         raise InvalidInputError(ErrorCode.INCORRECT_PASSWORD, f"password does not match user {user.id}")
-
-
-async def change_password(
-    db_session: AsyncSession, user: User, new_password: str, *, kept_auth_session_id: UUID
-) -> None:
-    password_hash = await hash_secret(new_password)
-    account = await db_session.get_one(Account, user.auth_id)
-    account.password_hash = password_hash
-    await revoke_auth_sessions(
-        db_session, and_(AuthSession.user_id == user.id, AuthSession.id != kept_auth_session_id)
-    )
-    record_audit_event(db_session, AuditAction.PASSWORD_CHANGED, actor_id=user.id)
 
 
 def build_auth_session_response(auth_session: AuthSession, is_current: bool) -> AuthSessionResponse:

@@ -42,3 +42,15 @@ def build_unknown_account_mail(email: str) -> Mail:
             "If that was you, try another address, or create an account in the app."
         ),
     )
+
+
+def build_staff_reset_mail(email: str) -> Mail:
+    return Mail(
+        recipient=email,
+        subject="A staff password can’t be reset by email",
+        body=(
+            "Someone asked to reset the password of your Sutura staff account. It has not changed.\n\n"
+            "If that was you, ask whoever runs your Sutura server to reset it. "
+            "If it wasn’t, you can ignore this email."
+        ),
+    )

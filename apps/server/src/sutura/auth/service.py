@@ -2,19 +2,17 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from sutura.audit.models import AuditAction
-from sutura.audit.service import record_audit_event
 from sutura.auth import mails
 from sutura.auth.codes import consume_code, issue_code
 from sutura.auth.hashing import hash_secret, verify_secret
-from sutura.auth.models import Account, AuthSession, CodePurpose
+from sutura.auth.models import Account, CodePurpose
+from sutura.auth.passwords import replace_password
 from sutura.auth.schemas import (
     CredentialsRequest,
     LoginRequest,
     PasswordResetConfirmRequest,
     RegistrationConfirmRequest,
 )
-from sutura.auth.sessions import revoke_auth_sessions
 from sutura.context import commit_transaction
 from sutura.database import has_row
 from sutura.errors import ErrorCode, InvalidInputError, UnauthorizedError
@@ -87,16 +85,17 @@ async def start_password_reset(db_session: AsyncSession, mailer: Mailer, email: 
     code = await issue_code(db_session, email, CodePurpose.PASSWORD_RESET)
     if user is None:
         await mailer.send_mail(mails.build_unknown_account_mail(email))
+    elif user.is_staff:
+        await mailer.send_mail(mails.build_staff_reset_mail(email))
     else:
         await mailer.send_mail(mails.build_code_mail(email, CodePurpose.PASSWORD_RESET, code))
 
 
 async def confirm_password_reset(db_session: AsyncSession, request: PasswordResetConfirmRequest) -> User:
+    """Staff are refused: their mailbox also receives the sign-in code, so it would provide both factors."""
     await consume_code(db_session, request.email, CodePurpose.PASSWORD_RESET, request.code)
     user = await find_user_by_email(db_session, request.email)
-    if user is None:
+    if user is None or user.is_staff:
         raise InvalidInputError(ErrorCode.CODE_EXPIRED, "no password_reset code is active for this email")
-    user.account.password_hash = await hash_secret(request.password)
-    await revoke_auth_sessions(db_session, AuthSession.user_id == user.id)
-    record_audit_event(db_session, AuditAction.PASSWORD_CHANGED, actor_id=user.id)
+    await replace_password(db_session, user, request.password, actor_id=user.id)
     return user
