@@ -2,6 +2,7 @@ from typing import Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
+from alembic.operations import MigrationScript
 from sqlalchemy import NullPool, create_engine
 
 from sutura.config import DatabaseSettings
@@ -18,9 +19,19 @@ def render_item(_item_type: str, item: object, autogen_context: AutogenContext) 
     return False
 
 
+def assign_next_revision_id(_context: object, _revision: object, scripts: list[MigrationScript]) -> None:
+    """Number new migrations in sequence, so that their files sort in order."""
+    scripts[0].rev_id = f"{int(context.script.get_current_head() or 0) + 1:04d}"
+
+
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 
 with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
-    context.configure(connection=connection, target_metadata=load_metadata(), render_item=render_item)
+    context.configure(
+        connection=connection,
+        target_metadata=load_metadata(),
+        render_item=render_item,
+        process_revision_directives=assign_next_revision_id,
+    )
     with context.begin_transaction():
         context.run_migrations()
