@@ -70,7 +70,7 @@ function CredentialsForm({ onCodeRequired }: CredentialsFormProps) {
       </Button>
       <p className="text-caption text-muted-foreground">
         New here, or forgot your password? Create an account or reset it in the
-        Sutura phone app.
+        Sutura phone app. Staff ask whoever runs the server.
       </p>
       <Link
         className="self-start rounded-md text-accent-text text-caption hover:underline"
