@@ -37,6 +37,13 @@ export function PrivacyAndSecurityScreen() {
           onPress={() => navigation.navigate("BlockedUsers")}
           title="Blocked users"
         />
+        <Divider />
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="eye-off" size={40} />}
+          onPress={() => navigation.navigate("InaccessibleContent")}
+          title="Posts you can’t open"
+        />
       </Card>
       <Card className="px-4 py-1">
         <AppLockSwitch />

@@ -3,10 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, status
 from fastapi.responses import StreamingResponse
 
-from sutura.account import security
+from sutura.account import inaccessible_content, security
 from sutura.account.deletion import request_deletion
 from sutura.account.export_archive import export_account
-from sutura.account.schemas import AuthSessionResponse, PasswordChangeRequest
+from sutura.account.schemas import AuthSessionResponse, InaccessibleContentResponse, PasswordChangeRequest
 from sutura.auth.dependencies import AccessClaims, CurrentUser
 from sutura.auth.passwords import replace_password
 from sutura.auth.schemas import CredentialsRequest
@@ -56,6 +56,16 @@ async def revoke_auth_session(
 ) -> None:
     await security.revoke_own_auth_session(
         db_session, auth_session_id=auth_session_id, user_id=current_user.id
+    )
+
+
+@router.get("/inaccessible-content")
+async def list_inaccessible_content(
+    page_request: PageQuery, current_user: CurrentUser, context: Context, db_session: DatabaseSession
+) -> Page[InaccessibleContentResponse]:
+    """The user's own posts, comments and messages that they can no longer open, newest first."""
+    return await inaccessible_content.list_inaccessible_content(
+        db_session, context.cipher, page_request, author_id=current_user.id
     )
 
 

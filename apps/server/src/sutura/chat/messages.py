@@ -2,7 +2,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, literal, select
+from sqlalchemy import Uuid, and_, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.chat.delivery import build_audience_columns, publish_message_event, select_audience
@@ -119,8 +119,11 @@ async def remove_message(db_session: AsyncSession, message_id: UUID) -> None:
 
 
 async def remove_own_message(db_session: AsyncSession, *, message_id: UUID, user_id: UUID) -> None:
+    """A sender can remove their message even after leaving its conversation."""
     message = await db_session.scalar(
-        select(Message).where(Message.id == message_id, build_message_visibility(user_id))
+        select(Message).where(
+            Message.id == message_id, or_(Message.sender_id == user_id, build_message_visibility(user_id))
+        )
     )
     if message is None:
         raise NotFoundError("message", message_id)

@@ -13,7 +13,7 @@ from sutura.groups.models import Group
 from sutura.moderation.models import Report, ReportTargetType
 from sutura.moderation.schemas import ReportedContent
 from sutura.posts.models import Comment, Post
-from sutura.posts.visibility import build_post_visibility
+from sutura.posts.visibility import build_comment_visibility, build_post_visibility
 from sutura.users.models import User
 
 Target = Post | Comment | Message | User | Group
@@ -33,9 +33,7 @@ def select_reportable_author_ids(target_type: ReportTargetType, viewer_id: UUID)
         case ReportTargetType.POST:
             return select(Post.author_id).where(build_post_visibility(viewer_id))
         case ReportTargetType.COMMENT:
-            return (
-                select(Comment.author_id).join(Post).where(~Comment.hidden, build_post_visibility(viewer_id))
-            )
+            return select(Comment.author_id).join(Post).where(build_comment_visibility(viewer_id))
         case ReportTargetType.MESSAGE:
             return select(Message.sender_id).where(~Message.is_removed, build_message_visibility(viewer_id))
         case ReportTargetType.USER:

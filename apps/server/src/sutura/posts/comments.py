@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import and_, delete, select
+from sqlalchemy import and_, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,15 +11,11 @@ from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.patient_identifiers.service import require_no_identifiers
 from sutura.posts.models import Comment, Post
 from sutura.posts.queries import get_visible_post
-from sutura.posts.schemas import CommentCreateRequest, CommentResponse, PostResponse
-from sutura.posts.visibility import build_post_visibility, lock_visible_post
+from sutura.posts.schemas import CommentCreateRequest, CommentResponse
+from sutura.posts.visibility import build_comment_visibility, lock_visible_post
 from sutura.users.models import User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
 from sutura.users.visibility import build_user_visibility
-
-
-def can_delete_comment(comment: Comment, post: PostResponse, viewer_id: UUID) -> bool:
-    return comment.author_id == viewer_id or post.can_delete
 
 
 def build_comment_response(comment: Comment, author: User | None, *, can_delete: bool) -> CommentResponse:
@@ -39,9 +35,8 @@ async def list_comments(
     post = await get_visible_post(db_session, post_id=post_id, viewer_id=viewer_id)
 
     def build_item(comment: Comment, author: User | None) -> CommentResponse:
-        return build_comment_response(
-            comment, author, can_delete=can_delete_comment(comment, post, viewer_id)
-        )
+        can_delete = comment.author_id == viewer_id or post.can_delete
+        return build_comment_response(comment, author, can_delete=can_delete)
 
     return await fetch_page(
         db_session,
@@ -87,20 +82,22 @@ async def create_comment(
 
 
 async def delete_comment(db_session: AsyncSession, *, comment_id: UUID, user_id: UUID) -> None:
+    """An author can delete their comment even when they can no longer see it."""
     comment = await db_session.scalar(
         select(Comment)
         .join(Post)
-        .where(Comment.id == comment_id, ~Comment.hidden, build_post_visibility(user_id))
+        .where(Comment.id == comment_id, or_(Comment.author_id == user_id, build_comment_visibility(user_id)))
     )
     if comment is None:
         raise NotFoundError("comment", comment_id)
-    visible_post = await get_visible_post(db_session, post_id=comment.post_id, viewer_id=user_id)
-    if not can_delete_comment(comment, visible_post, user_id):
-        raise ForbiddenError(ErrorCode.FORBIDDEN, f"user {user_id} cannot delete comment {comment_id}")
+    if comment.author_id != user_id:
+        visible_post = await get_visible_post(db_session, post_id=comment.post_id, viewer_id=user_id)
+        if not visible_post.can_delete:
+            raise ForbiddenError(ErrorCode.FORBIDDEN, f"user {user_id} cannot delete comment {comment_id}")
 
-    post = await lock_visible_post(db_session, post_id=comment.post_id, viewer_id=user_id)
-    deleted_id = await db_session.scalar(
-        delete(Comment).where(Comment.id == comment_id, ~Comment.hidden).returning(Comment.id)
+    post = await db_session.get(Post, comment.post_id, with_for_update={"key_share": True})
+    was_counted = await db_session.scalar(
+        delete(Comment).where(Comment.id == comment_id).returning(~Comment.hidden)
     )
-    if deleted_id:
+    if post and was_counted:
         post.comment_count = Post.comment_count - 1

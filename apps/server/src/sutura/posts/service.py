@@ -19,6 +19,7 @@ from sutura.patient_identifiers.service import require_no_identifiers
 from sutura.posts.models import Post, PostTargetType
 from sutura.posts.queries import get_visible_post
 from sutura.posts.schemas import PostCreateRequest, PostUpdateRequest
+from sutura.posts.visibility import build_ownership_condition
 from sutura.users.models import User
 from sutura.users.permissions import require_verification
 
@@ -110,9 +111,11 @@ async def update_post(
 
 
 async def delete_post(db_session: AsyncSession, *, post_id: UUID, user_id: UUID) -> None:
-    post = await get_visible_post(db_session, post_id=post_id, viewer_id=user_id)
-    if not post.can_delete:
-        raise ForbiddenError(ErrorCode.FORBIDDEN, f"user {user_id} cannot delete post {post_id}")
+    """An author can delete their post even when they can no longer see it."""
+    if not await has_row(db_session, Post.id == post_id, build_ownership_condition(user_id)):
+        post = await get_visible_post(db_session, post_id=post_id, viewer_id=user_id)
+        if not post.can_delete:
+            raise ForbiddenError(ErrorCode.FORBIDDEN, f"user {user_id} cannot delete post {post_id}")
     await delete_posts(db_session, Post.id == post_id)
 
 

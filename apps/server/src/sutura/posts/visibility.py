@@ -7,7 +7,7 @@ from sutura.database import IdExpression
 from sutura.errors import NotFoundError
 from sutura.groups.models import Group
 from sutura.groups.visibility import build_group_content_visibility
-from sutura.posts.models import Post, PostTargetType
+from sutura.posts.models import Comment, Post, PostTargetType
 from sutura.users.visibility import build_verified_condition, select_blocked_user_ids
 
 
@@ -31,6 +31,16 @@ def build_post_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
         build_visibility_within_target(viewer_id),
         or_(Post.target_type != PostTargetType.GROUP, is_group_visible),
     )
+
+
+def build_ownership_condition(user_id: IdExpression) -> ColumnElement[bool]:
+    """News belongs to its organization, and every other post to its author."""
+    return and_(Post.author_id == user_id, Post.target_type != PostTargetType.ORGANIZATION)
+
+
+def build_comment_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """The statement must join Comment to its Post."""
+    return and_(~Comment.hidden, build_post_visibility(viewer_id))
 
 
 async def lock_visible_post(db_session: AsyncSession, *, post_id: UUID, viewer_id: UUID) -> Post:
