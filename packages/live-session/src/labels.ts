@@ -43,6 +43,9 @@ export const STOP_EXPLANATIONS: Record<
 export const PRE_JOIN_REMINDER =
   "Nobody sees or hears you until you join. Keep patients’ faces and names out of view.";
 
+export const BLOCKED_PARTICIPANT_NOTICE =
+  "Someone you’ve blocked is also invited. If you both join, you’ll see and hear each other.";
+
 export const LEAVE_CONFIRMATION = {
   title: "Leave the call?",
   message: "You can join again while it’s still running.",

@@ -13,7 +13,7 @@ from sutura.live_sessions.models import Room, RoomParticipant
 from sutura.logbooks.models import LogbookImport
 from sutura.media.attachments import attach_media
 from sutura.push.models import DeviceToken, PendingPush
-from sutura.surgical_sessions.models import SessionInvite, SessionMail, SurgicalSession
+from sutura.surgical_sessions.models import SessionInvite, SessionMail, SessionRemoval, SurgicalSession
 from sutura.verification.models import VerificationRequest
 from tests.helpers.files import create_pdf
 from tests.helpers.http import build_auth_headers
@@ -124,6 +124,7 @@ class AccountFiller:
             hosted_session,
             session,
             SessionInvite(session_id=session.id, user_id=self.user.id),
+            SessionRemoval(session_id=session.id, user_id=self.user.id),
             SessionMail(
                 session_id=session.id,
                 recipient_id=self.user.id,

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.helpers.groups import leave_group, remove_member
-from tests.helpers.surgical_sessions import create_session, get_session, reply_to_session
+from tests.helpers.http import get_error
+from tests.helpers.surgical_sessions import create_session, get_session, reply_to_session, update_session
 
 
 @pytest.fixture
@@ -49,3 +50,37 @@ async def test_session_of_a_removed_member_leaves_the_group(client, factory, hos
     await remove_member(client, host, group, member)
 
     assert (await get_session(client, member, session)).json()["groupId"] is None
+
+
+async def test_uninvited_member_cannot_add_themselves_again(client, host, member, self_added_session):
+    await update_session(client, host, self_added_session, inviteeIds=[])
+
+    response = await reply_to_session(client, member, self_added_session, "accepted")
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_uninvited_member_can_be_invited_again(client, host, member, self_added_session):
+    for invitee_ids in [[], [str(member.id)]] * 2:
+        (await update_session(client, host, self_added_session, inviteeIds=invitee_ids)).raise_for_status()
+
+    assert (await get_session(client, member, self_added_session)).json()["ownResponse"] == "pending"
+
+
+async def test_uninvited_member_can_add_themselves_to_another_session(
+    client, factory, host, member, group, self_added_session
+):
+    await update_session(client, host, self_added_session, inviteeIds=[])
+    other_session = await create_session(factory, host, group=group)
+
+    assert (await reply_to_session(client, member, other_session, "accepted")).status_code == 200
+
+
+async def test_uninviting_a_member_keeps_the_access_of_other_members(client, factory, host, member):
+    other_member = await factory.create_verified_provider()
+    group = await factory.create_group(host, [member, other_member])
+    session = await create_session(factory, host, [member], group=group)
+
+    await update_session(client, host, session, inviteeIds=[])
+
+    assert (await get_session(client, other_member, session)).status_code == 200

@@ -1,12 +1,15 @@
 import type { Schemas } from "@sutura/api/types";
-import { PRE_JOIN_REMINDER } from "@sutura/live-session/labels";
+import {
+  BLOCKED_PARTICIPANT_NOTICE,
+  PRE_JOIN_REMINDER,
+} from "@sutura/live-session/labels";
 import { getLocalVideo } from "@sutura/live-session/local-participant";
 import type { LocalMedia } from "@sutura/live-session/types";
 import type { JoinFlow } from "@sutura/live-session/use-join-flow";
 import { ScrollView, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
-import { ErrorNotice, OfflineNotice } from "@/components/ui/notice";
+import { ErrorNotice, Notice, OfflineNotice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
@@ -48,6 +51,13 @@ export function PreJoinView({
             </Text>
           </View>
           <DeviceNotice localMedia={localMedia} />
+          {session.hasBlockedParticipant ? (
+            <Notice
+              icon="slash"
+              message={BLOCKED_PARTICIPANT_NOTICE}
+              tone="warning"
+            />
+          ) : null}
           <View className="min-h-36 grow items-center justify-center overflow-hidden rounded-card bg-card">
             {video ? (
               <VideoView

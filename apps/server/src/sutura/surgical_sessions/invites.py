@@ -15,12 +15,14 @@ from sutura.realtime.publisher import queue_event
 from sutura.surgical_sessions.announcements import (
     notify_invitees,
     publish_session_update,
+    record_mails,
 )
 from sutura.surgical_sessions.models import (
     MAX_PARTICIPANT_COUNT,
     InviteResponse,
     SessionInvite,
     SessionMailKind,
+    SessionRemoval,
     SurgicalSession,
 )
 from sutura.surgical_sessions.timing import require_active_session
@@ -80,6 +82,16 @@ async def remove_invitees(
     )
     queue_event(db_session, user_ids, SessionUpdatedEvent(session_id=session.id))
     await queue_room_access_check(db_session, user_ids)
+
+
+async def withdraw_invitations(
+    db_session: AsyncSession, session: SurgicalSession, user_ids: Collection[UUID]
+) -> None:
+    """Remove user_ids at the host's request. Only a new invitation lets them return."""
+    await remove_invitees(db_session, session, user_ids)
+    for user_id in user_ids:
+        await db_session.merge(SessionRemoval(session_id=session.id, user_id=user_id))
+    record_mails(db_session, session, user_ids, SessionMailKind.UNINVITED)
 
 
 async def reset_responses(db_session: AsyncSession, session: SurgicalSession) -> None:

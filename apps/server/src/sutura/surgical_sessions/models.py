@@ -83,6 +83,19 @@ class SessionInvite(Base):
     created_at: Mapped[CreationTime]
 
 
+class SessionRemoval(Base):
+    """The host uninvited the user, whose membership of the session's group no longer gives them access."""
+
+    __tablename__ = "session_removals"
+
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("surgical_sessions.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
 class SessionMail(RetryMixin, Base):
     """A mail that waits for the sweep, so that SMTP never delays or fails a request."""
 

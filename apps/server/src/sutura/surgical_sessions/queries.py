@@ -16,7 +16,7 @@ from sutura.surgical_sessions.visibility import (
     build_participant_condition,
     build_session_visibility,
 )
-from sutura.users.models import User
+from sutura.users.models import Block, User
 from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
 from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
@@ -40,8 +40,19 @@ SELECT_SUMMARY_ROWS = (
     .outerjoin(User, IS_VISIBLE_HOST)
     .options(LOAD_USER_SUMMARY)
 )
+# Only the viewer's own blocks count, so that nobody learns of another user's.
+HAS_BLOCKED_PARTICIPANT = (
+    select(SessionInvite.user_id)
+    .join(Block, Block.blocked_id == SessionInvite.user_id)
+    .where(
+        IS_SESSION_INVITE, IS_ATTENDING, Block.blocker_id == VIEWER_ID, SurgicalSession.host_id != VIEWER_ID
+    )
+    .exists()
+)
 SELECT_DETAIL_ROW = (
-    SELECT_SUMMARY_ROWS.add_columns(Group.name, and_(build_rejoin_condition(VIEWER_ID), IS_OWN_SESSION))
+    SELECT_SUMMARY_ROWS.add_columns(
+        Group.name, and_(build_rejoin_condition(VIEWER_ID), IS_OWN_SESSION), HAS_BLOCKED_PARTICIPANT
+    )
     .outerjoin(Group, and_(Group.id == SurgicalSession.group_id, ~Group.hidden))
     .where(SurgicalSession.id == bindparam("session_id"), IS_VISIBLE_SESSION)
 )
@@ -79,7 +90,7 @@ async def get_visible_session(
     row = (await db_session.execute(SELECT_DETAIL_ROW, parameters)).one_or_none()
     if row is None:
         raise NotFoundError("session", session_id)
-    *summary_values, group_name, can_rejoin = row
+    *summary_values, group_name, can_rejoin, has_blocked_participant = row
     summary = build_session_summary(*summary_values)
     invites = [
         SessionInviteResponse(user_id=user_id, user=build_user_summary(user), response=response)
@@ -92,6 +103,7 @@ async def get_visible_session(
         invitee_ids=[invite.user_id for invite in invites],
         invites=invites,
         can_rejoin=can_rejoin,
+        has_blocked_participant=has_blocked_participant,
     )
 
 

@@ -5,7 +5,6 @@ from fastapi import APIRouter, Depends, Response, status
 from sutura.auth.dependencies import CurrentUser, VerifiedProvider
 from sutura.context import Context, DatabaseSession
 from sutura.downloads import build_download_headers
-from sutura.errors import NotFoundError
 from sutura.pagination import Page, PageQuery
 from sutura.rate_limits import RateLimit
 from sutura.surgical_sessions import invites, queries, service
@@ -17,7 +16,7 @@ from sutura.surgical_sessions.schemas import (
     SessionSummary,
     SessionUpdateRequest,
 )
-from sutura.surgical_sessions.visibility import select_visible_session
+from sutura.surgical_sessions.visibility import load_visible_session
 
 # Each save can mail every invitee.
 SCHEDULING_LIMIT = RateLimit("scheduling_per_host", max_count=60, window_minutes=60)
@@ -95,11 +94,7 @@ async def reply_to_session(
 async def download_calendar_file(
     session_id: UUID, current_user: CurrentUser, db_session: DatabaseSession
 ) -> Response:
-    session = await db_session.scalar(
-        select_visible_session(session_id=session_id, viewer_id=current_user.id)
-    )
-    if session is None:
-        raise NotFoundError("session", session_id)
+    session = await load_visible_session(db_session, session_id=session_id, viewer_id=current_user.id)
     return Response(
         render_calendar_file(session),
         media_type="text/calendar",

@@ -89,3 +89,6 @@ class SessionResponse(SessionSummary):
     invitee_ids: list[UUID]
     invites: list[SessionInviteResponse]
     can_rejoin: bool = Field(description="A call that the user joined is still open, even past the end.")
+    has_blocked_participant: bool = Field(
+        description="Someone whom the current user blocked can join. A host's block excludes them instead."
+    )

@@ -21,9 +21,13 @@ from sutura.surgical_sessions.announcements import (
     discard_pending_reminders,
     notify_invitees,
     publish_session_update,
-    record_mails,
 )
-from sutura.surgical_sessions.invites import add_invitees, list_invitee_ids, remove_invitees, reset_responses
+from sutura.surgical_sessions.invites import (
+    add_invitees,
+    list_invitee_ids,
+    reset_responses,
+    withdraw_invitations,
+)
 from sutura.surgical_sessions.models import SessionInvite, SessionMailKind, SessionStatus, SurgicalSession
 from sutura.surgical_sessions.schemas import SessionCreateRequest, SessionUpdateRequest
 from sutura.surgical_sessions.timing import build_active_condition, require_active_session
@@ -119,8 +123,7 @@ async def update_session(
     previous_invitee_ids = await list_invitee_ids(db_session, session)
     if request.invitee_ids is not None:
         removed_ids = set(previous_invitee_ids) - set(request.invitee_ids)
-        await remove_invitees(db_session, session, removed_ids)
-        record_mails(db_session, session, removed_ids, SessionMailKind.UNINVITED)
+        await withdraw_invitations(db_session, session, removed_ids)
         await add_invitees(db_session, session, request.invitee_ids)
 
     is_rescheduled = "start_at" in changed_values

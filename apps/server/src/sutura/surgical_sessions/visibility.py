@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select, union_all
+from sqlalchemy import ColumnElement, and_, exists, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.database import IdExpression
 from sutura.errors import NotFoundError
 from sutura.groups.visibility import select_joined_group_ids
-from sutura.surgical_sessions.models import InviteResponse, SessionInvite, SurgicalSession
+from sutura.surgical_sessions.models import InviteResponse, SessionInvite, SessionRemoval, SurgicalSession
 from sutura.users.visibility import build_verified_condition, select_blocked_user_ids
 
 IS_ATTENDING = SessionInvite.response != InviteResponse.DECLINED
@@ -34,28 +34,39 @@ def build_session_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
         .where(SessionInvite.session_id == SurgicalSession.id, SessionInvite.user_id == viewer_id)
         .correlate_except(SessionInvite)
     )
-    is_verified_group_member = and_(
-        SurgicalSession.group_id.in_(select_joined_group_ids(viewer_id)), build_verified_condition(viewer_id)
+    is_uninvited = (
+        exists()
+        .where(SessionRemoval.session_id == SurgicalSession.id, SessionRemoval.user_id == viewer_id)
+        .correlate_except(SessionRemoval)
+    )
+    has_group_access = and_(
+        SurgicalSession.group_id.in_(select_joined_group_ids(viewer_id)),
+        build_verified_condition(viewer_id),
+        ~is_uninvited,
     )
     return and_(
-        or_(SurgicalSession.host_id == viewer_id, is_invited, is_verified_group_member),
+        or_(SurgicalSession.host_id == viewer_id, is_invited, has_group_access),
         SurgicalSession.host_id.not_in(select_blocked_user_ids(viewer_id)),
     )
 
 
-def select_visible_session(*, session_id: UUID, viewer_id: UUID) -> Select[SurgicalSession]:
-    return select(SurgicalSession).where(
-        SurgicalSession.id == session_id, build_session_visibility(viewer_id)
+async def load_visible_session(
+    db_session: AsyncSession, *, session_id: UUID, viewer_id: UUID
+) -> SurgicalSession:
+    session = await db_session.scalar(
+        select(SurgicalSession).where(SurgicalSession.id == session_id, build_session_visibility(viewer_id))
     )
+    if session is None:
+        raise NotFoundError("session", session_id)
+    return session
 
 
 async def lock_visible_session(
     db_session: AsyncSession, *, session_id: UUID, viewer_id: UUID
 ) -> SurgicalSession:
     """Every change of a session's status, time or participants happens under this row lock."""
-    session = await db_session.scalar(
-        select_visible_session(session_id=session_id, viewer_id=viewer_id).with_for_update(key_share=True)
+    await db_session.execute(
+        select(SurgicalSession.id).where(SurgicalSession.id == session_id).with_for_update(key_share=True)
     )
-    if session is None:
-        raise NotFoundError("session", session_id)
-    return session
+    # The previous holder of the lock may have uninvited the viewer, which only a new statement sees.
+    return await load_visible_session(db_session, session_id=session_id, viewer_id=viewer_id)

@@ -3,7 +3,10 @@ import { getErrorMessage } from "@sutura/domain/error-messages";
 import { formatTimeRange } from "@sutura/domain/surgical-sessions";
 import { useMicrophoneLevel } from "@sutura/live-session/browser/use-microphone-level";
 import { BrowserVideoView } from "@sutura/live-session/browser/video-view";
-import { PRE_JOIN_REMINDER } from "@sutura/live-session/labels";
+import {
+  BLOCKED_PARTICIPANT_NOTICE,
+  PRE_JOIN_REMINDER,
+} from "@sutura/live-session/labels";
 import { getLocalVideo } from "@sutura/live-session/local-participant";
 import type { LocalMedia } from "@sutura/live-session/types";
 import type { JoinFlow } from "@sutura/live-session/use-join-flow";
@@ -79,6 +82,9 @@ export function PreJoinView({
           </div>
           <UserRow caption="Host" user={session.host} />
           <DeviceNotice localMedia={localMedia} />
+          {session.hasBlockedParticipant ? (
+            <Notice>{BLOCKED_PARTICIPANT_NOTICE}</Notice>
+          ) : null}
           {error ? (
             <Notice icon={CircleAlert} role="alert" tone="destructive">
               {getErrorMessage(error)}
