@@ -27,4 +27,4 @@ class CalendarEventResponse(ApiModel):
 
 
 class CalendarEntry(RootModel[SessionSummary | CalendarEventResponse]):
-    """A session or a private event, told apart by kind."""
+    """A session or a private event, discriminated by kind."""

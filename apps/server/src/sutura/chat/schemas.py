@@ -80,4 +80,4 @@ class ConversationMemberResponse(ApiModel):
 
 
 class UnreadMessageCountResponse(ApiModel):
-    unread_count: int = Field(description="Leaves out muted conversations.")
+    unread_count: int = Field(description="Excludes muted conversations.")

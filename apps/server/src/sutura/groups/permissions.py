@@ -5,10 +5,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sutura.database import has_row
 from sutura.errors import ErrorCode, ForbiddenError, NotFoundError
 from sutura.groups.models import Group
 from sutura.groups.queries import get_visible_group
 from sutura.groups.schemas import GroupResponse
+from sutura.groups.visibility import select_joined_group_ids
 
 # Locking in id order keeps two transactions that lock several groups from deadlocking.
 LOCK_GROUPS = (
@@ -22,6 +24,13 @@ async def get_readable_group(db_session: AsyncSession, *, group_id: UUID, viewer
     if not group.can_view_content:
         raise NotFoundError("content of group", group_id)
     return group
+
+
+async def require_group_member(db_session: AsyncSession, *, group_id: UUID, user_id: UUID) -> None:
+    if not await has_row(db_session, Group.id == group_id, Group.id.in_(select_joined_group_ids(user_id))):
+        raise ForbiddenError(
+            ErrorCode.MEMBERSHIP_REQUIRED, f"user {user_id} is not a member of group {group_id}"
+        )
 
 
 async def require_group_manager(db_session: AsyncSession, *, group_id: UUID, user_id: UUID) -> None:

@@ -1,4 +1,4 @@
-"""Keeps the media server's rooms in step with the database.
+"""Synchronizes the media server's rooms with the database.
 
 A change is applied after its commit. If the media server is down then, the sweep applies it later.
 """

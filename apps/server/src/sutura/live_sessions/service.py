@@ -24,6 +24,7 @@ from sutura.surgical_sessions.models import (
     SessionStatus,
     SurgicalSession,
 )
+from sutura.surgical_sessions.service import lock_hosted_session
 from sutura.surgical_sessions.timing import get_current_status, require_join_window
 from sutura.surgical_sessions.visibility import lock_visible_session
 from sutura.users.models import User
@@ -95,9 +96,7 @@ async def record_join(db_session: AsyncSession, *, session_id: UUID, user_id: UU
 
 
 async def end_session(db_session: AsyncSession, *, session_id: UUID, user_id: UUID) -> None:
-    session = await lock_visible_session(db_session, session_id=session_id, viewer_id=user_id)
-    if session.host_id != user_id:
-        raise ForbiddenError(ErrorCode.FORBIDDEN, f"user {user_id} is not the host of session {session_id}")
+    session = await lock_hosted_session(db_session, session_id=session_id, host_id=user_id)
     status = get_current_status(session, get_current_time())
     # A session that overruns has the status ENDED while its room is open.
     if status not in (SessionStatus.LIVE, SessionStatus.ENDED):

@@ -10,7 +10,7 @@ from sutura.sweeps import Sweep
 
 
 async def synchronize_rooms(context: AppContext) -> None:
-    """Make up for failed media server requests and lost webhooks. It is idempotent, so it claims no rows."""
+    """Recover from failed media server requests and lost webhooks. It is idempotent, so it claims no rows."""
     async with open_transaction(context) as db_session:
         session_ids = (await db_session.scalars(select(Room.session_id))).all()
     # The client logs the failure. Stopping at the first one avoids a timeout for each remaining room.

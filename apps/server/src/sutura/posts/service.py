@@ -7,8 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.clock import get_current_time
 from sutura.database import has_row
 from sutura.errors import ErrorCode, ForbiddenError, InvalidInputError
-from sutura.groups.models import Group
-from sutura.groups.visibility import select_joined_group_ids
+from sutura.groups.permissions import require_group_member
 from sutura.media.attachments import attach_media, discard_media
 from sutura.media.models import MediaKind, MediaRecordType
 from sutura.media.schemas import MediaRef
@@ -34,11 +33,7 @@ async def require_target_access(
                     ErrorCode.FORBIDDEN, f"target_id must be the author's id, got {target_id}"
                 )
         case PostTargetType.GROUP:
-            joined_ids = select_joined_group_ids(author.id)
-            if not await has_row(db_session, Group.id == target_id, Group.id.in_(joined_ids)):
-                raise ForbiddenError(
-                    ErrorCode.MEMBERSHIP_REQUIRED, f"user {author.id} is not a member of group {target_id}"
-                )
+            await require_group_member(db_session, group_id=target_id, user_id=author.id)
         case PostTargetType.ORGANIZATION:
             require_verification(author)
             administered_ids = select_administered_organization_ids(author.id)

@@ -56,7 +56,7 @@ def format_schedule(session: SurgicalSession, timezone: str) -> str:
 async def is_mail_current(
     db_session: AsyncSession, session_mail: SessionMail, session: SurgicalSession
 ) -> bool:
-    """A mail that waited can be superseded by a later change of its session."""
+    """A queued mail can be superseded by a later change of its session."""
     is_invited = await has_row(
         db_session, SessionInvite.session_id == session.id, SessionInvite.user_id == session_mail.recipient_id
     )

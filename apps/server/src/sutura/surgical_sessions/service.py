@@ -6,15 +6,13 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.clock import get_current_time
-from sutura.database import has_row
 from sutura.errors import (
     ErrorCode,
     ForbiddenError,
     InvalidFieldError,
     InvalidInputError,
 )
-from sutura.groups.models import Group
-from sutura.groups.visibility import select_joined_group_ids
+from sutura.groups.permissions import require_group_member
 from sutura.live_sessions.rooms import queue_room_closure
 from sutura.patient_identifiers.service import require_no_identifiers
 from sutura.surgical_sessions.announcements import (
@@ -57,13 +55,8 @@ async def validate_column_values(
 ) -> None:
     if "start_at" in values:
         validate_start(values["start_at"])
-    group_id = values.get("group_id")
-    if group_id and not await has_row(
-        db_session, Group.id == group_id, Group.id.in_(select_joined_group_ids(host_id))
-    ):
-        raise ForbiddenError(
-            ErrorCode.MEMBERSHIP_REQUIRED, f"user {host_id} is not a member of group {group_id}"
-        )
+    if group_id := values.get("group_id"):
+        await require_group_member(db_session, group_id=group_id, user_id=host_id)
     require_no_identifiers(
         {"title": values.get("title"), "procedure": values.get("procedure")}, is_confirmed=is_confirmed
     )
