@@ -22,7 +22,7 @@ async def test_staff_account_is_refused(client, factory):
     assert get_error(await request_deletion(client, await factory.create_staff_user())) == (403, "forbidden")
 
 
-async def test_suspended_user_can_ask_for_deletion(client, factory):
+async def test_suspended_user_can_request_deletion(client, factory):
     response = await request_deletion(client, await factory.create_user(suspended_at=get_current_time()))
 
     assert response.status_code == 204
@@ -75,7 +75,7 @@ async def test_request_declines_invitations(client, factory, filled_user):
     assert [invite.response for invite in await factory.list_rows(SessionInvite)] == ["declined"]
 
 
-async def test_request_passes_on_owned_groups(client, factory, filled_user, colleague):
+async def test_request_transfers_owned_groups(client, factory, filled_user, colleague):
     await request_deletion(client, filled_user)
 
     assert {group.owner_id for group in await factory.list_rows(Group)} == {colleague.id}

@@ -20,16 +20,20 @@ USER_REFERENCES = [
 ]
 
 
-async def list_tables_containing(context, *needles):
+async def list_tables_containing(context, *search_terms):
     async with context.engine.connect() as connection:
         return [
             table.name
             for table in TABLES
             if await connection.scalar(
                 text(f'SELECT 1 FROM "{table.name}" AS entry WHERE entry::text ~* :pattern LIMIT 1'),
-                {"pattern": "|".join(needles)},
+                {"pattern": "|".join(search_terms)},
             )
         ]
+
+
+def list_stored_paths(storage_directory, keys):
+    return [path for path in storage_directory.rglob("*") if path.name in keys]
 
 
 async def test_filled_user_has_a_row_for_every_reference_to_users(context, filled_user):
@@ -58,10 +62,6 @@ async def test_purge_deletes_every_stored_file(factory, settings, filled_user):
     await delete_and_purge(factory, filled_user)
 
     assert (len(stored_paths), list_stored_paths(storage_directory, keys)) == (6, [])
-
-
-def list_stored_paths(storage_directory, keys):
-    return [path for path in storage_directory.rglob("*") if path.name in keys]
 
 
 async def test_purge_leaves_messages_as_removed(factory, filled_user):
@@ -95,7 +95,7 @@ async def test_organization_news_keeps_its_photo(client, factory, colleague):
     assert (await client.get(f"/media/{key}", headers=build_auth_headers(colleague))).status_code == 200
 
 
-async def test_purge_keeps_only_the_reports_of_content_that_stays(client, factory, colleague):
+async def test_purge_keeps_only_the_reports_of_retained_content(client, factory, colleague):
     admin = await factory.create_verified_provider()
     news = await factory.create_post(admin, organization=await factory.create_organization([admin]))
     group = await factory.create_group(admin)

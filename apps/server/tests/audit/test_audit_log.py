@@ -45,7 +45,7 @@ async def test_event_of_a_purged_account_is_listed_without_a_name(client, factor
     assert get_item_values(await list_events(client, staff), "actorName") == [None]
 
 
-async def test_filters_combine(client, factory, staff):
+async def test_list_matches_every_filter(client, factory, staff):
     expected_event = AuditEvent(action="signed_in", actor_id=staff.id)
     await factory.insert_rows(
         expected_event,

@@ -40,7 +40,7 @@ async def test_wrong_code_is_refused(client, code):
     assert get_error(response) == (422, "invalid_code")
 
 
-async def test_right_code_is_refused_after_5_wrong_ones(client, code):
+async def test_correct_code_is_refused_after_5_failed_attempts(client, code):
     for _ in range(5):
         await confirm_registration(client, get_different_code(code))
 
@@ -54,7 +54,7 @@ async def test_code_expires_after_10_minutes(client, code):
     assert get_error(response) == (422, "code_expired")
 
 
-async def test_code_works_once(client, code):
+async def test_code_cannot_be_reused(client, code):
     await confirm_registration(client, code)
 
     assert get_error(await confirm_registration(client, code)) == (422, "code_expired")

@@ -21,6 +21,10 @@ def list_conversations(client, viewer, **params):
     return client.get("/conversations", params=params, headers=build_auth_headers(viewer))
 
 
+def list_members(client, viewer, conversation):
+    return client.get(f"/conversations/{conversation['id']}/members", headers=build_auth_headers(viewer))
+
+
 def rename_conversation(client, actor, conversation):
     path = f"/conversations/{conversation['id']}"
     return client.patch(path, json={"title": "Journal club"}, headers=build_auth_headers(actor))
@@ -80,13 +84,19 @@ async def test_empty_direct_chat_is_listed_only_for_its_creator(client, sender, 
 
 
 async def test_list_pages_by_latest_message(client, sender, direct_chat, group_chat):
-    message = await send_message(client, sender, direct_chat)
+    await send_message(client, sender, direct_chat)
 
     first_page = await list_conversations(client, sender, limit=1)
     second_page = await list_conversations(client, sender, limit=1, cursor=first_page.json()["nextCursor"])
 
-    assert get_item_values(first_page, "lastMessage") == [message]
-    assert get_item_values(second_page, "id") == [group_chat["id"]]
+    listed_ids = get_item_values(first_page, "id") + get_item_values(second_page, "id")
+    assert listed_ids == [direct_chat["id"], group_chat["id"]]
+
+
+async def test_list_shows_the_last_message(client, sender, direct_chat):
+    messages = [await send_message(client, sender, direct_chat) for _ in range(2)]
+
+    assert get_item_values(await list_conversations(client, sender), "lastMessage") == [messages[-1]]
 
 
 async def test_list_runs_4_queries(client, sender, direct_chat, group_chat):
@@ -110,13 +120,16 @@ async def test_member_list_shows_blocked_user_as_former_member(
 ):
     await factory.create_block(sender, recipient)
 
-    with record_queries() as statements:
-        response = await client.get(
-            f"/conversations/{group_chat['id']}/members", headers=build_auth_headers(sender)
-        )
+    response = await list_members(client, sender, group_chat)
 
     names = [member["user"] and member["user"]["displayName"] for member in response.json()]
     assert names == ["Inês Carvalho", "Kenji Sato", None]
+
+
+async def test_member_list_runs_3_queries(client, sender, group_chat):
+    with record_queries() as statements:
+        await list_members(client, sender, group_chat)
+
     assert len(statements) == 3
 
 
@@ -124,26 +137,32 @@ async def test_member_list_shows_blocked_user_as_former_member(
     "route", ["GET ", "PATCH ", "GET /members", "POST /members", "GET /messages", "PUT /mute", "PUT /read"]
 )
 async def test_conversation_is_not_found_for_non_member(client, factory, group_chat, route):
-    outsider = await factory.create_staff_user()
+    non_member = await factory.create_staff_user()
     method, path_suffix = route.split(" ")
-    body = {"title": "Mine", "memberIds": [str(outsider.id)], "lastReadAt": group_chat["lastMessageAt"]}
+    body = {"title": "Mine", "memberIds": [str(non_member.id)], "lastReadAt": group_chat["lastMessageAt"]}
 
     response = await client.request(
         method,
         f"/conversations/{group_chat['id']}{path_suffix}",
         json=body,
-        headers=build_auth_headers(outsider),
+        headers=build_auth_headers(non_member),
     )
 
     assert get_error(response) == (404, "not_found")
 
 
+async def test_rename_changes_the_title(client, sender, recipient, group_chat):
+    await rename_conversation(client, sender, group_chat)
+
+    assert (await get_conversation(client, recipient, group_chat))["title"] == "Journal club"
+
+
 async def test_rename_notifies_members(client, api_url, sender, recipient, group_chat):
     async with open_socket(api_url, recipient) as socket:
         await rename_conversation(client, sender, group_chat)
-        await receive_event(socket, "conversation.updated")
+        event = await receive_event(socket, "conversation.updated")
 
-    assert (await get_conversation(client, recipient, group_chat))["title"] == "Journal club"
+    assert event["conversationId"] == group_chat["id"]
 
 
 async def test_only_owner_manages_group_chat(client, factory, recipient, third_member, group_chat):

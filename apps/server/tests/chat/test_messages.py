@@ -86,6 +86,11 @@ async def test_deletion_erases_the_content(client, factory, sender, photo_messag
 
     [row] = await factory.list_rows(Message)
     assert (row.encrypted_text, row.media) == (None, [])
+
+
+async def test_attachment_of_a_deleted_message_is_not_served(client, sender, photo_message):
+    await delete_message(client, sender, photo_message)
+
     assert await get_download_status(client, sender, photo_message) == 404
 
 
@@ -98,21 +103,24 @@ async def test_deletion_reaches_open_sockets(client, api_url, sender, recipient,
     assert (message["id"], message["isRemoved"], message["text"]) == (messages[0]["id"], True, None)
 
 
-async def test_only_sender_deletes_message(client, factory, recipient, messages):
-    outsider = await factory.create_user()
-
+async def test_deletion_returns_403_for_recipient(client, recipient, messages):
     assert get_error(await delete_message(client, recipient, messages[0])) == (403, "forbidden")
-    assert get_error(await delete_message(client, outsider, messages[0])) == (404, "not_found")
+
+
+async def test_deletion_returns_404_for_non_member(client, factory, messages):
+    response = await delete_message(client, await factory.create_user(), messages[0])
+
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_attachment_is_served_only_to_those_who_see_the_message(
     client, factory, sender, recipient, third_member, group_chat, photo_message
 ):
-    outsider, later_member = await factory.create_staff_user(), await factory.create_user()
+    non_member, later_member = await factory.create_staff_user(), await factory.create_user()
     await add_member(client, sender, group_chat, later_member)
     await remove_member(client, sender, group_chat, third_member)
 
-    viewers = [recipient, outsider, later_member, third_member]
+    viewers = [recipient, non_member, later_member, third_member]
     statuses = [await get_download_status(client, viewer, photo_message) for viewer in viewers]
 
     assert statuses == [200, 404, 404, 404]

@@ -41,12 +41,19 @@ async def test_new_socket_is_refused_during_outage(proxied_api_url, redis_proxy,
         assert await receive_close_frame(socket) == UNAVAILABLE_CLOSE_FRAME
 
 
-async def test_client_resumes_after_outage_closed_its_socket(
+async def test_outage_closes_an_open_socket(proxied_api_url, redis_proxy, recipient):
+    async with open_socket(proxied_api_url, recipient) as socket:
+        redis_proxy.start_outage()
+
+        assert await receive_close_frame(socket) == UNAVAILABLE_CLOSE_FRAME
+
+
+async def test_new_socket_receives_events_after_outage(
     client, proxied_api_url, redis_proxy, sender, recipient, direct_chat
 ):
     async with open_socket(proxied_api_url, recipient) as socket:
         redis_proxy.start_outage()
-        assert await receive_close_frame(socket) == UNAVAILABLE_CLOSE_FRAME
+        await receive_close_frame(socket)
     redis_proxy.end_outage()
 
     async with open_socket(proxied_api_url, recipient) as socket:

@@ -52,7 +52,7 @@ async def test_socket_closes_when_its_token_expires(api_url, settings, sender):
     access_token = create_tokens(sender).access_token
     expires_at = decode_token(settings, access_token, TokenKind.ACCESS).expires_at
 
-    # The wall clock stands still, so the token is valid however long the handshake takes.
+    # The wall clock is frozen, so the token is valid however long the handshake takes.
     with time_machine.travel(expires_at - timedelta(milliseconds=50), tick=False):
         async with connect_socket(api_url, ["bearer", access_token]) as socket:
             assert await receive_close_frame(socket) == INVALID_TOKEN_CLOSE_FRAME
@@ -103,7 +103,7 @@ async def test_removed_member_gets_no_further_messages(
 
 
 @pytest.mark.parametrize("frame", ["", "{", "[]", '{"type": "typing"}', b"\xff", "[" * 60_000], ids=range(6))
-async def test_unanswerable_frame_closes_the_socket(api_url, sender, frame):
+async def test_malformed_frame_closes_the_socket(api_url, sender, frame):
     async with open_socket(api_url, sender) as socket:
         await socket.send(frame)
 
@@ -123,7 +123,7 @@ async def test_frame_limit_spans_a_users_sockets(client, monkeypatch, sender, re
     ]
 
 
-def test_subscription_is_interrupted_when_its_socket_falls_behind():
+def test_subscription_is_interrupted_when_its_queue_overflows():
     subscription = Subscription()
 
     for _ in range(MAX_QUEUED_PAYLOAD_COUNT + 1):
@@ -132,7 +132,7 @@ def test_subscription_is_interrupted_when_its_socket_falls_behind():
     assert subscription.is_interrupted
 
 
-async def test_rest_answers_with_50_open_sockets(client, api_url, settings, sender):
+async def test_open_sockets_do_not_exhaust_the_connection_pool(client, api_url, settings, sender):
     assert settings.database_pool_size == 5
     async with AsyncExitStack() as stack:
         for _ in range(50):

@@ -20,10 +20,9 @@ async def messages(client, sender, direct_chat):
 
 async def get_unread_counts(client, viewer, conversation):
     """Return the conversation's count and the total."""
-    response = await client.get("/conversations/unread-count", headers=build_auth_headers(viewer))
-    return (await get_conversation(client, viewer, conversation))["unreadCount"], response.json()[
-        "unreadCount"
-    ]
+    details = await get_conversation(client, viewer, conversation)
+    total = (await client.get("/conversations/unread-count", headers=build_auth_headers(viewer))).json()
+    return details["unreadCount"], total["unreadCount"]
 
 
 async def mark_read(client, viewer, conversation, last_read_at):
@@ -78,7 +77,7 @@ async def test_future_read_marker_leaves_later_messages_unread(client, sender, r
     assert await get_unread_counts(client, recipient, direct_chat) == (1, 1)
 
 
-async def test_total_leaves_out_muted_conversation(client, recipient, direct_chat, messages):
+async def test_total_omits_muted_conversation(client, recipient, direct_chat, messages):
     await client.put(f"/conversations/{direct_chat['id']}/mute", headers=build_auth_headers(recipient))
 
     assert await get_unread_counts(client, recipient, direct_chat) == (2, 0)

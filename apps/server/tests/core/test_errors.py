@@ -22,16 +22,26 @@ async def test_validation_error_does_not_echo_the_input(client):
     assert "hunter2" not in response.text
 
 
-async def test_unhandled_exception_is_logged_without_its_message(client, mailer, monkeypatch):
+@pytest.fixture
+def failing_mailer(mailer, monkeypatch):
     async def raise_error(mail):
         raise ValueError(mail.recipient)
 
     monkeypatch.setattr(mailer, "send_mail", raise_error)
 
-    with capture_logs(processors=[summarize_exception]) as events:
-        response = await client.post("/auth/password-reset", json={"email": "amara@example.com"})
+
+@pytest.mark.usefixtures("failing_mailer")
+async def test_unhandled_exception_uses_the_error_format(client):
+    response = await client.post("/auth/password-reset", json={"email": "amara@example.com"})
 
     assert get_error(response) == (500, "internal_error")
+
+
+@pytest.mark.usefixtures("failing_mailer")
+async def test_unhandled_exception_is_logged_without_its_message(client):
+    with capture_logs(processors=[summarize_exception]) as events:
+        await client.post("/auth/password-reset", json={"email": "amara@example.com"})
+
     assert "ValueError" in str(events)
     assert "amara" not in str(events)
 

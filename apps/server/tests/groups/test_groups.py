@@ -19,13 +19,18 @@ async def list_names(client, viewer, path):
 
 
 async def test_creator_becomes_the_owner(client, owner):
+    assert (await create_group(client, owner)).json()["ownerId"] == str(owner.id)
+
+
+async def test_creator_is_the_only_member(client, owner):
     group = (await create_group(client, owner)).json()
 
-    assert (group["ownerId"], group["managerIds"], group["memberCount"]) == (
-        str(owner.id),
-        [str(owner.id)],
-        1,
-    )
+    assert (group["managerIds"], group["memberCount"]) == ([str(owner.id)], 1)
+
+
+async def test_creator_has_a_managers_membership(client, owner):
+    group = (await create_group(client, owner)).json()
+
     assert group["membership"] == {
         "userId": str(owner.id),
         "targetId": group["id"],
@@ -55,11 +60,11 @@ async def test_search_finds_a_private_group(client, owner, non_member):
     assert await list_names(client, non_member, "/search/groups?q=car") == ["Cardiac Surgery Forum"]
 
 
-async def test_search_follows_a_rename(client, owner, public_group):
+@pytest.mark.parametrize(("query", "expected_names"), [("kno", ["Knot Club"]), ("skills", [])])
+async def test_rename_updates_the_search_index(client, owner, public_group, query, expected_names):
     await send_group_request(client, owner, public_group, "PATCH", json={"name": "Knot Club"})
 
-    assert await list_names(client, owner, "/search/groups?q=kno") == ["Knot Club"]
-    assert await list_names(client, owner, "/search/groups?q=skills") == []
+    assert await list_names(client, owner, f"/search/groups?q={query}") == expected_names
 
 
 async def test_edit_can_clear_the_description(client, factory, owner, public_group):
@@ -89,12 +94,12 @@ async def test_hidden_group_is_not_found(client, factory, owner, public_group, r
     assert get_error(await send_group_request(client, owner, public_group, route)) == (404, "not_found")
 
 
-async def test_hidden_group_is_not_listed(client, factory, owner, non_member, public_group):
-    await factory.update_row(Group, public_group.id, hidden=True)
+@pytest.mark.parametrize("path", ["/me/groups", "/me/suggested-groups", "/search/groups?q=skills"])
+async def test_hidden_group_is_not_listed(client, factory, owner, member, public_group, path):
+    for group in (public_group, await factory.create_group(owner)):
+        await factory.update_row(Group, group.id, hidden=True)
 
-    assert await list_names(client, owner, "/me/groups") == []
-    assert await list_names(client, non_member, "/search/groups?q=skills") == []
-    assert await list_names(client, non_member, "/me/suggested-groups") == []
+    assert await list_names(client, member, path) == []
 
 
 @pytest.mark.parametrize(

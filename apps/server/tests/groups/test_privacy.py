@@ -35,59 +35,63 @@ async def record_ids(factory, owner, private_group):
 
 
 @pytest.fixture
-def list_found_routes(client, record_ids):
+def list_accessible_routes(client, record_ids):
     """Return a function that lists the routes that do not answer a user with 404."""
 
     async def list_routes(user, routes=READ_ROUTES + WRITE_ROUTES):
-        found_routes = []
+        accessible_routes = []
         for route in routes:
             method, path = route.format(**record_ids).split()
             body = {"clientId": str(uuid4()), "text": "A comment"} if method == "POST" else None
             response = await client.request(method, path, json=body, headers=build_auth_headers(user))
             if response.status_code != 404:
                 response.raise_for_status()
-                found_routes.append(route)
-        return found_routes
+                accessible_routes.append(route)
+        return accessible_routes
 
     return list_routes
 
 
-async def test_member_reaches_the_content(list_found_routes, member):
-    assert await list_found_routes(member, READ_ROUTES) == READ_ROUTES
+async def test_member_can_read_the_content(list_accessible_routes, member):
+    assert await list_accessible_routes(member, READ_ROUTES) == READ_ROUTES
 
 
-async def test_non_member_reaches_no_content_by_id(list_found_routes, non_member):
-    assert await list_found_routes(non_member) == []
+async def test_non_member_cannot_access_content_by_id(list_accessible_routes, non_member):
+    assert await list_accessible_routes(non_member) == []
 
 
-async def test_requester_reaches_no_content_by_id(client, list_found_routes, non_member, private_group):
+async def test_requester_cannot_access_content_by_id(
+    client, list_accessible_routes, non_member, private_group
+):
     await join_group(client, non_member, private_group)
 
-    assert await list_found_routes(non_member) == []
+    assert await list_accessible_routes(non_member) == []
 
 
-async def test_removed_member_reaches_no_content_by_id(
-    client, list_found_routes, owner, member, private_group
+async def test_removed_member_cannot_access_content_by_id(
+    client, list_accessible_routes, owner, member, private_group
 ):
     await remove_member(client, owner, private_group, member)
 
-    assert await list_found_routes(member) == []
+    assert await list_accessible_routes(member) == []
 
 
-async def test_member_who_left_reaches_no_content_by_id(client, list_found_routes, member, private_group):
+async def test_member_who_left_cannot_access_content_by_id(
+    client, list_accessible_routes, member, private_group
+):
     await leave_group(client, member, private_group)
 
-    assert await list_found_routes(member) == []
+    assert await list_accessible_routes(member) == []
 
 
-async def test_staff_reach_no_content_by_id(factory, list_found_routes):
-    assert await list_found_routes(await factory.create_staff_user()) == []
+async def test_staff_cannot_access_content_by_id(factory, list_accessible_routes):
+    assert await list_accessible_routes(await factory.create_staff_user()) == []
 
 
-async def test_other_post_lists_refuse_a_group_id(list_found_routes, non_member):
+async def test_other_post_lists_refuse_a_group_id(list_accessible_routes, non_member):
     routes = ["GET /users/{group_id}/posts", "GET /organizations/{group_id}/posts"]
 
-    assert await list_found_routes(non_member, routes) == []
+    assert await list_accessible_routes(non_member, routes) == []
 
 
 async def test_non_member_sees_the_member_count_without_any_member_id(client, non_member, private_group):

@@ -77,18 +77,26 @@ async def test_group_does_not_pass_to_a_requester(client, context, factory, owne
     assert await list_ownerless_ids(client, staff_user) == [str(group.id)]
 
 
-async def test_removing_memberships_keeps_the_member_counts_exact(
-    client, context, factory, owner, member, public_group
-):
+@pytest.fixture
+async def member_of_every_kind(client, factory, owner, member, public_group):
+    """A member of a hidden group, a requester of a private one, and an admin of an organization."""
     await factory.update_row(Group, public_group.id, hidden=True)
     await join_group(client, member, await factory.create_group(owner, visibility="private"))
     await factory.create_organization(admins=[member], members=[owner])
+    return member
 
-    await remove_user_memberships(context, member)
+
+async def test_removing_memberships_keeps_the_member_counts_exact(context, factory, member_of_every_kind):
+    await remove_user_memberships(context, member_of_every_kind)
 
     targets = [*await factory.list_rows(Group), *await factory.list_rows(Organization)]
     assert [target.member_count for target in targets] == [1, 1, 1]
-    assert await factory.list_rows(GroupMembership, GroupMembership.user_id == member.id) == []
+
+
+async def test_removing_memberships_deletes_every_group_membership(context, factory, member_of_every_kind):
+    await remove_user_memberships(context, member_of_every_kind)
+
+    assert await factory.list_rows(GroupMembership, GroupMembership.user_id == member_of_every_kind.id) == []
 
 
 @pytest.mark.parametrize("columns", [{"suspended_at": get_current_time()}, {"verification": "rejected"}])

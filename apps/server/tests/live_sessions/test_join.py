@@ -70,12 +70,19 @@ async def test_rejoin_keeps_the_join_index(client, call):
     assert response.json()["participant"]["joinIndex"] == 0
 
 
-async def test_unavailable_media_server_leaves_the_session_scheduled(client, media_server, meeting):
+async def test_join_returns_503_without_the_media_server(client, media_server, meeting):
     media_server.is_available = False
 
     response = await join_session(client, meeting.host, meeting.session)
 
     assert get_error(response) == (503, "media_server_unavailable")
+
+
+async def test_failed_join_leaves_the_session_scheduled(client, media_server, meeting):
+    media_server.is_available = False
+
+    await join_session(client, meeting.host, meeting.session)
+
     assert await get_status(client, meeting) == "scheduled"
 
 

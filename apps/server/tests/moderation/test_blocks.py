@@ -27,13 +27,23 @@ async def get_profile_status(client, viewer, user):
     return (await client.get(f"/users/{user.id}", headers=build_auth_headers(viewer))).status_code
 
 
-async def test_block_removes_follows_in_both_directions(client, factory, blocker, blocked):
+@pytest.fixture
+async def mutual_follows(client, blocker, blocked):
     await follow_user(client, blocker, blocked)
     await follow_user(client, blocked, blocker)
 
+
+@pytest.mark.usefixtures("mutual_follows")
+async def test_block_removes_follows_in_both_directions(client, factory, blocker, blocked):
     await send_block_request(client, blocker, blocked.id)
 
     assert await factory.list_rows(Follow) == []
+
+
+@pytest.mark.usefixtures("mutual_follows")
+async def test_block_decrements_the_follow_counts(client, factory, blocker, blocked):
+    await send_block_request(client, blocker, blocked.id)
+
     assert {(user.follower_count, user.following_count) for user in await factory.list_rows(User)} == {(0, 0)}
 
 

@@ -57,15 +57,24 @@ async def test_decision_is_audited(client, factory, staff, post_report, decision
     assert {event.action for event in events} == expected_actions
 
 
-async def test_hidden_comment_leaves_its_thread(client, factory, author, reporter, staff, post):
+@pytest.fixture
+async def comment_report(client, factory, author, reporter, post):
     comment = await factory.create_comment(author, post)
-    report = await create_report(client, reporter, "comment", comment["id"])
-    headers = build_auth_headers(reporter)
+    return await create_report(client, reporter, "comment", comment["id"])
 
-    await decide_report(client, staff, report, "hide")
 
-    assert (await client.get(f"/posts/{post['id']}/comments", headers=headers)).json()["items"] == []
-    assert (await client.get(f"/posts/{post['id']}", headers=headers)).json()["commentCount"] == 0
+async def test_hidden_comment_is_not_listed(client, reporter, staff, post, comment_report):
+    await decide_report(client, staff, comment_report, "hide")
+
+    response = await client.get(f"/posts/{post['id']}/comments", headers=build_auth_headers(reporter))
+    assert get_item_values(response, "id") == []
+
+
+async def test_hidden_comment_is_not_counted(client, reporter, staff, post, comment_report):
+    await decide_report(client, staff, comment_report, "hide")
+
+    response = await client.get(f"/posts/{post['id']}", headers=build_auth_headers(reporter))
+    assert response.json()["commentCount"] == 0
 
 
 async def test_hidden_message_shows_as_removed(client, factory, author, reporter, staff):
@@ -93,7 +102,7 @@ async def test_reported_user_cannot_be_hidden(client, author, reporter, staff):
     assert get_error(await decide_report(client, staff, report, "hide")) == (422, "invalid_request")
 
 
-async def test_group_without_an_owner_has_nobody_to_suspend(client, factory, author, reporter, staff):
+async def test_group_without_an_owner_refuses_suspension(client, factory, author, reporter, staff):
     group = await factory.create_group(author)
     await factory.update_row(Group, group.id, owner_id=None)
     report = await create_report(client, reporter, "group", group.id)
@@ -106,13 +115,20 @@ async def test_decision_closes_only_the_reports_of_its_target(
 ):
     await create_report(client, await factory.create_user(), "post", post["id"])
     await create_report(client, reporter, "user", author.id)
-    headers = build_auth_headers(staff)
 
     await decide_report(client, staff, post_report, "dismiss")
 
-    decided_reports = await client.get("/staff/reports", params={"status": "decided"}, headers=headers)
-    assert get_item_values(decided_reports, "targetType") == ["post", "post"]
-    assert (await client.get("/staff/reports/count", headers=headers)).json() == {"openCount": 1}
+    response = await client.get("/staff/reports?status=decided", headers=build_auth_headers(staff))
+    assert get_item_values(response, "targetType") == ["post", "post"]
+
+
+async def test_open_count_omits_decided_reports(client, author, reporter, staff, post_report):
+    await create_report(client, reporter, "user", author.id)
+    await decide_report(client, staff, post_report, "dismiss")
+
+    response = await client.get("/staff/reports/count", headers=build_auth_headers(staff))
+
+    assert response.json() == {"openCount": 1}
 
 
 async def test_second_of_two_concurrent_decisions_returns_409(client, factory, staff, post, post_report):

@@ -65,10 +65,15 @@ async def test_user_cannot_mark_the_notification_of_another(client, factory, use
     assert await get_unread_count(client, user) == 1
 
 
-async def test_notification_from_a_blocked_user_is_omitted(client, factory, user):
+async def test_notification_from_a_blocked_user_is_not_listed(client, factory, user):
     await factory.create_block(user, await factory.create_user(following=[user]))
 
     assert get_item_values(await list_notifications(client, user), "id") == []
+
+
+async def test_notification_from_a_blocked_user_is_not_counted(client, factory, user):
+    await factory.create_block(user, await factory.create_user(following=[user]))
+
     assert await get_unread_count(client, user) == 0
 
 

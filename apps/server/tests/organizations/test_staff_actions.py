@@ -64,7 +64,7 @@ async def test_pdf_cannot_be_a_logo(client, factory, staff_user, organization_pa
 
 
 @pytest.mark.parametrize(("query", "expected_names"), [("hopi", ["Hôpital du Lac"]), ("lakeside", [])])
-async def test_search_follows_a_rename(client, organization_path, query, expected_names):
+async def test_rename_updates_the_search_index(client, organization_path, query, expected_names):
     await client.patch(f"/staff{organization_path}", json={"name": "Hôpital du Lac"})
 
     response = await client.get("/staff/organizations", params={"q": query})

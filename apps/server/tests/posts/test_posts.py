@@ -18,6 +18,13 @@ async def send_post(client, user, **fields):
     return await client.post("/posts", json=body, headers=build_auth_headers(user))
 
 
+async def edit_post(client, user, post, text):
+    response = await client.patch(
+        f"/posts/{post['id']}", json={"text": text}, headers=build_auth_headers(user)
+    )
+    return response.raise_for_status().json()
+
+
 async def get_post(client, user, post):
     return (await client.get(f"/posts/{post['id']}", headers=build_auth_headers(user))).json()
 
@@ -76,15 +83,17 @@ async def test_posting_to_a_group_needs_a_membership(client, factory, author):
     assert get_error(response) == (403, "membership_required")
 
 
-async def test_edit_marks_the_post_as_edited(client, factory, author):
-    post = await factory.create_post(author)
+async def test_edit_replaces_the_text(client, factory, author):
+    post = await edit_post(client, author, await factory.create_post(author), "Revised")
 
-    response = await client.patch(
-        f"/posts/{post['id']}", json={"text": "Revised"}, headers=build_auth_headers(author)
-    )
+    assert post["text"] == "Revised"
 
-    assert response.json()["text"] == "Revised"
-    assert response.json()["editedAt"] is not None
+
+@pytest.mark.parametrize(("text", "is_edited"), [("Revised", True), ("Original", False)])
+async def test_only_a_changed_text_marks_the_post_as_edited(client, factory, author, text, is_edited):
+    post = await edit_post(client, author, await factory.create_post(author, text="Original"), text)
+
+    assert bool(post["editedAt"]) is is_edited
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])

@@ -28,7 +28,7 @@ async def capture_relay_body(context):
     return request.content.decode()
 
 
-async def test_no_payload_holds_message_content(client, context, factory):
+async def test_relay_payload_omits_message_content(client, context, factory):
     sender = await factory.create_user(display_name="Kenji Sato")
     ios_user, android_user = await factory.create_user(), await factory.create_user()
     await register_device(client, ios_user, platform="ios")

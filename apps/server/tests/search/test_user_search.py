@@ -16,7 +16,7 @@ async def search_users(client, viewer, query, **parameters):
     )
 
 
-async def find_names(client, viewer, query, **parameters):
+async def list_matching_names(client, viewer, query, **parameters):
     return get_item_values(await search_users(client, viewer, query, **parameters), "displayName")
 
 
@@ -48,22 +48,22 @@ async def find_names(client, viewer, query, **parameters):
 async def test_search_matches_a_word_prefix(client, factory, viewer, query, name):
     await factory.create_user(display_name=name)
 
-    assert await find_names(client, viewer, query) == [name]
+    assert await list_matching_names(client, viewer, query) == [name]
 
 
 @pytest.mark.parametrize("query", ["%%", "a%", "a_", "a:* &", "\\\\", "''"])
 async def test_search_treats_operators_as_text(client, viewer, query):
-    assert await find_names(client, viewer, query) == []
+    assert await list_matching_names(client, viewer, query) == []
 
 
 @pytest.mark.parametrize("query", ["", "a", " a ", "a\N{COMBINING ACUTE ACCENT}"])
 async def test_search_needs_2_characters(client, viewer, query):
-    assert await find_names(client, viewer, query) == []
+    assert await list_matching_names(client, viewer, query) == []
 
 
 @pytest.mark.parametrize("query", ["mara", "amara sato"])
 async def test_each_query_word_must_start_a_word_of_the_name(client, viewer, query):
-    assert await find_names(client, viewer, query) == []
+    assert await list_matching_names(client, viewer, query) == []
 
 
 @pytest.mark.parametrize("query", ["am\x00", "a" * 201])
@@ -78,28 +78,28 @@ async def test_search_refuses_an_invalid_query(client, viewer, query):
 async def test_search_excludes_unlisted_accounts(client, factory, viewer, columns):
     await factory.create_user(display_name="Kenji Sato", **columns)
 
-    assert await find_names(client, viewer, "kenji") == []
+    assert await list_matching_names(client, viewer, "kenji") == []
 
 
 async def test_block_hides_both_users_from_each_other(client, factory, viewer):
     blocked_user = await factory.create_user(display_name="Kenji Sato")
     await factory.create_block(viewer, blocked_user)
 
-    assert await find_names(client, viewer, "kenji") == []
-    assert await find_names(client, blocked_user, "amara") == []
+    assert await list_matching_names(client, viewer, "kenji") == []
+    assert await list_matching_names(client, blocked_user, "amara") == []
 
 
 async def test_search_can_be_limited_to_verified_providers(client, factory, viewer):
     await factory.create_verified_provider(display_name="Amadou Diallo")
 
-    assert await find_names(client, viewer, "ama", isVerifiedOnly=True) == ["Amadou Diallo"]
+    assert await list_matching_names(client, viewer, "ama", isVerifiedOnly=True) == ["Amadou Diallo"]
 
 
-async def test_search_follows_a_rename(client, viewer):
+@pytest.mark.parametrize(("query", "expected_names"), [("banda", ["Amara Banda"]), ("phiri", [])])
+async def test_rename_updates_the_search_index(client, viewer, query, expected_names):
     await client.patch("/me", json={"displayName": "Amara Banda"}, headers=build_auth_headers(viewer))
 
-    assert await find_names(client, viewer, "phiri") == []
-    assert await find_names(client, viewer, "banda") == ["Amara Banda"]
+    assert await list_matching_names(client, viewer, query) == expected_names
 
 
 async def test_name_with_two_matching_words_appears_on_one_page(client, factory, viewer):
@@ -107,7 +107,7 @@ async def test_name_with_two_matching_words_appears_on_one_page(client, factory,
         await factory.create_user(display_name=name)
 
     first_page = await search_users(client, viewer, "mar", limit=2)
-    remaining_names = await find_names(client, viewer, "mar", cursor=first_page.json()["nextCursor"])
+    remaining_names = await list_matching_names(client, viewer, "mar", cursor=first_page.json()["nextCursor"])
 
     assert get_item_values(first_page, "displayName") == ["Maria Martin", "Mark Evans"]
     assert remaining_names == ["Mary Zulu"]
@@ -117,6 +117,6 @@ async def test_search_runs_2_queries(client, factory, viewer):
     await factory.create_user(display_name="Amadou Diallo")
 
     with record_queries() as statements:
-        names = await find_names(client, viewer, "ama")
+        names = await list_matching_names(client, viewer, "ama")
 
     assert (len(names), len(statements)) == (2, 2)

@@ -77,16 +77,10 @@ async def test_replying_to_ticket_of_other_member_returns_404(member, other_memb
     assert get_error(await other_member.send_reply(await member.create_ticket())) == (404, "not_found")
 
 
-async def test_member_reply_reopens_an_answered_ticket(member, staff):
+@pytest.mark.parametrize("staff_action", ["send_reply", "close_ticket"])
+async def test_member_reply_reopens_the_ticket(member, staff, staff_action):
     ticket = await member.create_ticket()
-    await staff.send_reply(ticket)
-
-    assert (await member.send_reply(ticket)).json()["status"] == "open"
-
-
-async def test_member_reply_reopens_a_closed_ticket(member, staff):
-    ticket = await member.create_ticket()
-    await staff.close_ticket(ticket)
+    await getattr(staff, staff_action)(ticket)
 
     assert (await member.send_reply(ticket)).json()["status"] == "open"
 

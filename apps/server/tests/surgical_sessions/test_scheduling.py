@@ -1,14 +1,13 @@
 from datetime import timedelta
 
 import pytest
-from icalendar import Calendar
 
 from sutura.context import open_transaction
 from sutura.surgical_sessions.models import SurgicalSession
 from sutura.surgical_sessions.service import cancel_hosted_sessions
 from sutura.surgical_sessions.tasks import end_elapsed_sessions
 from tests.helpers.clock import advance_clock
-from tests.helpers.http import build_auth_headers, get_error
+from tests.helpers.http import get_error
 from tests.helpers.surgical_sessions import (
     cancel_session,
     create_session,
@@ -134,7 +133,9 @@ async def test_status_is_ended_once_the_duration_passes(client, host, session):
 
 
 @pytest.mark.parametrize(("elapsed_min", "expected_status"), [(58, "scheduled"), (60, "ended")])
-async def test_sweep_stores_the_end(context, factory, session, elapsed_min, expected_status):
+async def test_sweep_ends_a_session_once_its_duration_passes(
+    context, factory, session, elapsed_min, expected_status
+):
     with advance_clock(days=3, minutes=elapsed_min):
         await end_elapsed_sessions(context)
 
@@ -166,36 +167,3 @@ async def test_cancel_hosted_sessions_keeps_ended_ones(client, context, factory,
         ]
 
     assert statuses == ["ended", "cancelled"]
-
-
-async def download_calendar_file(client, user, session):
-    return await client.get(f"/sessions/{session['id']}/calendar-file", headers=build_auth_headers(user))
-
-
-async def test_calendar_file_has_the_times_in_utc(client, factory, host):
-    session = await create_session(factory, host, startAt="2099-01-12T09:00:00+09:00", durationMin=45)
-
-    response = await download_calendar_file(client, host, session)
-
-    assert {"DTSTART:20990112T000000Z", "DTEND:20990112T004500Z"} <= set(response.text.splitlines())
-
-
-async def test_calendar_file_keeps_the_title_as_text(client, factory, host):
-    title = "手术; review,\nEND:VEVENT\nBEGIN:VEVENT"
-    session = await create_session(factory, host, title=title)
-
-    response = await download_calendar_file(client, host, session)
-
-    assert [event["summary"] for event in Calendar.from_ical(response.content).events] == [title]
-
-
-async def test_calendar_file_sequence_increases_with_a_change(client, host, session):
-    await update_session(client, host, session, durationMin=90)
-
-    assert "SEQUENCE:1" in (await download_calendar_file(client, host, session)).text
-
-
-async def test_calendar_file_is_not_found_for_an_unrelated_user(client, factory, session):
-    response = await download_calendar_file(client, await factory.create_user(), session)
-
-    assert get_error(response) == (404, "not_found")

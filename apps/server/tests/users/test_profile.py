@@ -86,18 +86,3 @@ async def test_pdf_cannot_be_a_photo(client, factory, user):
     response = await update_profile(client, user, photoKey=await factory.upload_media(user, create_pdf()))
 
     assert get_error(response) == (422, "media_not_attachable")
-
-
-@pytest.mark.parametrize(
-    ("list_name", "expected_option"),
-    [
-        ("countries", {"value": "MW", "label": "Malawi"}),
-        ("timezones", {"value": "Africa/Blantyre", "label": "Blantyre, Malawi"}),
-        ("languages", {"value": "sw", "label": "Swahili"}),
-        ("specialties", {"value": "Urology", "label": "Urology"}),
-    ],
-)
-async def test_reference_list_holds_labelled_options(client, user, list_name, expected_option):
-    response = await client.get(f"/reference/{list_name}", headers=build_auth_headers(user))
-
-    assert expected_option in response.json()

@@ -128,5 +128,7 @@ async def test_repeated_check_stores_the_answer_after_an_outage(api, mock_regist
         ("?", "--", "--", False),
     ],
 )
-def test_name_comparison(legal_name, first_name, last_name, expected_match):
+def test_name_matches_only_with_the_same_first_and_last_name(
+    legal_name, first_name, last_name, expected_match
+):
     assert is_same_name(legal_name, PersonName(first_name=first_name, last_name=last_name)) == expected_match
