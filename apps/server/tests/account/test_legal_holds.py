@@ -1,11 +1,17 @@
-import pytest
+from uuid import UUID
 
+import pytest
+from sqlalchemy import delete
+
+from sutura.auth.models import Account
 from sutura.cases.models import CaseLog
 from sutura.legal_holds.models import HeldCase
+from sutura.legal_holds.service import release_legal_hold
 from sutura.media.models import MediaFile
 from tests.helpers.account_data import MARKER
 from tests.helpers.deletion import delete_and_purge
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.locks import run_during_transaction
 
 
 @pytest.fixture
@@ -63,3 +69,26 @@ async def test_hold_for_an_unknown_address_returns_404(client, staff_headers):
         404,
         "not_found",
     )
+
+
+async def test_hold_that_waits_for_the_purge_returns_404(client, context, factory, staff_headers):
+    user = await factory.create_user()
+    request = client.post(
+        "/staff/legal-holds", json={"email": user.account.email, "reason": "Inquest"}, headers=staff_headers
+    )
+
+    async def delete_account(db_session):
+        await db_session.execute(delete(Account).where(Account.id == user.auth_id))
+
+    assert get_error(await run_during_transaction(context, request, delete_account)) == (404, "not_found")
+
+
+async def test_release_that_waits_for_another_returns_404(
+    client, context, colleague, staff_headers, legal_hold
+):
+    request = client.delete(f"/staff/legal-holds/{legal_hold['id']}", headers=staff_headers)
+
+    async def release_hold(db_session):
+        await release_legal_hold(db_session, legal_hold_id=UUID(legal_hold["id"]), staff_id=colleague.id)
+
+    assert get_error(await run_during_transaction(context, request, release_hold)) == (404, "not_found")

@@ -1,5 +1,7 @@
 import pytest
+from fastapi import Response
 
+from sutura.auth.browser_router import set_refresh_cookie
 from tests.helpers.clock import advance_clock
 from tests.helpers.factory import PASSWORD
 from tests.helpers.http import get_error
@@ -18,6 +20,14 @@ async def test_response_body_holds_no_refresh_token(login_response):
 @pytest.mark.parametrize("attribute", ["HttpOnly", "SameSite=strict", "Path=/api/v1/auth/browser"])
 async def test_refresh_cookie_has_attribute(login_response, attribute):
     assert attribute in login_response.headers["Set-Cookie"].split("; ")
+
+
+def test_refresh_cookie_is_secure_for_an_https_web_app(settings):
+    response = Response()
+
+    set_refresh_cookie(response, settings.model_copy(update={"web_app_url": "https://example.org"}), "token")
+
+    assert "Secure" in response.headers["Set-Cookie"].split("; ")
 
 
 async def test_cookie_refreshes_the_access_token(client, login_response):

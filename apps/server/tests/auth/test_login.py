@@ -69,3 +69,12 @@ async def test_staff_login_with_a_wrong_code_is_refused(client, factory, mailer)
     response = await client.post("/auth/login", json={**CREDENTIALS, "code": wrong_code})
 
     assert get_error(response) == (422, "invalid_code")
+
+
+async def test_staff_login_code_cannot_be_reused(client, factory, mailer):
+    await factory.create_staff_user(email=EMAIL)
+    await client.post("/auth/login", json=CREDENTIALS)
+    body = {**CREDENTIALS, "code": await read_mailed_code(mailer, EMAIL)}
+    await client.post("/auth/login", json=body)
+
+    assert get_error(await client.post("/auth/login", json=body)) == (422, "code_expired")

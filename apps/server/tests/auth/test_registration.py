@@ -1,3 +1,6 @@
+import asyncio
+from collections import Counter
+
 import pytest
 
 from sutura.auth.models import EmailCode
@@ -45,6 +48,17 @@ async def test_correct_code_is_refused_after_5_failed_attempts(client, code):
         await confirm_registration(client, get_different_code(code))
 
     assert get_error(await confirm_registration(client, code)) == (422, "code_expired")
+
+
+async def test_concurrent_attempts_stop_at_5(client, code):
+    responses = await asyncio.gather(
+        *(confirm_registration(client, get_different_code(code)) for _ in range(8))
+    )
+
+    assert Counter(response.json()["code"] for response in responses) == {
+        "invalid_code": 5,
+        "code_expired": 3,
+    }
 
 
 async def test_code_expires_after_10_minutes(client, code):

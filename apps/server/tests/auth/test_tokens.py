@@ -1,9 +1,13 @@
 import pytest
 
-from sutura.auth.models import AuthSession
+from sutura.auth.models import AuthSession, EmailCode
+from sutura.auth.sessions import revoke_auth_sessions
 from sutura.auth.tasks import purge_expired_credentials
+from sutura.clock import get_current_time
+from sutura.users.models import User
 from tests.helpers.clock import advance_clock
 from tests.helpers.http import build_auth_headers, create_tokens, get_error
+from tests.helpers.locks import run_during_transaction
 
 
 @pytest.fixture
@@ -74,3 +78,30 @@ async def test_purge_removes_only_expired_sign_ins(context, factory, user, age_d
         await purge_expired_credentials(context)
 
     assert len(await factory.list_rows(AuthSession)) == expected_count
+
+
+@pytest.mark.parametrize(("age_minutes", "expected_count"), [(9, 1), (11, 0)])
+async def test_purge_removes_only_expired_codes(client, context, factory, age_minutes, expected_count):
+    await client.post("/auth/password-reset", json={"email": "amara@example.com"})
+
+    with advance_clock(minutes=age_minutes):
+        await purge_expired_credentials(context)
+
+    assert len(await factory.list_rows(EmailCode)) == expected_count
+
+
+async def test_refresh_that_waits_for_a_revocation_is_refused(client, context, user):
+    async def revoke_sign_in(db_session):
+        await revoke_auth_sessions(db_session, AuthSession.user_id == user.id)
+
+    refresh = refresh_tokens(client, create_tokens(user).refresh_token)
+
+    assert get_error(await run_during_transaction(context, refresh, revoke_sign_in)) == (401, "invalid_token")
+
+
+async def test_suspended_user_cannot_refresh(client, factory, user):
+    await factory.update_row(User, user.id, suspended_at=get_current_time())
+
+    response = await refresh_tokens(client, create_tokens(user).refresh_token)
+
+    assert get_error(response) == (403, "account_suspended")

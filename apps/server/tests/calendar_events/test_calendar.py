@@ -102,7 +102,15 @@ async def test_saving_the_same_id_replaces_the_event(client, owner, event):
     assert get_item_values(await list_entries(client, owner), "title") == ["Clinic"]
 
 
-async def test_deleted_event_leaves_the_calendar(client, owner, event):
+async def test_event_is_read_by_its_id(client, owner, event):
+    second_event = (await save_event(client, owner, title="Clinic")).json()
+
+    response = await client.get(f"/calendar/events/{second_event['id']}", headers=build_auth_headers(owner))
+
+    assert response.json()["title"] == "Clinic"
+
+
+async def test_deleted_event_is_not_listed(client, owner, event):
     await client.delete(f"/calendar/events/{event['id']}", headers=build_auth_headers(owner))
 
     assert get_item_values(await list_entries(client, owner), "id") == []

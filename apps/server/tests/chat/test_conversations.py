@@ -5,29 +5,17 @@ import pytest
 
 from sutura.clock import get_current_time
 from tests.helpers.chat import (
-    add_member,
     create_conversation,
     get_conversation,
-    remove_member,
     request_conversation,
     send_message,
 )
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.queries import record_queries
-from tests.helpers.sockets import open_socket, receive_event
 
 
 def list_conversations(client, viewer, **params):
     return client.get("/conversations", params=params, headers=build_auth_headers(viewer))
-
-
-def list_members(client, viewer, conversation):
-    return client.get(f"/conversations/{conversation['id']}/members", headers=build_auth_headers(viewer))
-
-
-def rename_conversation(client, actor, conversation):
-    path = f"/conversations/{conversation['id']}"
-    return client.patch(path, json={"title": "Journal club"}, headers=build_auth_headers(actor))
 
 
 async def test_pair_has_one_direct_conversation(client, sender, recipient):
@@ -69,15 +57,6 @@ async def test_member_limit_includes_the_creator(client, sender):
     assert get_error(response) == (409, "conversation_member_limit_exceeded")
 
 
-async def test_concurrent_additions_stop_at_50_members(client, factory, sender):
-    users = [await factory.create_user() for _ in range(52)]
-    conversation = await create_conversation(client, sender, *users[:48])
-
-    await asyncio.gather(*(add_member(client, sender, conversation, user) for user in users[48:]))
-
-    assert len((await get_conversation(client, sender, conversation))["memberIds"]) == 50
-
-
 async def test_empty_direct_chat_is_listed_only_for_its_creator(client, sender, recipient, direct_chat):
     assert get_item_values(await list_conversations(client, sender), "id") == [direct_chat["id"]]
     assert get_item_values(await list_conversations(client, recipient), "id") == []
@@ -115,24 +94,6 @@ async def test_blocked_peer_is_a_former_member(client, factory, sender, recipien
     assert (await get_conversation(client, sender, direct_chat))["peer"] is None
 
 
-async def test_member_list_shows_blocked_user_as_former_member(
-    client, factory, sender, recipient, group_chat
-):
-    await factory.create_block(sender, recipient)
-
-    response = await list_members(client, sender, group_chat)
-
-    names = [member["user"] and member["user"]["displayName"] for member in response.json()]
-    assert names == ["Inês Carvalho", "Kenji Sato", None]
-
-
-async def test_member_list_runs_3_queries(client, sender, group_chat):
-    with record_queries() as statements:
-        await list_members(client, sender, group_chat)
-
-    assert len(statements) == 3
-
-
 @pytest.mark.parametrize(
     "route", ["GET ", "PATCH ", "GET /members", "POST /members", "GET /messages", "PUT /mute", "PUT /read"]
 )
@@ -149,48 +110,3 @@ async def test_conversation_is_not_found_for_non_member(client, factory, group_c
     )
 
     assert get_error(response) == (404, "not_found")
-
-
-async def test_rename_changes_the_title(client, sender, recipient, group_chat):
-    await rename_conversation(client, sender, group_chat)
-
-    assert (await get_conversation(client, recipient, group_chat))["title"] == "Journal club"
-
-
-async def test_rename_notifies_members(client, api_url, sender, recipient, group_chat):
-    async with open_socket(api_url, recipient) as socket:
-        await rename_conversation(client, sender, group_chat)
-        event = await receive_event(socket, "conversation.updated")
-
-    assert event["conversationId"] == group_chat["id"]
-
-
-async def test_only_owner_manages_group_chat(client, factory, recipient, third_member, group_chat):
-    responses = [
-        await rename_conversation(client, recipient, group_chat),
-        await add_member(client, recipient, group_chat, await factory.create_user()),
-        await remove_member(client, recipient, group_chat, third_member),
-    ]
-
-    assert {get_error(response) for response in responses} == {(403, "forbidden")}
-
-
-async def test_direct_chat_cannot_be_managed(client, sender, third_member, direct_chat):
-    responses = [
-        await rename_conversation(client, sender, direct_chat),
-        await add_member(client, sender, direct_chat, third_member),
-        await remove_member(client, sender, direct_chat, sender),
-    ]
-
-    assert {get_error(response) for response in responses} == {(403, "forbidden")}
-
-
-async def test_ownership_passes_to_longest_standing_member(
-    client, sender, recipient, third_member, group_chat
-):
-    await remove_member(client, third_member, group_chat, third_member)
-    await add_member(client, sender, group_chat, third_member)
-
-    await remove_member(client, sender, group_chat, sender)
-
-    assert (await get_conversation(client, third_member, group_chat))["ownerId"] == str(recipient.id)

@@ -103,6 +103,16 @@ async def test_deletion_reaches_open_sockets(client, api_url, sender, recipient,
     assert (message["id"], message["isRemoved"], message["text"]) == (messages[0]["id"], True, None)
 
 
+async def test_deletion_event_names_the_sender(client, api_url, sender, recipient, group_chat):
+    message = await send_message(client, recipient, group_chat)
+
+    async with open_socket(api_url, sender) as socket:
+        await delete_message(client, recipient, message)
+        event = await receive_event(socket, "message.updated")
+
+    assert event["message"]["sender"] == message["sender"]
+
+
 async def test_deletion_returns_403_for_recipient(client, recipient, messages):
     assert get_error(await delete_message(client, recipient, messages[0])) == (403, "forbidden")
 

@@ -11,7 +11,7 @@ from sutura.context import open_transaction
 from sutura.users.models import User
 from tests.helpers.chat import build_send_frame, send_message, submit_message
 from tests.helpers.clock import advance_clock
-from tests.helpers.locks import wait_for_blocked_statement
+from tests.helpers.locks import run_during_transaction
 from tests.helpers.queries import record_queries
 from tests.helpers.sockets import open_socket, receive_event
 
@@ -148,14 +148,16 @@ async def test_suspension_is_read_for_each_message(api_url, factory, sender, dir
 async def test_send_that_waits_for_the_senders_removal_is_refused(
     client, context, sender, recipient, group_chat
 ):
-    async with open_transaction(context) as db_session:
+    async def remove_recipient(db_session):
         await members.remove_member(
             db_session, recipient.id, conversation_id=UUID(group_chat["id"]), actor_id=sender.id
         )
-        submission = asyncio.create_task(submit_message(client, recipient, group_chat))
-        await wait_for_blocked_statement(context)
 
-    assert (await submission)["error"]["code"] == "not_found"
+    status = await run_during_transaction(
+        context, submit_message(client, recipient, group_chat), remove_recipient
+    )
+
+    assert status["error"]["code"] == "not_found"
 
 
 async def test_message_is_sent_after_the_database_dropped_its_connections(

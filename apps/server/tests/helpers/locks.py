@@ -18,6 +18,16 @@ async def wait_for_blocked_statement(context):
     await wait_until(count_blocked_statements)
 
 
+async def run_during_transaction(context, action, apply_change):
+    """Run apply_change(db_session), start the coroutine action, and commit once action waits for a lock."""
+    async with asyncio.TaskGroup() as task_group, open_transaction(context) as db_session:
+        await apply_change(db_session)
+        await db_session.flush()
+        task = task_group.create_task(action)
+        await wait_for_blocked_statement(context)
+    return task.result()
+
+
 async def run_between_locks(context, action, first_rows, second_rows):
     """Lock first_rows, start the coroutine action, and lock second_rows once action waits.
 

@@ -33,6 +33,12 @@ async def test_join_is_refused_11_minutes_before_the_start(client, factory):
     assert get_error(await join_session(client, host, session)) == (409, "session_not_open")
 
 
+async def test_call_in_progress_does_not_open_another_session(client, factory, call):
+    later_session = await create_session(factory, call.host, starts_in=timedelta(days=1))
+
+    assert get_error(await join_session(client, call.host, later_session)) == (409, "session_not_open")
+
+
 async def test_join_returns_404_for_uninvited_user(client, factory, meeting):
     response = await join_session(client, await factory.create_verified_provider(), meeting.session)
 

@@ -1,12 +1,17 @@
+from uuid import UUID
+
 import pytest
 
 from sutura.clock import get_current_time
 from sutura.live_sessions.models import Room
+from sutura.live_sessions.service import record_join
 from sutura.live_sessions.tasks import synchronize_rooms
 from sutura.users.models import User
 from tests.helpers.clock import advance_clock
+from tests.helpers.deletion import request_deletion
 from tests.helpers.http import build_auth_headers, get_error
 from tests.helpers.live_sessions import end_session, join_session, post_room_event
+from tests.helpers.locks import run_during_transaction
 from tests.helpers.surgical_sessions import cancel_session, get_future_time, reply_to_session, update_session
 
 
@@ -48,6 +53,12 @@ async def test_suspension_removes_the_participant(client, factory, media_server,
     headers = build_auth_headers(await factory.create_staff_user())
 
     await client.put(f"/staff/members/{call.invitee.id}/suspension", headers=headers)
+
+    assert media_server.rooms[call.channel_name] == {call.host.id}
+
+
+async def test_account_deletion_removes_the_participant(client, media_server, call):
+    await request_deletion(client, call.invitee)
 
     assert media_server.rooms[call.channel_name] == {call.host.id}
 
@@ -112,6 +123,18 @@ async def test_sweep_closes_an_empty_room_only_after_the_end(
         await synchronize_rooms(context)
 
     assert len(await factory.list_rows(Room)) == expected_room_count
+
+
+async def test_sweep_that_waits_for_a_rejoin_keeps_the_room(context, media_server, call):
+    media_server.rooms[call.channel_name].clear()
+
+    async def rejoin(db_session):
+        await record_join(db_session, session_id=UUID(call.session["id"]), user_id=call.invitee.id)
+
+    with advance_clock(minutes=70):
+        await run_during_transaction(context, synchronize_rooms(context), rejoin)
+
+    assert call.channel_name in media_server.rooms
 
 
 async def test_overrun_survives_a_media_server_restart(client, context, media_server, call):

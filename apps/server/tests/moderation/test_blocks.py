@@ -99,6 +99,20 @@ async def test_blocked_user_cannot_remove_the_block(client, blocker, blocked):
     assert await get_profile_status(client, blocked, blocker) == 404
 
 
+async def test_unblock_keeps_the_block_of_another_user(client, factory, blocker, blocked):
+    await factory.create_block(blocker, blocked)
+
+    await send_block_request(client, await factory.create_user(), blocked.id, "DELETE")
+
+    assert await get_profile_status(client, blocked, blocker) == 404
+
+
+async def test_blocked_user_cannot_follow(client, blocker, blocked):
+    await send_block_request(client, blocker, blocked.id)
+
+    assert get_error(await follow_user(client, blocked, blocker)) == (404, "not_found")
+
+
 async def test_block_of_oneself_is_refused(client, blocker):
     assert get_error(await send_block_request(client, blocker, blocker.id)) == (422, "invalid_request")
 

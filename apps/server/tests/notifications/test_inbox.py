@@ -1,10 +1,13 @@
 import pytest
 
 from sutura.clock import get_current_time
+from sutura.notifications.models import Notification
 from sutura.posts.models import Post
 from sutura.users.models import User
+from tests.helpers.follows import follow_user
 from tests.helpers.http import build_auth_headers, get_item_values
 from tests.helpers.queries import record_queries
+from tests.helpers.surgical_sessions import create_session
 
 
 @pytest.fixture
@@ -44,6 +47,36 @@ async def test_comment_notification_quotes_only_a_visible_post(
     await factory.update_row(Post, post["id"], hidden=is_hidden)
 
     assert get_item_values(await list_notifications(client, user), "targetTitle") == [expected_title]
+
+
+async def test_each_invitation_has_the_title_of_its_session(client, factory, user):
+    host = await factory.create_verified_provider()
+    for title in ["First", "Second"]:
+        await create_session(factory, host, [user], title=title)
+
+    assert get_item_values(await list_notifications(client, user), "targetTitle") == ["Second", "First"]
+
+
+async def test_title_of_an_inaccessible_session_is_omitted(client, factory, user):
+    session = await create_session(factory, await factory.create_verified_provider())
+    await factory.insert_rows(Notification(user_id=user.id, kind="session_changed", target_id=session["id"]))
+
+    assert get_item_values(await list_notifications(client, user), "targetTitle") == [None]
+
+
+async def test_repeated_action_replaces_its_notification(client, factory, user):
+    follower = await factory.create_user(following=[user])
+    await client.delete(f"/users/{user.id}/follow", headers=build_auth_headers(follower))
+
+    await follow_user(client, follower, user)
+
+    assert await get_unread_count(client, user) == 1
+
+
+async def test_own_action_creates_no_notification(client, factory, user):
+    await factory.create_comment(user, await factory.create_post(user))
+
+    assert await get_unread_count(client, user) == 0
 
 
 async def test_reading_leaves_later_notifications_unread(client, factory, user):

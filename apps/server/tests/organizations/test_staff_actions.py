@@ -78,7 +78,9 @@ async def test_added_admin_can_publish(client, admin, organization_path):
     assert response.json()["canPublish"] is True
 
 
-async def test_added_admin_is_listed(client, admin, organization_path):
+async def test_list_has_only_the_organizations_own_admins(client, factory, admin, organization_path):
+    await factory.create_organization(admins=[await factory.create_verified_provider()])
+
     response = await client.get(f"/staff{organization_path}/admins")
 
     assert [user["id"] for user in response.json()] == [str(admin.id)]

@@ -83,6 +83,14 @@ async def test_posting_to_a_group_needs_a_membership(client, factory, author):
     assert get_error(response) == (403, "membership_required")
 
 
+async def test_unverified_admin_cannot_post_news(client, factory, author):
+    organization = await factory.create_organization(admins=[author])
+
+    response = await send_post(client, author, targetType="organization", targetId=str(organization.id))
+
+    assert get_error(response) == (403, "verification_required")
+
+
 async def test_edit_replaces_the_text(client, factory, author):
     post = await edit_post(client, author, await factory.create_post(author), "Revised")
 

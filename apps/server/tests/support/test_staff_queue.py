@@ -1,5 +1,6 @@
 from sutura.audit.models import AuditEvent
 from sutura.notifications.models import Notification
+from tests.helpers.deletion import request_deletion
 from tests.helpers.http import get_item_values
 from tests.helpers.queries import record_queries
 
@@ -54,6 +55,14 @@ async def test_queue_shows_the_email_of_the_member(member, staff):
     await member.create_ticket()
 
     assert get_item_values(await staff.read_tickets(), "userEmail") == ["member@example.com"]
+
+
+async def test_queue_omits_an_account_that_awaits_deletion(client, member, staff):
+    await member.create_ticket()
+
+    await request_deletion(client, member.user)
+
+    assert get_item_values(await staff.read_tickets(), "id") == []
 
 
 async def test_summary_counts_only_open_tickets(member, staff):

@@ -5,11 +5,10 @@ from uuid import UUID, uuid4
 import pytest
 
 from sutura.clock import get_current_time
-from sutura.context import open_transaction
 from sutura.surgical_sessions.invites import withdraw_invitations
 from sutura.surgical_sessions.service import lock_hosted_session
 from tests.helpers.http import get_error
-from tests.helpers.locks import wait_for_blocked_statement
+from tests.helpers.locks import run_during_transaction
 from tests.helpers.surgical_sessions import (
     cancel_session,
     create_session,
@@ -123,13 +122,15 @@ async def test_removed_invitee_loses_access(client, host, invitee, session):
 
 
 async def test_reply_that_waits_for_the_invitees_removal_is_refused(client, context, host, invitee, session):
-    async with open_transaction(context) as db_session:
+    async def uninvite(db_session):
         row = await lock_hosted_session(db_session, session_id=UUID(session["id"]), host_id=host.id)
         await withdraw_invitations(db_session, row, [invitee.id])
-        reply = asyncio.create_task(reply_to_session(client, invitee, session, "accepted"))
-        await wait_for_blocked_statement(context)
 
-    assert get_error(await reply) == (404, "not_found")
+    response = await run_during_transaction(
+        context, reply_to_session(client, invitee, session, "accepted"), uninvite
+    )
+
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("is_host_the_blocker", [True, False])

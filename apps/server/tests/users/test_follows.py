@@ -34,6 +34,15 @@ async def test_repeated_unfollow_counts_once(client, factory, mentor):
     assert (await get_profile(client, mentor, follower))["followingCount"] == 0
 
 
+async def test_unfollow_keeps_the_other_follows(client, factory, mentor):
+    other_user = await factory.create_user()
+    follower = await factory.create_user(following=[mentor, other_user])
+
+    await client.delete(f"/users/{mentor.id}/follow", headers=build_auth_headers(follower))
+
+    assert (await get_profile(client, follower, other_user))["isFollowed"] is True
+
+
 async def test_two_users_can_follow_each_other_at_once(client, factory, mentor):
     trainee = await factory.create_user()
 

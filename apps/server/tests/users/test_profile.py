@@ -48,6 +48,12 @@ async def test_verified_provider_cannot_become_a_supporter(client, factory):
     assert get_error(response) == (409, "conflict")
 
 
+async def test_unverified_user_cannot_offer_mentoring(client, user):
+    response = await update_profile(client, user, isOpenToMentoring=True)
+
+    assert get_error(response) == (403, "verification_required")
+
+
 async def test_profile_of_another_user_has_no_email(client, factory, user):
     response = await client.get(f"/users/{user.id}", headers=build_auth_headers(await factory.create_user()))
 
