@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.clock import get_current_time
@@ -107,14 +107,12 @@ async def get_visible_session(
     )
 
 
-async def list_active_sessions(
+async def list_sessions(
     db_session: AsyncSession, page_request: PageRequest, *conditions: ColumnElement[bool], viewer_id: UUID
 ) -> Page[SessionSummary]:
     return await fetch_page(
         db_session,
-        SELECT_SUMMARY_ROWS.where(build_active_condition(get_current_time()), *conditions).params(
-            viewer_id=viewer_id
-        ),
+        SELECT_SUMMARY_ROWS.where(*conditions).params(viewer_id=viewer_id),
         page_request,
         sort_columns=(SurgicalSession.start_at, SurgicalSession.id),
         build_item=build_session_summary,
@@ -125,15 +123,17 @@ async def list_active_sessions(
 async def list_upcoming_sessions(
     db_session: AsyncSession, page_request: PageRequest, *, viewer_id: UUID
 ) -> Page[SessionSummary]:
-    return await list_active_sessions(db_session, page_request, IS_OWN_SESSION, viewer_id=viewer_id)
+    is_open = or_(build_active_condition(get_current_time()), build_rejoin_condition(VIEWER_ID))
+    return await list_sessions(db_session, page_request, IS_OWN_SESSION, is_open, viewer_id=viewer_id)
 
 
 async def list_group_sessions(
     db_session: AsyncSession, page_request: PageRequest, *, group_id: UUID, viewer_id: UUID
 ) -> Page[SessionSummary]:
-    return await list_active_sessions(
+    return await list_sessions(
         db_session,
         page_request,
+        build_active_condition(get_current_time()),
         SurgicalSession.group_id == group_id,
         IS_VISIBLE_SESSION,
         viewer_id=viewer_id,

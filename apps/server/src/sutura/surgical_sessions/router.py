@@ -32,7 +32,10 @@ async def limit_scheduling_rate(current_user: VerifiedProvider, context: Context
 async def list_upcoming_sessions(
     page_request: PageQuery, current_user: CurrentUser, db_session: DatabaseSession
 ) -> Page[SessionSummary]:
-    """The sessions that the user hosts or has not declined, until they end, soonest first."""
+    """The sessions that the user hosts or has not declined, until they end, soonest first.
+
+    One that overruns stays listed, with the status `ended`, for as long as the user can rejoin its call.
+    """
     return await queries.list_upcoming_sessions(db_session, page_request, viewer_id=current_user.id)
 
 

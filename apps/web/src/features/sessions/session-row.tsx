@@ -11,8 +11,16 @@ import { Link } from "@tanstack/react-router";
 import { Video } from "lucide-react";
 import { Button } from "@/components/ui/button";
 import { Tag } from "@/components/ui/tag";
+import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { ReplyButtons } from "./reply-buttons";
+
+const OVERRUN_TAG = { label: "Running over", tone: "destructive" } as const;
+
+/** The server lists an ended session only while the user can rejoin its call. */
+function isOverrunning({ status }: Schemas["SessionSummary"]): boolean {
+  return status === "ended";
+}
 
 interface SessionRowProps {
   now: Date;
@@ -21,16 +29,18 @@ interface SessionRowProps {
 
 function SessionAction({ session, now }: SessionRowProps) {
   const { timezone } = useCurrentUser();
+  const isOnline = useIsOnline();
 
   if (getJoinState(session, now) !== "early") {
+    const label = isOverrunning(session) ? "Rejoin" : "Join";
     return (
-      <Button asChild icon={Video}>
+      <Button asChild disabled={!isOnline} icon={Video}>
         <Link
-          aria-label={`Join ${session.title}`}
+          aria-label={`${label} ${session.title}`}
           params={{ sessionId: session.id }}
           to="/sessions/$sessionId/live"
         >
-          Join
+          {label}
         </Link>
       </Button>
     );
@@ -48,7 +58,9 @@ function SessionAction({ session, now }: SessionRowProps) {
 export function SessionRow({ session, now }: SessionRowProps) {
   const { id: currentUserId, timezone } = useCurrentUser();
   const { date } = getWallClock(session.startAt, timezone);
-  const tag = getSessionTag(session, now);
+  const tag = isOverrunning(session)
+    ? OVERRUN_TAG
+    : getSessionTag(session, now);
   const hostName =
     session.hostId === currentUserId
       ? "you"
