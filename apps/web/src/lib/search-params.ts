@@ -11,6 +11,11 @@ export function buildOptionalParam<Schema extends z.ZodType>(schema: Schema) {
 /** The router parses `?q=123` as a number. */
 export const textParamSchema = buildOptionalParam(z.coerce.string<string>());
 
+/** A letter after the slash rules out URLs of other origins, such as //example.com. */
+export const localPathParamSchema = buildOptionalParam(
+  z.string().regex(/^\/[a-z]/)
+);
+
 /** The base of validateSearch for a page with a DataTable. */
 export const pageSearchSchema = z.object({ cursor: textParamSchema });
 

@@ -2,10 +2,11 @@ import { cva, type VariantProps } from "class-variance-authority";
 import { LoaderCircle, type LucideIcon } from "lucide-react";
 import { Slot } from "radix-ui";
 import type { ComponentProps } from "react";
+import { useIsOnline } from "@/lib/api/connectivity";
 import { cn } from "@/lib/class-names";
 
 const getButtonClasses = cva(
-  "inline-flex shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-full font-medium text-caption transition duration-100 disabled:pointer-events-none disabled:opacity-55 motion-safe:active:scale-98",
+  "inline-flex shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-full font-medium text-caption transition duration-100 disabled:pointer-events-none disabled:opacity-55 aria-disabled:opacity-55 motion-safe:active:scale-98",
   {
     variants: {
       variant: {
@@ -28,13 +29,14 @@ export interface ButtonProps
   /** Styles the only child, such as a Link, instead of rendering a button. */
   asChild?: boolean;
   icon?: LucideIcon;
+  /** Passing this, even as false, marks a button that sends a request. It is disabled while offline. */
   isLoading?: boolean;
 }
 
 export function Button({
   asChild = false,
   icon,
-  isLoading = false,
+  isLoading,
   variant,
   size,
   className,
@@ -42,13 +44,15 @@ export function Button({
   children,
   ...props
 }: ButtonProps) {
+  const isOnline = useIsOnline();
+  const sendsRequest = isLoading !== undefined;
   const Component = asChild ? Slot.Root : "button";
   const Icon = isLoading ? LoaderCircle : icon;
   return (
     <Component
       aria-busy={isLoading || undefined}
       className={cn(getButtonClasses({ variant, size }), className)}
-      disabled={disabled || isLoading}
+      disabled={disabled || isLoading || (sendsRequest && !isOnline)}
       type={asChild ? undefined : "button"}
       {...props}
     >

@@ -3,6 +3,7 @@ import { Dialog as DialogPrimitive } from "radix-ui";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { cn } from "@/lib/class-names";
 import { IconButton } from "./button";
+import { OfflineNotice } from "./offline-notice";
 
 const PLACEMENT_CLASSES = {
   center: "-translate-1/2 top-1/2 left-1/2 max-h-[calc(100dvh-2rem)] max-w-lg",
@@ -61,6 +62,7 @@ export function Dialog({
             </DialogPrimitive.Description>
           </div>
           <div className="relative flex grow flex-col gap-5 overflow-y-auto px-6 pt-2 pb-6">
+            <OfflineNotice />
             {children}
           </div>
           <DialogPrimitive.Close asChild>

@@ -11,7 +11,7 @@ import { Input, Select, type SelectProps, Textarea } from "./input";
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
 
-export interface ControlAttributes {
+interface ControlAttributes {
   "aria-describedby": string | undefined;
   "aria-invalid": boolean;
   id: string;

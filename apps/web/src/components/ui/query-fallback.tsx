@@ -1,6 +1,6 @@
 import { hasErrorCode } from "@sutura/api/api-error";
 import { getErrorMessage } from "@sutura/domain/error-messages";
-import { CircleAlert, EyeOff } from "lucide-react";
+import { CircleAlert, EyeOff, WifiOff } from "lucide-react";
 import type { ReactNode } from "react";
 import { Button } from "./button";
 import { EmptyState } from "./empty-state";
@@ -22,12 +22,13 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
       />
     );
   }
+  const isOffline = hasErrorCode(error, "network_error");
   return (
     <EmptyState
-      icon={CircleAlert}
+      icon={isOffline ? WifiOff : CircleAlert}
       message={getErrorMessage(error)}
       title="This didn’t load"
-      tone="destructive"
+      tone={isOffline ? "warning" : "destructive"}
     >
       <Button onClick={() => onRetry()} variant="secondary">
         Retry

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from "react";
+import { OfflineNotice } from "@/components/ui/offline-notice";
 import { Logo } from "@/features/shell/logo";
 
 /** The frame of the pages that need no sign-in. */
@@ -8,6 +9,7 @@ export function PublicLayout({ children }: PropsWithChildren) {
       <main className="flex flex-col p-4">
         <Logo />
         <div className="m-auto flex w-full max-w-sm flex-col gap-5 py-10">
+          <OfflineNotice consequence="Reconnect to continue." />
           {children}
         </div>
       </main>

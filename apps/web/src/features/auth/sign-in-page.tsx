@@ -9,14 +9,14 @@ import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { PageHeader } from "@/components/ui/page-header";
-import { useAuthStore } from "@/lib/auth/auth-session";
+import { IDLE_TIMEOUT_MINUTES, useAuthStore } from "@/lib/auth/auth-session";
 import { showFormError } from "@/lib/forms/show-form-error";
 import { PublicLayout } from "./public-layout";
 import { StaffCodeForm } from "./staff-code-form";
 import { type Credentials, useSignIn } from "./use-sign-in";
 
 const SIGN_OUT_MESSAGES = {
-  idle: "You were away for 15 minutes, so we signed you out.",
+  idle: `You were away for ${IDLE_TIMEOUT_MINUTES} minutes, so we signed you out.`,
   expired: ERROR_MESSAGES.invalid_token,
   suspended: ERROR_MESSAGES.account_suspended,
 };

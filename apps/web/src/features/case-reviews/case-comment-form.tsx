@@ -7,27 +7,16 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "@/components/ui/button";
-import { confirmAction } from "@/components/ui/confirm";
 import { TextareaField } from "@/components/ui/field";
 import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checked-texts";
 import { apiClient } from "@/lib/api/client";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import { showFormError } from "@/lib/forms/show-form-error";
+import { confirmDiscard } from "@/lib/forms/use-discard-guard";
 
 const commentSchema = z.object({
   text: buildTextSchema(CASE_COMMENT_LIMITS, "Write a comment first."),
 });
-
-async function confirmKeepingComment(): Promise<boolean> {
-  const isDiscarded = await confirmAction({
-    title: "Discard your comment?",
-    message: "It hasn’t been sent.",
-    confirmLabel: "Discard",
-    cancelLabel: "Keep writing",
-    isDestructive: true,
-  });
-  return !isDiscarded;
-}
 
 interface CaseCommentFormProps {
   caseId: string;
@@ -42,7 +31,8 @@ export function CaseCommentForm({ caseId }: CaseCommentFormProps) {
   const [clientId, setClientId] = useState(() => crypto.randomUUID());
   useBlocker({
     disabled: !form.formState.isDirty,
-    shouldBlockFn: confirmKeepingComment,
+    shouldBlockFn: async () =>
+      !(await confirmDiscard("Your comment hasn’t been sent.")),
   });
 
   const sendComment = form.handleSubmit(async (texts) => {

@@ -2,6 +2,7 @@ import { Link } from "@tanstack/react-router";
 import { ChevronLeft } from "lucide-react";
 import type { PropsWithChildren } from "react";
 import { Button } from "@/components/ui/button";
+import { OfflineNotice } from "@/components/ui/offline-notice";
 
 /** The page before and after a call. */
 export function LobbyLayout({ children }: PropsWithChildren) {
@@ -16,6 +17,7 @@ export function LobbyLayout({ children }: PropsWithChildren) {
       >
         <Link to="/sessions">Sessions</Link>
       </Button>
+      <OfflineNotice consequence="Reconnect to join." />
       {children}
     </main>
   );

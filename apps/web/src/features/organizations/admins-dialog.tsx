@@ -71,6 +71,10 @@ function AdminsDialog({ organization, onClose }: AdminsDialogProps) {
             <Button
               aria-label={`Add ${user.displayName}`}
               disabled={addition.isPending}
+              isLoading={
+                addition.isPending &&
+                addition.variables.params.path.user_id === user.id
+              }
               onClick={() => addition.mutate(buildAdminRequest(user))}
               size="small"
             >
@@ -89,6 +93,10 @@ function AdminsDialog({ organization, onClose }: AdminsDialogProps) {
               <Button
                 aria-label={`Remove ${admin.displayName}`}
                 disabled={removal.isPending}
+                isLoading={
+                  removal.isPending &&
+                  removal.variables.params.path.user_id === admin.id
+                }
                 onClick={() => confirmRemoval(admin)}
                 size="small"
                 variant="destructive"

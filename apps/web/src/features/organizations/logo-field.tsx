@@ -1,12 +1,12 @@
 import { ImageUp } from "lucide-react";
-import { useRef } from "react";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
+import { FileButton } from "@/components/ui/file-button";
 import { OrganizationLogo } from "./organization-logo";
 import type { LogoState } from "./use-logo";
 
 export function LogoField({ logo }: { logo: LogoState }) {
-  const inputRef = useRef<HTMLInputElement>(null);
+  const uploadLabel = logo.url ? "Change logo" : "Upload a logo";
   return (
     <Field
       error={logo.errorMessage}
@@ -16,28 +16,17 @@ export function LogoField({ logo }: { logo: LogoState }) {
       {(attributes) => (
         <div className="flex items-center gap-3">
           <OrganizationLogo className="size-16" logoUrl={logo.url} />
-          <input
-            accept="image/jpeg,image/png,image/webp"
-            hidden
-            onChange={({ target }) => {
-              if (target.files?.[0]) {
-                logo.uploadFile(target.files[0]);
-              }
-              // Lets the same file be chosen again after a failed upload.
-              target.value = "";
-            }}
-            ref={inputRef}
-            type="file"
+          <FileButton
             {...attributes}
-          />
-          <Button
+            accept="image/jpeg,image/png,image/webp"
+            aria-label={uploadLabel}
             icon={ImageUp}
             isLoading={logo.isUploading}
-            onClick={() => inputRef.current?.click()}
+            onFilesSelect={([file]) => file && logo.uploadFile(file)}
             variant="secondary"
           >
-            {logo.url ? "Change logo" : "Upload a logo"}
-          </Button>
+            {uploadLabel}
+          </FileButton>
           {logo.url ? (
             <Button onClick={logo.removeImage} variant="link">
               Remove logo

@@ -47,6 +47,10 @@ function OwnerDialog({ group, onClose }: OwnerDialogProps) {
           <Button
             aria-label={`Choose ${user.displayName}`}
             disabled={assignment.isPending}
+            isLoading={
+              assignment.isPending &&
+              assignment.variables.body.userId === user.id
+            }
             onClick={() => confirmAssignment(user)}
             size="small"
           >

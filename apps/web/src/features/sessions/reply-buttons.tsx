@@ -16,6 +16,8 @@ export function ReplyButtons({ session }: ReplyButtonsProps) {
       onSettled: () => invalidateRoutes("/sessions/upcoming"),
     }
   );
+  const pendingResponse =
+    replyMutation.isPending && replyMutation.variables.body.response;
 
   function sendReply(body: Schemas["SessionReplyRequest"]) {
     replyMutation.mutate({
@@ -40,6 +42,7 @@ export function ReplyButtons({ session }: ReplyButtonsProps) {
     <fieldset className="flex gap-2" disabled={replyMutation.isPending}>
       <Button
         aria-label={`Decline ${session.title}`}
+        isLoading={pendingResponse === "declined"}
         onClick={declineInvitation}
         variant="secondary"
       >
@@ -47,6 +50,7 @@ export function ReplyButtons({ session }: ReplyButtonsProps) {
       </Button>
       <Button
         aria-label={`Accept ${session.title}`}
+        isLoading={pendingResponse === "accepted"}
         onClick={() => sendReply({ response: "accepted" })}
       >
         Accept

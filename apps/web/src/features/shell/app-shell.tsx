@@ -1,5 +1,6 @@
 import { Link, Outlet } from "@tanstack/react-router";
 import { Button } from "@/components/ui/button";
+import { OfflineNotice } from "@/components/ui/offline-notice";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { AccountMenu } from "./account-menu";
 import { Logo } from "./logo";
@@ -10,6 +11,8 @@ function SidebarLink({ to, label, icon: Icon, Badge }: NavigationEntry) {
     <Link
       activeOptions={{ exact: to === "/", includeSearch: false }}
       className="relative flex h-11 shrink-0 items-center justify-center gap-3 rounded-field px-3 transition-colors hover:bg-muted aria-[current=page]:bg-primary-soft aria-[current=page]:text-primary"
+      // A page whose code is not loaded yet cannot open offline.
+      preload="render"
       title={label}
       to={to}
     >
@@ -68,6 +71,7 @@ export function AppShell() {
         id="content"
         tabIndex={-1}
       >
+        <OfflineNotice />
         <Outlet />
       </main>
     </div>

@@ -1,12 +1,10 @@
 import { listTicketMessages, SUPPORT_TEAM_NAME } from "@sutura/domain/support";
-import { formatDateTime } from "@sutura/domain/time";
+import { Timestamp } from "@/components/ui/timestamp";
 import { AttachmentList } from "@/features/cases/attachment-list";
-import { useCurrentUser } from "@/lib/auth/current-user";
 import { cn } from "@/lib/class-names";
 import type { StaffTicket } from "./ticket-queries";
 
 export function TicketThread({ ticket }: { ticket: StaffTicket }) {
-  const { timezone } = useCurrentUser();
   return (
     // A reversed column starts scrolled to the latest message.
     <div className="flex min-h-0 flex-1 flex-col-reverse overflow-y-auto">
@@ -23,7 +21,7 @@ export function TicketThread({ ticket }: { ticket: StaffTicket }) {
               <bdi>
                 {by === "staff" ? SUPPORT_TEAM_NAME : ticket.user.displayName}
               </bdi>{" "}
-              · {formatDateTime(at, timezone)}
+              · <Timestamp time={at} />
             </p>
             <p
               className={cn(

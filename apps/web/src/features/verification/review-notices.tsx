@@ -1,10 +1,9 @@
-import { formatDateTime } from "@sutura/domain/time";
 import { VERIFICATION_STATUS_TAGS } from "@sutura/domain/verification";
 import { Check, Copy, RotateCcw, TriangleAlert } from "lucide-react";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { Timestamp } from "@/components/ui/timestamp";
 import { api } from "@/lib/api/client";
-import { useCurrentUser } from "@/lib/auth/current-user";
 import {
   invalidateVerifications,
   type VerificationReview,
@@ -67,7 +66,6 @@ function RegistryNotice({ review: { request, registryStatus } }: ReviewProps) {
 }
 
 export function ReviewNotices({ review }: ReviewProps) {
-  const { timezone } = useCurrentUser();
   const { request, duplicateEmails, previousReason } = review;
   const statusTag = VERIFICATION_STATUS_TAGS[request.status];
 
@@ -76,7 +74,7 @@ export function ReviewNotices({ review }: ReviewProps) {
       {request.reviewedAt ? (
         <Notice tone={statusTag.tone}>
           {request.isRevoked ? "Revoked" : statusTag.label} on{" "}
-          {formatDateTime(request.reviewedAt, timezone)}. {request.reason}
+          <Timestamp time={request.reviewedAt} />. {request.reason}
         </Notice>
       ) : null}
       {duplicateEmails.length > 0 ? (

@@ -1,8 +1,7 @@
-import { formatDate } from "@sutura/domain/time";
 import { PROFESSION_LABELS } from "@sutura/domain/verification";
 import { QueryFallback } from "@/components/ui/query-fallback";
+import { Timestamp } from "@/components/ui/timestamp";
 import { api } from "@/lib/api/client";
-import { useCurrentUser } from "@/lib/auth/current-user";
 import { DecisionBar } from "./decision-bar";
 import { DocumentViewer } from "./document-viewer";
 import { EvidenceTable } from "./evidence-table";
@@ -20,7 +19,6 @@ export function ReviewPanel({
   listedReview,
   onDecided,
 }: ReviewPanelProps) {
-  const { timezone } = useCurrentUser();
   const reviewQuery = api.useQuery(
     "get",
     "/staff/verification-requests/{request_id}",
@@ -42,7 +40,7 @@ export function ReviewPanel({
           </h2>
           <p>
             {PROFESSION_LABELS[request.profession]} · {request.countryName} ·
-            submitted {formatDate(request.createdAt, timezone)}
+            submitted <Timestamp isDateOnly time={request.createdAt} />
           </p>
         </div>
         <p>

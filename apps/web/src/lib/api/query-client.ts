@@ -13,7 +13,7 @@ declare module "@tanstack/react-query" {
 }
 
 export const queryClient = new QueryClient({
-  // The web app has no offline mode: a request without a network fails instead of pausing.
+  // The web app has no outbox: a request without a network fails instead of pausing.
   defaultOptions: {
     queries: {
       networkMode: "always",

@@ -6,7 +6,9 @@ import { create } from "zustand";
 import { publicClient } from "@/lib/api/public-client";
 import { queryClient } from "@/lib/api/query-client";
 
-export type SignOutReason = "requested" | "idle" | "expired" | "suspended";
+export const IDLE_TIMEOUT_MINUTES = 15;
+
+type SignOutReason = "requested" | "idle" | "expired" | "suspended";
 
 interface AuthState {
   session: AuthSession | null;

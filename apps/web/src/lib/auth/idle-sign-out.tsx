@@ -1,9 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { type PropsWithChildren, useEffect } from "react";
 import { IdleTimerProvider, useIdleTimerContext } from "react-idle-timer";
-import { signOut } from "./auth-session";
-
-export const IDLE_TIMEOUT_MINUTES = 15;
+import { IDLE_TIMEOUT_MINUTES, signOut } from "./auth-session";
 
 const TAB_SYNC_INTERVAL_MS = 1000;
 
