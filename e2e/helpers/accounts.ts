@@ -37,8 +37,31 @@ export async function createAccount(options: AccountOptions): Promise<Account> {
     headers: { "Content-Type": "application/json" },
     body: JSON.stringify(options),
   });
+  if (!response.ok) {
+    throw new Error(`POST /dev/accounts returned status ${response.status}`);
+  }
   const account = await response.json();
   return { ...account, api: createClient(account.accessToken) };
+}
+
+export function createVerifiedProvider(
+  displayName: string,
+  timezone?: string
+): Promise<Account> {
+  return createAccount({ displayName, timezone, verification: "verified" });
+}
+
+export function createStaffAccount(): Promise<Account> {
+  return createAccount({ displayName: "Ruth Mensah", isStaff: true });
+}
+
+export async function followUser(
+  follower: Account,
+  followee: Account
+): Promise<void> {
+  await follower.api.PUT("/users/{user_id}/follow", {
+    params: { path: { user_id: followee.userId } },
+  });
 }
 
 /** For screenshots, which need content. A test that changes data creates its own accounts. */

@@ -7,6 +7,10 @@ export function getButton(
   return scope.getByRole("button", { name, exact: true });
 }
 
+export function getHeading(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole("heading", { name, exact: true });
+}
+
 /** Screens lower in the stack stay in the document, hidden. */
 export function getVisibleText(
   scope: Page | Locator,

@@ -10,7 +10,7 @@ import { PREVIEW_ORIGIN, WEB_ORIGIN } from "./servers";
 import { type Credentials, createWebStorageState } from "./web-sign-in";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
-export const WEB_VIEWPORT = { width: 1360, height: 860 };
+const WEB_VIEWPORT = { width: 1360, height: 860 };
 
 // Chromium logs these for requests that a test refuses or cuts off on purpose.
 const NETWORK_FAILURE_PATTERN =

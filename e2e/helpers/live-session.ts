@@ -9,7 +9,7 @@ import {
   SCRIPT_EVENT_TYPE,
   type ScriptChange,
 } from "../../packages/live-session/dev/script-event";
-import { createAccount } from "./accounts";
+import { createVerifiedProvider } from "./accounts";
 import { getButton, getVisibleText } from "./actions";
 import { BROWSER_OPTIONS } from "./browser";
 import { createSession } from "./sessions";
@@ -18,6 +18,8 @@ const CONNECTED_PATTERN = /(Good|Poor) connection/;
 
 export const HOST_NAME = "Amara Phiri";
 export const INVITEE_NAME = "Kenji Sato";
+/** The scripted mentor has drawn these when a call opens. */
+export const SCRIPTED_STROKE_COUNT = 2;
 
 /** A browser with a synthetic camera, microphone and screen, which grants access to them. */
 export const FAKE_DEVICE_OPTIONS: LaunchOptions = {
@@ -30,14 +32,14 @@ export const FAKE_DEVICE_OPTIONS: LaunchOptions = {
 };
 
 /** Fractions of the video frame. */
-export interface FrameBox {
+interface FrameBox {
   bottom: number;
   left: number;
   right: number;
   top: number;
 }
 
-export const STROKE_BOX: FrameBox = {
+const STROKE_BOX: FrameBox = {
   left: 0.2,
   top: 0.3,
   right: 0.7,
@@ -46,14 +48,8 @@ export const STROKE_BOX: FrameBox = {
 
 /** Creates a session whose join window is open. */
 export async function createOpenSession(otherInviteeIds: string[] = []) {
-  const host = await createAccount({
-    displayName: HOST_NAME,
-    verification: "verified",
-  });
-  const invitee = await createAccount({
-    displayName: INVITEE_NAME,
-    verification: "verified",
-  });
+  const host = await createVerifiedProvider(HOST_NAME);
+  const invitee = await createVerifiedProvider(INVITEE_NAME);
   const { id } = await createSession(host, {
     title: "Cleft lip repair",
     procedure: "Unilateral cheiloplasty",

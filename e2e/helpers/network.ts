@@ -44,3 +44,16 @@ export async function restoreRequests(page: Page): Promise<void> {
   offlinePages.delete(page);
   await page.unrouteAll({ behavior: "ignoreErrors" });
 }
+
+/** Opens path with every request intercepted, except those that sign the user in. */
+export async function openIntercepted(
+  page: Page,
+  path: string,
+  interceptRequests: typeof stallRequests
+): Promise<void> {
+  await interceptRequests(page, "/**");
+  await page.route("**/api/v1/{me,health,auth/**}", (route) =>
+    route.continue()
+  );
+  await page.goto(path);
+}

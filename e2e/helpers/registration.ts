@@ -1,7 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
-import { readMailedCode } from "./accounts";
+import { type Account, readMailedCode } from "./accounts";
 import { fillField, getButton } from "./actions";
+
+/** Goes from Welcome through the sign-in form. */
+export async function signInOnPhone(
+  page: Page,
+  { email, password }: Account
+): Promise<void> {
+  await getButton(page, "Sign in").click();
+  await fillField(page, "Email", email);
+  await fillField(page, "Password", password);
+  await getButton(page, "Sign in").click();
+}
 
 /** Goes from Welcome to the code screen, and returns the new address. */
 export async function startRegistration(page: Page): Promise<string> {

@@ -1,8 +1,26 @@
+import type { Page } from "@playwright/test";
 import { readData } from "@sutura/api/client";
 import type { Schemas } from "@sutura/api/types";
-import type { Account } from "./accounts";
+import {
+  type Account,
+  createAccount,
+  createVerifiedProvider,
+} from "./accounts";
+import { fillField } from "./actions";
+import { fillDateField } from "./date-picker";
 
 const MINUTE_MS = 60_000;
+
+/** A device whose time zone differs from the default profiles of createHost and createInvitee. */
+export const NEW_YORK_DEVICE = { timezoneId: "America/New_York" };
+
+export function createHost(timezone = "Asia/Tokyo"): Promise<Account> {
+  return createVerifiedProvider("Haruto Mori", timezone);
+}
+
+export function createInvitee(displayName = "Bisi Afolabi"): Promise<Account> {
+  return createAccount({ displayName, timezone: "Africa/Lagos" });
+}
 
 export function getTimeAfter(
   minuteCount: number,
@@ -26,4 +44,15 @@ export function createSession(
     ...fields,
   };
   return readData(host.api.POST("/sessions", { body }));
+}
+
+export async function fillSessionForm(
+  page: Page,
+  date: string,
+  time: string
+): Promise<void> {
+  await fillField(page, "Title", "Thyroid teaching");
+  await fillField(page, "Procedure", "Hemithyroidectomy");
+  await fillDateField(page, "Date", date);
+  await fillDateField(page, "Start", time);
 }

@@ -1,12 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 import { readData } from "@sutura/api/client";
-import { type Account, createAccount } from "./accounts";
+import { createAccount } from "./accounts";
 import { chooseFiles, fillField, getButton } from "./actions";
 import { createPdf } from "./files";
-
-export function createStaffAccount(): Promise<Account> {
-  return createAccount({ displayName: "Ruth Mensah", isStaff: true });
-}
 
 /** Creates a Provider with a pending request, and returns the account with the request's id. */
 export async function createApplicant(

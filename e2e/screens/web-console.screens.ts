@@ -1,6 +1,9 @@
 import { expect } from "@playwright/test";
 import { getSeededCredentials } from "../../dev/logins";
-import { createAccount } from "../helpers/accounts";
+import {
+  createStaffAccount,
+  createVerifiedProvider,
+} from "../helpers/accounts";
 import { fillField, getButton } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
@@ -93,14 +96,8 @@ test("organizations in the staff console", async ({ openWeb }) => {
 });
 
 test("legal holds", async ({ openWeb }) => {
-  const member = await createAccount({
-    displayName: "Ruth Mwale",
-    verification: "verified",
-  });
-  const page = await openWeb(
-    await createAccount({ displayName: "Sam Rivera", isStaff: true }),
-    "/staff/legal-holds"
-  );
+  const member = await createVerifiedProvider("Ruth Mwale");
+  const page = await openWeb(await createStaffAccount(), "/staff/legal-holds");
   await expect(page.getByText("No legal holds")).toBeVisible();
   await captureScreen(page, "legal-holds-empty");
 

@@ -1,18 +1,14 @@
 import { expect } from "@playwright/test";
-import { readData } from "@sutura/api/client";
 import { getSeededCredentials } from "../../dev/logins";
-import { createAccount } from "../helpers/accounts";
+import { createVerifiedProvider } from "../helpers/accounts";
 import { chooseFiles, fillField, getButton } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
+import { listCases } from "../helpers/cases";
 import { createPdf, createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
 import { chooseLogbook, getCombobox, getTableRows } from "../helpers/logbook";
 import { failRequests, stallRequests } from "../helpers/network";
 
-const NEW_PROVIDER = {
-  displayName: "Grace Banda",
-  verification: "verified",
-} as const;
 // The printable area of an A4 page.
 const PRINT_VIEWPORT = { width: 673, height: 1002 };
 const LOGBOOK_LINES = [
@@ -60,7 +56,7 @@ test("web case list", async ({ openWeb }) => {
 });
 
 test("web case editor", async ({ openWeb }) => {
-  const owner = await createAccount(NEW_PROVIDER);
+  const owner = await createVerifiedProvider("Grace Banda");
   const page = await openWeb(owner);
   await expect(getButton(page, "Log your first case")).toBeVisible();
   await captureScreen(page, "overview-empty");
@@ -92,7 +88,7 @@ test("web case editor", async ({ openWeb }) => {
   await getButton(page, "Remove it and save").click();
   await page.getByRole("link", { name: "Open appendicectomy" }).click();
   await getButton(page, "Edit").click();
-  for (const caseLog of (await readData(owner.api.GET("/cases"))).items) {
+  for (const caseLog of await listCases(owner)) {
     await owner.api.PUT("/cases/{case_id}", {
       params: { path: { case_id: caseLog.id } },
       body: { ...caseLog, outcome: "complication" },
@@ -114,7 +110,10 @@ test("web report", async ({ openWeb }) => {
 });
 
 test("web import", async ({ openWeb }) => {
-  const page = await openWeb(await createAccount(NEW_PROVIDER), "/import");
+  const page = await openWeb(
+    await createVerifiedProvider("Grace Banda"),
+    "/import"
+  );
   await chooseLogbook(page, LOGBOOK_LINES.slice(0, 1));
   await expect(getButton(page, "Try another file")).toBeVisible();
   await captureScreen(page, "import-refused");

@@ -10,6 +10,7 @@ import {
   drawKeptStroke,
   FAKE_DEVICE_OPTIONS,
   joinCall,
+  reloadWithDeniedMicrophone,
 } from "../helpers/live-session";
 
 test.use({ launchOptions: FAKE_DEVICE_OPTIONS });
@@ -29,6 +30,14 @@ test("empty web sessions", async ({ openWeb }) => {
   );
   await expect(getVisibleText(page, "No upcoming sessions")).toBeVisible();
   await captureScreen(page, "sessions-empty");
+});
+
+test("web call without a microphone", async ({ openWeb }) => {
+  const { invitee, livePath } = await createOpenSession();
+  const page = await openWeb(invitee, livePath);
+  await reloadWithDeniedMicrophone(page);
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "live-microphone-denied");
 });
 
 test("web call", async ({ openWeb }) => {

@@ -1,15 +1,12 @@
 import { expect } from "@playwright/test";
 import { getSeededCredentials } from "../../dev/logins";
-import { createAccount } from "../helpers/accounts";
+import { createStaffAccount } from "../helpers/accounts";
 import { fillField, getButton } from "../helpers/actions";
 import { captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
 
 test("web sign-in", async ({ openWeb }) => {
-  const staff = await createAccount({
-    displayName: "Ruth Mensah",
-    isStaff: true,
-  });
+  const staff = await createStaffAccount();
   const page = await openWeb(null);
   await expect(getButton(page, "Sign in")).toBeVisible();
   await captureScreen(page, "sign-in");

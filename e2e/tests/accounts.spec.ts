@@ -7,9 +7,12 @@ import {
   openTab,
 } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
+import { createPost } from "../helpers/posts";
 import {
   chooseRole,
   confirmRegistration,
+  finishProfileSetup,
+  signInOnPhone,
   startRegistration,
 } from "../helpers/registration";
 
@@ -20,8 +23,7 @@ test("a new user reaches the feed through registration", async ({
 
   await confirmRegistration(page, await startRegistration(page));
   await chooseRole(page, "Supporter");
-  await fillField(page, "Name", "Chikondi Banda");
-  await getButton(page, "Finish").click();
+  await finishProfileSetup(page, "Chikondi Banda");
 
   await expect(
     page.getByRole("heading", { name: "Your feed starts here" })
@@ -81,9 +83,7 @@ test("the next user of a phone sees nothing of the previous one", async ({
 }) => {
   const firstAccount = await createAccount({ displayName: "First User" });
   const secondAccount = await createAccount({ displayName: "Second User" });
-  await firstAccount.api.POST("/posts", {
-    body: { clientId: crypto.randomUUID(), text: "A post of the first user" },
-  });
+  await createPost(firstAccount, "A post of the first user");
   const page = await openPhone(firstAccount, "/posts/new");
   await fillField(page, "Your post", "A draft of the first user");
   await getButton(page, "Back").click();
@@ -94,10 +94,7 @@ test("the next user of a phone sees nothing of the previous one", async ({
   ).toBeVisible();
   await getButton(page.getByRole("dialog"), "Sign out").click();
 
-  await getButton(page, "Sign in").click();
-  await fillField(page, "Email", secondAccount.email);
-  await fillField(page, "Password", secondAccount.password);
-  await getButton(page, "Sign in").click();
+  await signInOnPhone(page, secondAccount);
 
   await expect(
     page.getByRole("heading", { name: "Your feed starts here" })

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { type Account, createAccount } from "../helpers/accounts";
+import { type Account, createVerifiedProvider } from "../helpers/accounts";
 import { fillField, getButton, getVisibleText } from "../helpers/actions";
 import { createCase, getCaseCard, PROCEDURE } from "../helpers/cases";
 import { test } from "../helpers/fixtures";
@@ -11,9 +11,8 @@ let caseId: string;
 
 test.beforeEach(async () => {
   reviewerName = `Reviewer${crypto.randomUUID().slice(0, 8)}`;
-  const verification = "verified";
-  owner = await createAccount({ displayName: "Ruth Mwale", verification });
-  reviewer = await createAccount({ displayName: reviewerName, verification });
+  owner = await createVerifiedProvider("Ruth Mwale");
+  reviewer = await createVerifiedProvider(reviewerName);
   caseId = (await createCase(owner)).id;
 });
 

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { type Account, createAccount } from "../helpers/accounts";
+import { type Account, createVerifiedProvider } from "../helpers/accounts";
 import {
   chooseFiles,
   fillField,
@@ -17,15 +17,12 @@ import {
 import { createPdf } from "../helpers/files";
 import { test } from "../helpers/fixtures";
 import { abortRequests, restoreRequests } from "../helpers/network";
+import { waitUntilSaved } from "../helpers/storage";
 
 let owner: Account;
 
 test.beforeEach(async () => {
-  owner = await createAccount({
-    displayName: "Amara Phiri",
-    verification: "verified",
-    timezone: "Africa/Blantyre",
-  });
+  owner = await createVerifiedProvider("Amara Phiri", "Africa/Blantyre");
 });
 
 test("a case logged on the phone is found on the web", async ({
@@ -81,6 +78,7 @@ test("a case saved offline survives a restart, then syncs with its attachment", 
   await abortRequests(phone);
   await getButton(phone, "Save case").click();
   await expect(getCaseCard(phone)).toContainText("Waiting to sync");
+  await waitUntilSaved(phone, "case-outbox", "Operation note.pdf");
   await phone.reload();
   await expect(getCaseCard(phone)).toContainText("Waiting to sync");
   await restoreRequests(phone);

@@ -17,6 +17,7 @@ import {
   restartOffline,
   restoreRequests,
 } from "../helpers/network";
+import { createPost } from "../helpers/posts";
 import { waitUntilSaved } from "../helpers/storage";
 
 let sender: Account;
@@ -73,9 +74,7 @@ test("the outbox keeps a text and a photo across a restart", async ({
 test("a cold start offline shows the saved feed and chats", async ({
   openPhone,
 }) => {
-  await sender.api.POST("/posts", {
-    body: { clientId: crypto.randomUUID(), text: "A saved post" },
-  });
+  await createPost(sender, "A saved post");
   const page = await openPhone(sender);
   await openTab(page, "Chats");
   await getChatItem(page, "Ruth Mwale").click();

@@ -1,6 +1,6 @@
 import { stat } from "node:fs/promises";
 import { expect } from "@playwright/test";
-import { type Account, createAccount } from "../helpers/accounts";
+import { type Account, createAccount, followUser } from "../helpers/accounts";
 import { fillField, getButton, getVisibleText } from "../helpers/actions";
 import {
   attachFile,
@@ -109,11 +109,8 @@ test("a record number is removed from a message before it is sent", async ({
 
 test("choosing two people makes a titled group chat", async ({ openPhone }) => {
   const thirdMember = await createAccount({ displayName: "Peter Gondwe" });
-  for (const { userId } of [recipient, thirdMember]) {
-    await sender.api.PUT("/users/{user_id}/follow", {
-      params: { path: { user_id: userId } },
-    });
-  }
+  await followUser(sender, recipient);
+  await followUser(sender, thirdMember);
   const page = await openPhone(sender, "/chats/new");
 
   await page.getByRole("checkbox", { name: "Ruth Mwale" }).click();

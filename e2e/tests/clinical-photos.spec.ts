@@ -1,7 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 import { readData } from "@sutura/api/client";
 import sharp, { type Region } from "sharp";
-import { type Account, createAccount } from "../helpers/accounts";
+import {
+  type Account,
+  createAccount,
+  createVerifiedProvider,
+} from "../helpers/accounts";
 import {
   chooseFiles,
   fillField,
@@ -21,10 +25,7 @@ const MAX_COMPRESSION_ERROR = 4;
 let author: Account;
 
 test.beforeEach(async () => {
-  author = await createAccount({
-    displayName: "Chikondi Banda",
-    verification: "verified",
-  });
+  author = await createVerifiedProvider("Chikondi Banda");
 });
 
 async function writePhotoPost(page: Page): Promise<Buffer> {

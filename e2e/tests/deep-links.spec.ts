@@ -1,11 +1,12 @@
 import { expect } from "@playwright/test";
 import { createAccount } from "../helpers/accounts";
-import { fillField, getButton, getVisibleText } from "../helpers/actions";
+import { getButton, getVisibleText } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 import {
   chooseRole,
   confirmRegistration,
   finishProfileSetup,
+  signInOnPhone,
   startRegistration,
 } from "../helpers/registration";
 
@@ -15,10 +16,7 @@ test("a link opened while signed out opens after sign-in", async ({
   const account = await createAccount({ displayName: "Ruth Mwale" });
   const page = await openPhone(null, "/support");
 
-  await getButton(page, "Sign in").click();
-  await fillField(page, "Email", account.email);
-  await fillField(page, "Password", account.password);
-  await getButton(page, "Sign in").click();
+  await signInOnPhone(page, account);
 
   await expect(getVisibleText(page, "How can we help?")).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { expect } from "@playwright/test";
-import { type Account, createAccount } from "../helpers/accounts";
+import { type Account, createVerifiedProvider } from "../helpers/accounts";
 import { fillField, getButton, getVisibleText } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 import { createGroup } from "../helpers/groups";
+import { waitUntilSaved } from "../helpers/storage";
 
 const GROUP_NAME = "Fistula Repair Circle";
 const PUBLIC_GROUP = { name: GROUP_NAME, visibility: "public" } as const;
@@ -13,14 +14,8 @@ let owner: Account;
 let colleague: Account;
 
 test.beforeEach(async () => {
-  owner = await createAccount({
-    displayName: "Chikondi Banda",
-    verification: "verified",
-  });
-  colleague = await createAccount({
-    displayName: "Ruth Mwale",
-    verification: "verified",
-  });
+  owner = await createVerifiedProvider("Chikondi Banda");
+  colleague = await createVerifiedProvider("Ruth Mwale");
 });
 
 test("a post to a new group links from the feed to that group", async ({
@@ -66,7 +61,7 @@ test("a draft keeps its private group after a restart", async ({
   await page.getByRole("button", { name: GROUP_NAME }).click();
   await fillField(page, "Your post", POST_TEXT);
   await getButton(page, "Back").click();
-  await expect(getButton(page, "Write a post")).toBeVisible();
+  await waitUntilSaved(page, "drafts", POST_TEXT);
 
   await page.goto("/posts/new");
 

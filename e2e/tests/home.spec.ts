@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 import { type Account, createAccount } from "../helpers/accounts";
 import { getButton, getVisibleText, openTab } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 import { stallRequests } from "../helpers/network";
+import { createPost } from "../helpers/posts";
 import { waitUntilSaved } from "../helpers/storage";
 
 const POST_TEXT = "Which needle for a thin dermis?";
@@ -14,16 +14,10 @@ test.beforeEach(async () => {
   account = await createAccount({ displayName: "Ruth Mwale" });
 });
 
-function createPost() {
-  return account.api.POST("/posts", {
-    body: { clientId: randomUUID(), targetType: "profile", text: POST_TEXT },
-  });
-}
-
 test("the cached feed shows before any request returns", async ({
   openPhone,
 }) => {
-  await createPost();
+  await createPost(account, POST_TEXT);
   const page = await openPhone(account);
   await waitUntilSaved(page, "query-cache", POST_TEXT);
   await stallRequests(page, "/**");
@@ -38,7 +32,7 @@ test("pressing the Feed tab refetches a stale feed", async ({ openPhone }) => {
   await page.clock.install();
   await page.reload();
   await expect(getVisibleText(page, "Your feed starts here")).toBeVisible();
-  await createPost();
+  await createPost(account, POST_TEXT);
 
   await expect(async () => {
     await page.clock.fastForward("00:11");

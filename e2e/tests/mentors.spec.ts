@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { createAccount } from "../helpers/accounts";
+import { createAccount, createVerifiedProvider } from "../helpers/accounts";
 import { getButton, openTab } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 
@@ -9,10 +9,7 @@ const INTRODUCTION_PATTERN = /^Hello Sigrún Jónsdóttir, I’m Ruth Mwale/;
 test("a mentor who is found by language can be asked for mentoring", async ({
   openPhone,
 }) => {
-  const mentor = await createAccount({
-    displayName: "Sigrún Jónsdóttir",
-    verification: "verified",
-  });
+  const mentor = await createVerifiedProvider("Sigrún Jónsdóttir");
   const mentorPage = await openPhone(mentor, "/profile/edit");
   await mentorPage.getByRole("switch", { name: "Open to mentoring" }).click();
   await getButton(mentorPage, "Languages: Add a language").click();

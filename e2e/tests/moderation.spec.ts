@@ -1,29 +1,25 @@
-import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
-import { createAccount } from "../helpers/accounts";
+import {
+  createAccount,
+  createStaffAccount,
+  followUser,
+} from "../helpers/accounts";
 import { fillField, getButton, getVisibleText } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 import { failRequests } from "../helpers/network";
+import { createPost } from "../helpers/posts";
 
 const POST_TEXT = "Cheap staplers, no paperwork.";
 
 async function createAuthorAndFollower() {
   const author = await createAccount({ displayName: "Boris Quinn" });
   const follower = await createAccount({ displayName: "Ruth Mwale" });
-  await follower.api.PUT("/users/{user_id}/follow", {
-    params: { path: { user_id: author.userId } },
-  });
-  await author.api.POST("/posts", {
-    body: { clientId: randomUUID(), text: POST_TEXT },
-  });
+  await followUser(follower, author);
+  await createPost(author, POST_TEXT);
   return { author, follower };
 }
 
-function createStaffAccount() {
-  return createAccount({ displayName: "Imani Vargas", isStaff: true });
-}
-
-test("a post that is reported and then hidden by staff leaves the feed", async ({
+test("a reported post that staff hide leaves the feed", async ({
   openPhone,
   openWeb,
 }) => {

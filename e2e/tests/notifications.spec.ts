@@ -1,14 +1,12 @@
 import { expect } from "@playwright/test";
 import { readData } from "@sutura/api/client";
-import { type Account, createAccount } from "../helpers/accounts";
+import { type Account, createAccount, followUser } from "../helpers/accounts";
 import { getButton, getVisibleText } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 
 async function addFollower(account: Account) {
   const follower = await createAccount({ displayName: "Hugo Banda" });
-  await follower.api.PUT("/users/{user_id}/follow", {
-    params: { path: { user_id: account.userId } },
-  });
+  await followUser(follower, account);
 }
 
 test("the bell is marked from a notification's arrival until it is seen", async ({

@@ -1,5 +1,9 @@
 import { expect } from "@playwright/test";
-import { createAccount } from "../helpers/accounts";
+import {
+  createAccount,
+  createStaffAccount,
+  createVerifiedProvider,
+} from "../helpers/accounts";
 import {
   chooseFiles,
   fillField,
@@ -16,14 +20,8 @@ test("an admin whom staff appoint publishes as a new organization", async ({
   openPhone,
   openWeb,
 }) => {
-  const admin = await createAccount({
-    displayName: "Tiyamike Kalua",
-    verification: "verified",
-  });
-  const staffUser = await createAccount({
-    displayName: "Sam Rivera",
-    isStaff: true,
-  });
+  const admin = await createVerifiedProvider("Tiyamike Kalua");
+  const staffUser = await createStaffAccount();
   const consolePage = await openWeb(staffUser, "/staff/organizations");
   await getButton(consolePage, "New organization").click();
   await fillField(consolePage, "Name", ORGANIZATION_NAME);
@@ -83,18 +81,9 @@ test("staff assign an owner to the group of a suspended member", async ({
   openPhone,
   openWeb,
 }) => {
-  const owner = await createAccount({
-    displayName: "Chikondi Banda",
-    verification: "verified",
-  });
-  const successor = await createAccount({
-    displayName: "Limbani Tembo",
-    verification: "verified",
-  });
-  const staffUser = await createAccount({
-    displayName: "Sam Rivera",
-    isStaff: true,
-  });
+  const owner = await createVerifiedProvider("Chikondi Banda");
+  const successor = await createVerifiedProvider("Limbani Tembo");
+  const staffUser = await createStaffAccount();
   await createGroup(owner, { name: "Burns Outreach", visibility: "private" });
   await staffUser.api.PUT("/staff/members/{user_id}/suspension", {
     params: { path: { user_id: owner.userId } },

@@ -1,5 +1,4 @@
 import { expect, type Page } from "@playwright/test";
-import { readData } from "@sutura/api/client";
 import { type Account, createAccount } from "../helpers/accounts";
 import {
   chooseFiles,
@@ -10,6 +9,8 @@ import {
 import { createPdf, createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
 import { failRequests, restoreRequests } from "../helpers/network";
+import { createPost } from "../helpers/posts";
+import { waitUntilSaved } from "../helpers/storage";
 
 const POST_TEXT = "Tips for suture practice?";
 
@@ -18,15 +19,6 @@ let author: Account;
 test.beforeEach(async () => {
   author = await createAccount({ displayName: "Chikondi Banda" });
 });
-
-async function createPostPath(): Promise<string> {
-  const post = await readData(
-    author.api.POST("/posts", {
-      body: { clientId: crypto.randomUUID(), text: POST_TEXT },
-    })
-  );
-  return `/posts/${post.id}`;
-}
 
 async function postPhoto(
   page: Page,
@@ -42,9 +34,7 @@ test("acceptance 3: a post with a photo appears at the top of a follower's feed"
   openPhone,
 }) => {
   const follower = await createAccount({ displayName: "Ruth Mwale" });
-  await follower.api.POST("/posts", {
-    body: { clientId: crypto.randomUUID(), text: "An earlier post" },
-  });
+  await createPost(follower, "An earlier post");
   const followerPage = await openPhone(follower, `/users/${author.userId}`);
   await getButton(followerPage, "Follow").click();
   const authorPage = await openPhone(author);
@@ -91,6 +81,7 @@ test("a draft survives a restart", async ({ openPhone }) => {
   await fillField(page, "Your post", POST_TEXT);
   await chooseFiles(page, "PDF", await createPdf("Notes.pdf"));
   await expect(getButton(page, "Remove Notes.pdf")).toBeVisible();
+  await waitUntilSaved(page, "drafts", "Notes.pdf");
 
   await page.reload();
 
@@ -117,7 +108,7 @@ test("a posted PDF opens under its name", async ({ openPhone }) => {
 });
 
 test("a comment shows in the feed's count", async ({ openPhone }) => {
-  const page = await openPhone(author, await createPostPath());
+  const page = await openPhone(author, await createPost(author, POST_TEXT));
 
   await fillField(page, "Add a comment", "Practise on banana peel.");
   await getButton(page, "Send").click();
@@ -128,7 +119,7 @@ test("a comment shows in the feed's count", async ({ openPhone }) => {
 });
 
 test("the author edits a post", async ({ openPhone }) => {
-  const page = await openPhone(author, await createPostPath());
+  const page = await openPhone(author, await createPost(author, POST_TEXT));
 
   await getButton(page, "Post options").click();
   await getButton(page, "Edit").click();
@@ -139,7 +130,7 @@ test("the author edits a post", async ({ openPhone }) => {
 });
 
 test("the author deletes a post", async ({ openPhone }) => {
-  const page = await openPhone(author, await createPostPath());
+  const page = await openPhone(author, await createPost(author, POST_TEXT));
 
   await getButton(page, "Post options").click();
   await getButton(page, "Delete").click();

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { createAccount } from "../helpers/accounts";
+import { createAccount, createVerifiedProvider } from "../helpers/accounts";
 import { getButton, getVisibleText, openTab } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 import { createGroup, searchByName } from "../helpers/groups";
@@ -7,10 +7,7 @@ import { createGroup, searchByName } from "../helpers/groups";
 test("acceptance 10: a group is found by 3 letters of its name, but not by 1", async ({
   openPhone,
 }) => {
-  const owner = await createAccount({
-    displayName: "Chikondi Banda",
-    verification: "verified",
-  });
+  const owner = await createVerifiedProvider("Chikondi Banda");
   await createGroup(owner, {
     name: "Cardiac Surgery Forum",
     visibility: "public",

@@ -1,50 +1,26 @@
 import { readFile } from "node:fs/promises";
-import { expect, type Page } from "@playwright/test";
-import { readData } from "@sutura/api/client";
-import { createAccount } from "../helpers/accounts";
-import {
-  fillField,
-  getButton,
-  getVisibleText,
-  openTab,
-} from "../helpers/actions";
+import { basename } from "node:path";
+import { expect } from "@playwright/test";
+import { createVerifiedProvider } from "../helpers/accounts";
+import { getButton, getVisibleText, openTab } from "../helpers/actions";
 import { fillDateField } from "../helpers/date-picker";
 import { test } from "../helpers/fixtures";
-import { abortRequests } from "../helpers/network";
-import { createSession, getTimeAfter } from "../helpers/sessions";
-
-// No profile in these tests has the device's time zone, unless a test says so.
-const NEW_YORK_DEVICE = { timezoneId: "America/New_York" };
-
-function createProvider(timezone = "Asia/Tokyo") {
-  return createAccount({
-    displayName: "Haruto Mori",
-    verification: "verified",
-    timezone,
-  });
-}
-
-function createInvitee(displayName = "Bisi Afolabi") {
-  return createAccount({ displayName, timezone: "Africa/Lagos" });
-}
-
-async function fillSessionForm(page: Page, date: string, time: string) {
-  await fillField(page, "Title", "Thyroid teaching");
-  await fillField(page, "Procedure", "Hemithyroidectomy");
-  await fillDateField(page, "Date", date);
-  await fillDateField(page, "Start", time);
-}
+import { createGroup } from "../helpers/groups";
+import {
+  createHost,
+  createInvitee,
+  createSession,
+  fillSessionForm,
+  getTimeAfter,
+  NEW_YORK_DEVICE,
+} from "../helpers/sessions";
 
 test("acceptance 7: a session at 09:00 in UTC+9 shows at 01:00 to an invitee in UTC+1", async ({
   openPhone,
 }) => {
   const surname = `Z${Date.now()}`;
   const invitee = await createInvitee(`Bisi ${surname}`);
-  const hostPage = await openPhone(
-    await createProvider(),
-    "/",
-    NEW_YORK_DEVICE
-  );
+  const hostPage = await openPhone(await createHost(), "/", NEW_YORK_DEVICE);
   await openTab(hostPage, "Calendar");
   await getButton(hostPage, "New session or event").click();
   await getButton(hostPage, "Surgical session").click();
@@ -71,7 +47,7 @@ test("acceptance 8: Join is disabled 11 minutes before the start and enabled at 
   openPhone,
 }) => {
   const invitee = await createInvitee();
-  const session = await createSession(await createProvider(), {
+  const session = await createSession(await createHost(), {
     startAt: getTimeAfter(20),
     inviteeIds: [invitee.userId],
   });
@@ -93,10 +69,7 @@ test("acceptance 8: Join is disabled 11 minutes before the start and enabled at 
 test("an open session screen follows the other person's changes", async ({
   openPhone,
 }) => {
-  const [host, invitee] = await Promise.all([
-    createProvider(),
-    createInvitee(),
-  ]);
+  const [host, invitee] = await Promise.all([createHost(), createInvitee()]);
   const session = await createSession(host, {
     startAt: "2099-01-12T00:00:00Z",
     inviteeIds: [invitee.userId],
@@ -129,75 +102,20 @@ test("an open session screen follows the other person's changes", async ({
   ).toBeVisible();
 });
 
-test("an overlapping session is saved only after a warning", async ({
-  openPhone,
-}) => {
-  const host = await createProvider();
-  await createSession(host, { startAt: "2099-01-12T00:00:00Z" });
-  const page = await openPhone(host, "/sessions/new");
-  await fillSessionForm(page, "2099-01-12", "09:30");
-
-  await getButton(page, "Schedule session").click();
-  await expect(
-    page.getByRole("dialog", { name: "This time overlaps" })
-  ).toContainText("Hernia case review");
-  await getButton(page, "Save anyway").click();
-
-  await expect(
-    page.getByRole("heading", { name: "Thyroid teaching" })
-  ).toBeVisible();
-});
-
-test("a start in the profile zone's DST gap is refused", async ({
-  openPhone,
-}) => {
-  const page = await openPhone(
-    await createProvider("America/New_York"),
-    "/sessions/new",
-    NEW_YORK_DEVICE
-  );
-  await fillSessionForm(page, "2027-03-14", "02:30");
-
-  await getButton(page, "Schedule session").click();
-
-  await expect(page.getByRole("alert").first()).toContainText(
-    "This time doesn’t exist in New York"
-  );
-});
-
-test("23:30 UTC shows at 05:15 on the next day's cell in Kathmandu", async ({
-  openPhone,
-}) => {
-  const host = await createProvider("Asia/Kathmandu");
-  await createSession(host, { startAt: "2099-01-31T23:30:00Z" });
-  const page = await openPhone(host, "/", NEW_YORK_DEVICE);
-  await page.clock.setFixedTime("2099-02-10T12:00:00Z");
-
-  await openTab(page, "Calendar");
-  await page.getByRole("radio", { name: "Sunday 1 February, 1 entry" }).click();
-
-  await expect(
-    page.getByRole("button", { name: "05:15 60 min Hernia case review" })
-  ).toBeVisible();
-});
-
 test("a group member adds themselves from the group's screen", async ({
   openPhone,
 }) => {
   const [host, member] = await Promise.all([
-    createProvider(),
-    createProvider(),
+    createHost(),
+    createVerifiedProvider("Ruth Mwale"),
   ]);
-  const group = await readData(
-    host.api.POST("/groups", {
-      body: { name: "Goitre Camp Team", visibility: "public" },
-    })
+  const groupPath = await createGroup(
+    host,
+    { name: "Goitre Camp Team", visibility: "public" },
+    [member]
   );
-  await member.api.PUT("/groups/{group_id}/membership", {
-    params: { path: { group_id: group.id } },
-  });
-  await createSession(host, { groupId: group.id });
-  const page = await openPhone(member, `/groups/${group.id}`);
+  await createSession(host, { groupId: basename(groupPath) });
+  const page = await openPhone(member, groupPath);
 
   await getVisibleText(page, "Hernia case review").click();
   await getButton(page, "Add me to this session").click();
@@ -206,7 +124,7 @@ test("a group member adds themselves from the group's screen", async ({
 });
 
 test("Add to phone calendar opens an .ics file", async ({ openPhone }) => {
-  const host = await createProvider();
+  const host = await createHost();
   const page = await openPhone(
     host,
     `/sessions/${(await createSession(host)).id}`
@@ -218,52 +136,4 @@ test("Add to phone calendar opens an .ics file", async ({ openPhone }) => {
   expect(await readFile(await (await download).path(), "utf8")).toContain(
     "SUMMARY:Hernia case review"
   );
-});
-
-test("the editor disables scheduling once the server is unreachable", async ({
-  openPhone,
-}) => {
-  const page = await openPhone(await createProvider(), "/sessions/new");
-  await fillSessionForm(page, "2099-01-12", "09:00");
-
-  await abortRequests(page);
-  await getButton(page, "Schedule session").click();
-
-  await expect(getVisibleText(page, "Reconnect to schedule.")).toBeVisible();
-  await expect(getButton(page, "Schedule session")).toBeDisabled();
-});
-
-test("a private event stays in the agenda until it is deleted", async ({
-  openPhone,
-}) => {
-  const page = await openPhone(await createProvider(), "/calendar");
-  await page.getByRole("radio", { name: "Agenda" }).click();
-  await getButton(page, "New session or event").click();
-  await getButton(page, "Private event").click();
-  await fillField(page, "Title", "Ward round");
-  await getButton(page, "Save event").click();
-
-  await page.getByRole("button", { name: "Ward round" }).click();
-  await getButton(page, "Delete event").click();
-  await getButton(page, "Delete").click();
-
-  await expect(getVisibleText(page, "Nothing coming up")).toBeVisible();
-});
-
-test("a refused past start can be corrected without retyping", async ({
-  openPhone,
-}) => {
-  const page = await openPhone(await createProvider(), "/sessions/new");
-  await fillSessionForm(page, "2020-01-12", "09:00");
-  await getButton(page, "Schedule session").click();
-  await expect(page.getByRole("alert").first()).toHaveText(
-    "Choose a start time in the future."
-  );
-
-  await fillDateField(page, "Date", "2099-01-12");
-  await getButton(page, "Schedule session").click();
-
-  await expect(
-    page.getByRole("heading", { name: "Thyroid teaching" })
-  ).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { readData } from "@sutura/api/client";
-import { createAccount } from "../helpers/accounts";
+import { createAccount, createStaffAccount } from "../helpers/accounts";
 import {
   chooseFiles,
   fillField,
@@ -9,7 +9,6 @@ import {
 } from "../helpers/actions";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
-import { createStaffAccount } from "../helpers/verification";
 
 async function createTicket() {
   const member = await createAccount({ displayName: "Chikondi Banda" });

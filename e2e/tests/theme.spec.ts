@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import sharp from "sharp";
-import { createAccount } from "../helpers/accounts";
+import { createVerifiedProvider } from "../helpers/accounts";
 import { openTab } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 
@@ -15,10 +15,7 @@ async function measureBrightness(page: Page): Promise<number | undefined> {
 test("acceptance 12: the dark theme covers every screen and survives a restart", async ({
   openPhone,
 }) => {
-  const account = await createAccount({
-    displayName: "Chikondi Banda",
-    verification: "verified",
-  });
+  const account = await createVerifiedProvider("Chikondi Banda");
   const page = await openPhone(account, "/", { colorScheme: "light" });
 
   await openTab(page, "Menu");

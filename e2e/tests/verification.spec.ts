@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
+import { createStaffAccount } from "../helpers/accounts";
 import {
   fillField,
   getButton,
+  getHeading,
   getVisibleText,
   openTab,
 } from "../helpers/actions";
@@ -12,10 +14,10 @@ import {
   finishProfileSetup,
   startRegistration,
 } from "../helpers/registration";
+import { waitUntilSaved } from "../helpers/storage";
 import {
   attachLicence,
   createApplicant,
-  createStaffAccount,
   fillVerificationForm,
 } from "../helpers/verification";
 
@@ -73,7 +75,7 @@ test("acceptance 2: after a staff approval, one refresh shows the badge, Calenda
   ).toBeVisible();
 });
 
-test("a Provider corrects a mistyped NPI and submits during onboarding", async ({
+test("a Provider submits during onboarding after correcting a mistyped NPI", async ({
   openPhone,
 }) => {
   const page = await openPhone(null);
@@ -81,6 +83,8 @@ test("a Provider corrects a mistyped NPI and submits during onboarding", async (
   await chooseRole(page, "Provider");
   await fillVerificationForm(page, "1234567890");
   // The step and the form both survive a restart.
+  await waitUntilSaved(page, "verification-form", "1234567890");
+  await waitUntilSaved(page, "drafts", "Licence.pdf");
   await page.goto("/");
 
   await getButton(page, "Submit for review").click();
@@ -93,7 +97,7 @@ test("a Provider corrects a mistyped NPI and submits during onboarding", async (
   await expect(getButton(page, "Specialty: Urology")).toBeVisible();
 });
 
-test("a rejected Provider reads the reason and resubmits", async ({
+test("a rejected Provider resubmits after reading the reason", async ({
   openPhone,
   openWeb,
 }) => {
@@ -130,7 +134,7 @@ test("a reviewer works through the queue with the keyboard alone", async ({
     `/staff/verifications?q=${batchName}`
   );
   const expectHeading = (name: string) =>
-    expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+    expect(getHeading(page, name)).toBeVisible();
   await expectHeading("Ada Eze");
 
   await page.keyboard.press("j");

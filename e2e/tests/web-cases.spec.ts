@@ -1,38 +1,19 @@
 import { expect, type Page } from "@playwright/test";
-import { readData } from "@sutura/api/client";
-import { type Account, createAccount } from "../helpers/accounts";
+import { type Account, createVerifiedProvider } from "../helpers/accounts";
 import { chooseFiles, fillField, getButton } from "../helpers/actions";
+import { createCase, editCaseNotes, PROCEDURE } from "../helpers/cases";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
-import {
-  chooseLogbook,
-  getCombobox,
-  getTableRows,
-  saveWebCase,
-} from "../helpers/logbook";
-
-const CASE_FIELDS = {
-  date: "2026-01-08",
-  procedure: "Laparotomy",
-  role: "primary",
-} as const;
+import { getCombobox, getTableRows, saveWebCase } from "../helpers/logbook";
 
 let owner: Account;
 
 test.beforeEach(async () => {
-  owner = await createAccount({
-    displayName: "Amara Phiri",
-    verification: "verified",
-  });
+  owner = await createVerifiedProvider("Amara Phiri");
 });
 
-function createCase(procedure: string = CASE_FIELDS.procedure) {
-  const body = { ...CASE_FIELDS, procedure, clientId: crypto.randomUUID() };
-  return readData(owner.api.POST("/cases", { body }));
-}
-
 function getCasePanel(page: Page) {
-  return page.getByRole("dialog", { name: CASE_FIELDS.procedure });
+  return page.getByRole("dialog", { name: PROCEDURE });
 }
 
 async function editNotes(page: Page, notes: string) {
@@ -44,10 +25,10 @@ test("a case created on the web shows its photo", async ({ openWeb }) => {
   const page = await openWeb(owner, "/cases");
 
   await getButton(page, "New case").click();
-  await getCombobox(page, "Procedure").fill(CASE_FIELDS.procedure);
+  await getCombobox(page, "Procedure").fill(PROCEDURE);
   await chooseFiles(page, "Attach photos or PDFs", await createPhoto());
   await saveWebCase(page);
-  await page.getByRole("link", { name: CASE_FIELDS.procedure }).click();
+  await page.getByRole("link", { name: PROCEDURE }).click();
   await getButton(page, "Open Photo 1").click();
 
   await expect(page.getByRole("img", { name: "Photo 1" })).toHaveJSProperty(
@@ -86,7 +67,11 @@ test("the case table restores its state from the URL", async ({ openWeb }) => {
     { length: 21 },
     (_, index) => `Skin graft ${index + 10}`
   );
-  await Promise.all([...procedures, "Thyroidectomy"].map(createCase));
+  await Promise.all(
+    [...procedures, "Thyroidectomy"].map((procedure) =>
+      createCase(owner, { procedure })
+    )
+  );
   const page = await openWeb(owner, "/cases");
 
   await page.getByRole("searchbox").fill("graft");
@@ -107,7 +92,10 @@ test("the case table restores its state from the URL", async ({ openWeb }) => {
 test("a record number is removed before the case is saved", async ({
   openWeb,
 }) => {
-  const page = await openWeb(owner, `/cases?caseId=${(await createCase()).id}`);
+  const page = await openWeb(
+    owner,
+    `/cases?caseId=${(await createCase(owner)).id}`
+  );
 
   await editNotes(page, "Dense adhesions. MRN 4471902");
   await getButton(page, "Save case").click();
@@ -118,16 +106,28 @@ test("a record number is removed before the case is saved", async ({
   ).toBeVisible();
 });
 
+test("a record number in a case cannot be confirmed as harmless", async ({
+  openWeb,
+}) => {
+  const page = await openWeb(
+    owner,
+    `/cases?caseId=${(await createCase(owner)).id}`
+  );
+  await editNotes(page, "MRN 4471902");
+
+  await getButton(page, "Save case").click();
+
+  await expect(getButton(page, "Remove it and save")).toBeVisible();
+  await expect(getButton(page, "This doesn’t identify a patient")).toBeHidden();
+});
+
 test("the user keeps their version after a conflicting edit", async ({
   openWeb,
 }) => {
-  const { id, version } = await createCase();
-  const page = await openWeb(owner, `/cases?caseId=${id}`);
+  const caseLog = await createCase(owner);
+  const page = await openWeb(owner, `/cases?caseId=${caseLog.id}`);
   await editNotes(page, "Written on the web");
-  await owner.api.PUT("/cases/{case_id}", {
-    params: { path: { case_id: id } },
-    body: { ...CASE_FIELDS, version, notes: "Written on the phone" },
-  });
+  await editCaseNotes(owner, caseLog, "Written on the phone");
 
   await getButton(page, "Save case").click();
   await expect(page.getByText("Written on the phone")).toBeVisible();
@@ -137,9 +137,9 @@ test("the user keeps their version after a conflicting edit", async ({
 });
 
 test("going back from a changed case asks first", async ({ openWeb }) => {
-  await createCase();
+  await createCase(owner);
   const page = await openWeb(owner, "/cases");
-  await page.getByRole("link", { name: CASE_FIELDS.procedure }).click();
+  await page.getByRole("link", { name: PROCEDURE }).click();
   await editNotes(page, "Unsaved");
 
   await page.evaluate(() => history.back());
@@ -151,7 +151,10 @@ test("going back from a changed case asks first", async ({ openWeb }) => {
 });
 
 test("deleting the only case leaves an empty logbook", async ({ openWeb }) => {
-  const page = await openWeb(owner, `/cases?caseId=${(await createCase()).id}`);
+  const page = await openWeb(
+    owner,
+    `/cases?caseId=${(await createCase(owner)).id}`
+  );
 
   await getButton(page, "Delete").click();
   await getButton(page, "Delete case").click();
@@ -159,60 +162,4 @@ test("deleting the only case leaves an empty logbook", async ({ openWeb }) => {
   await expect(
     page.getByRole("heading", { name: "Your logbook starts here" })
   ).toBeVisible();
-});
-
-test("an import follows the user's corrections", async ({ openWeb }) => {
-  const page = await openWeb(owner, "/import");
-  await chooseLogbook(page, [
-    "Date;Acte;Role",
-    "01/02/2026;Laparotomy;Aide",
-    ";Skin graft;Primary",
-  ]);
-
-  await page.getByRole("radio", { name: "Day first: 1 February" }).click();
-  await getCombobox(page, "Acte").selectOption("Procedure");
-  await getCombobox(page, "Aide").selectOption("Assistant");
-  await expect(getTableRows(page, "Rows with a problem")).toHaveCount(1);
-  await getButton(page, "Import 1 case").click();
-  await expect(page.getByText("1 case imported.")).toBeVisible();
-  await page.getByRole("link", { name: "Cases" }).click();
-
-  await expect(getTableRows(page, "Cases").getByRole("cell")).toContainText([
-    "1 Feb 2026",
-    "Laparotomy",
-    "Assistant",
-    "Not recorded",
-  ]);
-});
-
-test("an import can be undone", async ({ openWeb }) => {
-  const page = await openWeb(owner, "/import");
-  await chooseLogbook(page, [
-    "Date,Procedure,Role",
-    "2026-01-08,Laparotomy,Primary",
-  ]);
-  await getButton(page, "Import 1 case").click();
-
-  await getButton(page, "Undo").click();
-  await getButton(page, "Undo import").click();
-
-  await expect(page.getByText("1 case removed.")).toBeVisible();
-});
-
-test("a downloaded export is recognized as already in the logbook", async ({
-  openWeb,
-}) => {
-  await createCase();
-  const page = await openWeb(owner, "/reports");
-
-  const download = page.waitForEvent("download");
-  await getButton(page, "Export").click();
-  await page.getByRole("menuitem", { name: "Excel" }).click();
-  const exportPath = await (await download).path();
-  await page.getByRole("link", { name: "Import" }).click();
-  await chooseFiles(page, "Choose a file", exportPath);
-
-  await expect(
-    page.getByRole("region", { name: "Already in your logbook" })
-  ).toContainText("1");
 });

@@ -1,17 +1,13 @@
 import { expect, type Page } from "@playwright/test";
-import { createAccount, readMailedCode } from "../helpers/accounts";
-import { fillField, getButton } from "../helpers/actions";
+import {
+  createAccount,
+  createStaffAccount,
+  createVerifiedProvider,
+  readMailedCode,
+} from "../helpers/accounts";
+import { fillField, getButton, getHeading } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 import type { Credentials } from "../helpers/web-sign-in";
-
-const PROVIDER = {
-  displayName: "Amara Phiri",
-  verification: "verified",
-} as const;
-
-function getHeading(page: Page, name: string) {
-  return page.getByRole("heading", { name, exact: true });
-}
 
 async function submitCredentials(page: Page, { email, password }: Credentials) {
   await fillField(page, "Email", email);
@@ -34,10 +30,7 @@ async function openOverviewTab(page: Page) {
 test("staff reach the requested page after the emailed code", async ({
   openWeb,
 }) => {
-  const staff = await createAccount({
-    displayName: "Ruth Mensah",
-    isStaff: true,
-  });
+  const staff = await createStaffAccount();
   const page = await openWeb(null, "/staff/members");
 
   await submitCredentials(page, staff);
@@ -62,7 +55,7 @@ test("a Supporter gets an explanation instead of the logbook", async ({
 });
 
 test("signing out ends the session in every tab", async ({ openWeb }) => {
-  const page = await openWeb(await createAccount(PROVIDER));
+  const page = await openWeb(await createVerifiedProvider("Amara Phiri"));
   const otherTab = await openOverviewTab(page);
 
   await signOut(page);
@@ -73,7 +66,7 @@ test("signing out ends the session in every tab", async ({ openWeb }) => {
 test("a sign-out holds after a reload when the logout request fails", async ({
   openWeb,
 }) => {
-  const page = await openWeb(await createAccount(PROVIDER));
+  const page = await openWeb(await createVerifiedProvider("Amara Phiri"));
   await page.route("**/auth/browser/logout", (route) => route.abort());
 
   await signOut(page);
@@ -86,7 +79,7 @@ test("the web app signs out after 15 idle minutes", async ({ openWeb }) => {
   const page = await openWeb(null, "/reports");
   await page.clock.install();
   await page.reload();
-  await submitCredentials(page, await createAccount(PROVIDER));
+  await submitCredentials(page, await createVerifiedProvider("Amara Phiri"));
   await expect(getHeading(page, "Reports")).toBeVisible();
 
   await page.clock.fastForward("14:00");
@@ -100,7 +93,7 @@ test("the web app signs out after 15 idle minutes", async ({ openWeb }) => {
 test("input in another tab postpones the idle sign-out", async ({
   openWeb,
 }) => {
-  const page = await openWeb(await createAccount(PROVIDER));
+  const page = await openWeb(await createVerifiedProvider("Amara Phiri"));
   await page.clock.install();
   await page.reload();
   await expect(getHeading(page, "Overview")).toBeVisible();
@@ -113,4 +106,15 @@ test("input in another tab postpones the idle sign-out", async ({
   await page.getByRole("link", { name: "Reports" }).click();
 
   await expect(getHeading(page, "Reports")).toBeVisible();
+});
+
+test("a Provider gets an explanation instead of the staff console", async ({
+  openWeb,
+}) => {
+  const page = await openWeb(
+    await createVerifiedProvider("Amara Phiri"),
+    "/staff/members"
+  );
+
+  await expect(getHeading(page, "This is for Sutura staff")).toBeVisible();
 });

@@ -1,0 +1,94 @@
+import { expect } from "@playwright/test";
+import { readData } from "@sutura/api/client";
+import { getButton, getVisibleText } from "../helpers/actions";
+import { test } from "../helpers/fixtures";
+import {
+  createOpenSession,
+  drawKeptStroke,
+  FAKE_DEVICE_OPTIONS,
+  getStage,
+  getStrokes,
+  joinCall,
+  measureStrokeError,
+  SCRIPTED_STROKE_COUNT,
+} from "../helpers/live-session";
+import { getTimeAfter } from "../helpers/sessions";
+
+test.use({ launchOptions: FAKE_DEVICE_OPTIONS });
+
+test("the host joins from a laptop", async ({ openWeb }) => {
+  const { host, getStatus } = await createOpenSession();
+  const page = await openWeb(host, "/sessions");
+  await page.getByRole("link", { name: "Join Cleft lip repair" }).click();
+  await joinCall(page);
+
+  await test.step("clears everyone's strokes", async () => {
+    await expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT);
+    await getButton(page, "Clear drawings").click();
+    await expect(getStrokes(page)).toHaveCount(0);
+  });
+
+  await test.step("draws on a shared screen", async () => {
+    await getButton(page, "Share screen").click();
+    await expect(getStage(page, "Your screen")).toBeVisible();
+    await drawKeptStroke(page);
+    await expect.poll(() => measureStrokeError(page)).toBeLessThan(0.01);
+  });
+
+  await test.step("ends the session by leaving", async () => {
+    await getButton(page, "Leave").click();
+    await getButton(page, "End for everyone").click();
+    await expect(getVisibleText(page, "No upcoming sessions")).toBeVisible();
+    expect(await getStatus()).toBe("ended");
+  });
+});
+
+test("an invitee accepts a later session in the web app", async ({
+  openWeb,
+}) => {
+  const { host, invitee, params } = await createOpenSession();
+  await host.api.PATCH("/sessions/{session_id}", {
+    params,
+    body: { startAt: getTimeAfter(120) },
+  });
+  const page = await openWeb(invitee, "/sessions");
+
+  await getButton(page, "Accept Cleft lip repair").click();
+
+  await expect(getVisibleText(page, "Join opens")).toBeVisible();
+});
+
+test("a call counts as activity for the web app's idle timeout", async ({
+  openWeb,
+}) => {
+  const { invitee, livePath } = await createOpenSession();
+  const page = await openWeb(invitee, "/sessions");
+  await expect(getVisibleText(page, "Cleft lip repair")).toBeVisible();
+  await page.clock.install();
+  await page.goto(livePath);
+  await joinCall(page);
+
+  for (let minute = 0; minute < 20; minute++) {
+    await page.clock.fastForward("01:00");
+  }
+
+  await expect(page.locator("header")).toContainText("20:");
+});
+
+test("the web app offers to rejoin a call that runs over", async ({
+  openWeb,
+}) => {
+  const { invitee } = await createOpenSession();
+  const { items } = await readData(invitee.api.GET("/sessions/upcoming"));
+  const page = await openWeb(invitee, "about:blank");
+  // The shortest session lasts 15 minutes, so the response stands in for an overrun.
+  await page.route("**/sessions/upcoming", (route) =>
+    route.fulfill({ json: { items: [{ ...items[0], status: "ended" }] } })
+  );
+
+  await page.goto("/sessions");
+
+  await expect(
+    page.getByRole("link", { name: "Rejoin Cleft lip repair" })
+  ).toBeVisible();
+});
