@@ -3,6 +3,8 @@ import { createApiClient } from "./client";
 
 const OPTIONS = { origin: "https://sutura.example", timeoutMs: 1000 };
 
+const JSON_HEADERS = { "Content-Type": "application/json" };
+
 afterEach(() => {
   vi.unstubAllGlobals();
 });
@@ -21,6 +23,45 @@ describe("createApiClient", () => {
     await expect(createApiClient(OPTIONS).GET("/me")).rejects.toMatchObject({
       code,
     });
+  });
+
+  it.each([
+    ["ends early", '{"id": "us'],
+    ["fails", new ReadableStream({ pull: (controller) => controller.error() })],
+  ])("rejects with network_error when the body %s", async (_description, body) => {
+    vi.stubGlobal("fetch", () =>
+      Promise.resolve(new Response(body, { headers: JSON_HEADERS }))
+    );
+
+    await expect(createApiClient(OPTIONS).GET("/me")).rejects.toMatchObject({
+      code: "network_error",
+    });
+  });
+
+  it("accepts a 204 response with the JSON content type", async () => {
+    vi.stubGlobal("fetch", () =>
+      Promise.resolve(
+        new Response(null, { status: 204, headers: JSON_HEADERS })
+      )
+    );
+
+    const { response } = await createApiClient(OPTIONS).GET("/me");
+
+    expect(response.status).toBe(204);
+  });
+
+  it("rejects with network_error after timeoutMs", async () => {
+    vi.stubGlobal(
+      "fetch",
+      (_request: Request, { signal }: RequestInit) =>
+        new Promise((_resolve, reject) =>
+          signal?.addEventListener("abort", reject)
+        )
+    );
+
+    await expect(
+      createApiClient({ ...OPTIONS, timeoutMs: 1 }).GET("/me")
+    ).rejects.toMatchObject({ code: "network_error" });
   });
 
   it("reports an unreachable server", async () => {

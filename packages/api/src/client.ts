@@ -5,6 +5,9 @@ import type { paths } from "./schema.gen";
 
 export const API_PATH_PREFIX = "/api/v1";
 
+const JSON_MIME_TYPE = "application/json";
+const NO_CONTENT_STATUS = 204;
+
 export type ApiClient = Client<paths>;
 
 interface ApiClientOptions {
@@ -15,6 +18,23 @@ interface ApiClientOptions {
   timeoutMs: number;
 }
 
+/**
+ * Reads a JSON body before the caller does, so that a connection that drops during it is a failed request.
+ * On Android, expo/fetch then resolves with the part that arrived, which only parsing reveals.
+ */
+async function bufferJsonBody(response: Response): Promise<Response> {
+  const { status, headers } = response;
+  if (
+    status === NO_CONTENT_STATUS ||
+    headers.get("Content-Type") !== JSON_MIME_TYPE
+  ) {
+    return response;
+  }
+  const body = await response.text();
+  JSON.parse(body);
+  return new Response(body, { status, headers });
+}
+
 export async function sendRequest(
   request: Request,
   timeoutMs: number
@@ -23,14 +43,16 @@ export async function sendRequest(
     request.signal,
     AbortSignal.timeout(timeoutMs),
   ]);
-  const response = await fetch(request, { signal }).catch((error: unknown) => {
-    throw request.signal.aborted
-      ? error
-      : new ApiError(
-          "network_error",
-          `the ${request.method} request got no response`
-        );
-  });
+  const response = await fetch(request, { signal })
+    .then(bufferJsonBody)
+    .catch((error: unknown) => {
+      throw request.signal.aborted
+        ? error
+        : new ApiError(
+            "network_error",
+            `the ${request.method} request got no complete response`
+          );
+    });
   if (!response.ok) {
     throw parseErrorResponse(response.status, await response.text());
   }

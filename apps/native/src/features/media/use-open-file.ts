@@ -24,11 +24,16 @@ async function downloadBytes(url: string): Promise<Uint8Array<ArrayBuffer>> {
       DOWNLOAD_TIMEOUT_MS
     )
   );
-  try {
-    return new Uint8Array(await response.arrayBuffer());
-  } catch {
-    throw new ApiError("network_error", "the download was interrupted");
+  const buffer = await response.arrayBuffer().catch(() => null);
+  // On Android, an interrupted download resolves with the part that arrived.
+  const expectedSizeBytes = Number(response.headers.get("Content-Length"));
+  if (!buffer || buffer.byteLength < expectedSizeBytes) {
+    throw new ApiError(
+      "network_error",
+      `the download of ${url} was interrupted`
+    );
   }
+  return new Uint8Array(buffer);
 }
 
 /** A mutation that downloads a file and shows it in the system's viewer. */
