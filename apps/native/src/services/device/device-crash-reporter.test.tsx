@@ -14,6 +14,13 @@ import {
   startCrashReporting,
 } from "./device-crash-reporter";
 
+// Sentry starts an interval when it is imported. A real one would outlive this file and keep its worker alive.
+jest.mock("@sentry/react-native", () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual("@sentry/react-native");
+});
+
+const DSN = "https://key@sentry.example/1";
 const PRIVATE_WORD = "perforated";
 
 function CrashingScreen({ text }) {
@@ -27,7 +34,7 @@ function CrashingScreen({ text }) {
 async function sendCrash(text: string): Promise<string> {
   globalThis.fetch = jest.fn(async () => new Response("{}"));
   jest.spyOn(console, "error").mockImplementation();
-  startCrashReporting("https://key@sentry.example/1");
+  startCrashReporting(DSN);
   const onSend = jest.fn();
   getClient().on("beforeEnvelope", onSend);
   addBreadcrumb({
@@ -70,5 +77,13 @@ describe("crash reporting", () => {
 
     expect(sentJson).toContain('"type":"TypeError"');
     expect(sentJson).not.toContain(PRIVATE_WORD);
+  });
+
+  it("disables the native SDKs, whose events are not filtered", async () => {
+    startCrashReporting(DSN);
+    const { enableNative } = getClient().getOptions();
+    await close();
+
+    expect(enableNative).toBe(false);
   });
 });
