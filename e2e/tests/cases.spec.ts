@@ -96,7 +96,11 @@ test("a case written offline gets the identifier warning when it syncs", async (
   await getButton(phone, "Log your first case").click();
   await phone.context().setOffline(true);
   await getButton(phone, PROCEDURE).click();
-  await fillField(phone, "Notes", "Perforated. MRN 4471902 Washout.");
+  await fillField(
+    phone,
+    "Notes (optional)",
+    "Perforated. MRN 4471902 Washout."
+  );
   await getButton(phone, "Save case").click();
   await expect(getCaseCard(phone)).toContainText("Waiting to sync");
 
@@ -119,7 +123,7 @@ for (const { choice, expectedNotes } of [
     const phone = await openPhone(owner, `/cases/${caseLog.id}`);
     await getButton(phone, "Case options").click();
     await getButton(phone, "Edit").click();
-    await fillField(phone, "Notes", "From the phone");
+    await fillField(phone, "Notes (optional)", "From the phone");
     await editCaseNotes(owner, caseLog, "From the laptop");
 
     await getButton(phone, "Save case").click();

@@ -12,7 +12,7 @@ test("a mentor who is found by language can be asked for mentoring", async ({
   const mentor = await createVerifiedProvider("Sigrún Jónsdóttir");
   const mentorPage = await openPhone(mentor, "/profile/edit");
   await mentorPage.getByRole("switch", { name: "Open to mentoring" }).click();
-  await getButton(mentorPage, "Languages: Add a language").click();
+  await getButton(mentorPage, "Languages (optional):  Add a language").click();
   await mentorPage.getByRole("searchbox").fill("icel");
   await mentorPage.getByRole("radio", { name: "Icelandic" }).click();
   await getButton(mentorPage, "Save").click();

@@ -160,13 +160,19 @@ describe("a list of 500 rows", () => {
 
 describe("the case editor", () => {
   it("renders no other field for a character of the notes", async () => {
-    const fieldLabels = ["Procedure", "Your role", "Outcome", "Date", "Notes"];
+    const fieldLabels = [
+      "Procedure",
+      "Your role",
+      "Outcome (optional)",
+      "Date",
+      "Notes (optional)",
+    ];
     await openScreen(NewCaseScreen, {});
 
-    typeCharacter("Notes");
+    typeCharacter("Notes (optional)");
 
     expect(
       listRenderedTexts().filter((text) => fieldLabels.includes(text))
-    ).toEqual(["Notes"]);
+    ).toEqual(["Notes (optional)"]);
   });
 });

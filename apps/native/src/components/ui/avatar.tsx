@@ -36,7 +36,7 @@ export function Avatar({ user, size = 44 }: AvatarProps) {
       {user.photoUrl ? (
         <AuthenticatedImage
           canCacheOnDisk
-          fallback={null}
+          hasPlaceholder={false}
           url={user.photoUrl}
         />
       ) : null}
@@ -57,7 +57,11 @@ export function OrganizationLogo({
     <View aria-hidden className="overflow-hidden rounded-tile">
       <IconTile icon="award" size={size} tone="info" />
       {logoUrl ? (
-        <AuthenticatedImage canCacheOnDisk fallback={null} url={logoUrl} />
+        <AuthenticatedImage
+          canCacheOnDisk
+          hasPlaceholder={false}
+          url={logoUrl}
+        />
       ) : null}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StitchedRing } from "./stitch";
-import { Text } from "./text";
+import { getTitleVariant, Text } from "./text";
 
 interface HeaderCardProps {
   children?: ReactNode;
@@ -30,7 +30,11 @@ export function HeaderCard({
           {overline}
         </Text>
       ) : null}
-      <Text className="pr-12" color="primary-foreground" variant="title">
+      <Text
+        className="pr-12"
+        color="primary-foreground"
+        variant={getTitleVariant(title)}
+      >
         {title}
       </Text>
       {description ? (

@@ -1,5 +1,7 @@
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useIsLargeText } from "./font-scale";
 import { Icon } from "./icon";
 import { PressableScale } from "./pressable-scale";
 import { Text } from "./text";
@@ -17,8 +19,6 @@ interface ListRowProps {
   trailing?: ReactNode;
 }
 
-const ROW_CLASSES = "min-h-14 flex-row items-center gap-3 py-2";
-
 export function ListRow({
   leading,
   title,
@@ -28,14 +28,28 @@ export function ListRow({
   onPress,
   hasChevron = false,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
+  // Beside large text an icon stays on the line, and a tag or a button wraps under it.
+  const lineClasses = clsx(
+    "flex-row items-center",
+    isLargeText ? "flex-wrap justify-end" : "flex-nowrap"
+  );
+  const rowClasses = clsx(
+    lineClasses,
+    "min-h-14 content-center gap-x-3 gap-y-1 py-2"
+  );
+
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <View
+        className={clsx("shrink grow", isLargeText ? "basis-3/5" : "basis-0")}
+      >
         {typeof title === "string" ? (
           <Text
             className="text-left"
-            numberOfLines={2}
+            numberOfLines={maxLineCount + 1}
             variant={subtitle ? "bodyStrong" : "body"}
           >
             {title}
@@ -47,7 +61,7 @@ export function ListRow({
           <Text
             className="text-left"
             color="muted-foreground"
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
             variant="caption"
           >
             {subtitle}
@@ -60,14 +74,22 @@ export function ListRow({
   );
 
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View
+      className={clsx(
+        lineClasses,
+        "gap-x-2",
+        isLargeText && action ? "pb-2" : "pb-0"
+      )}
+    >
+      <View
+        className={clsx("shrink grow", isLargeText ? "basis-3/4" : "basis-0")}
+      >
         {onPress ? (
-          <PressableScale className={ROW_CLASSES} onPress={() => onPress()}>
+          <PressableScale className={rowClasses} onPress={() => onPress()}>
             {content}
           </PressableScale>
         ) : (
-          <View className={ROW_CLASSES}>{content}</View>
+          <View className={rowClasses}>{content}</View>
         )}
       </View>
       {action}

@@ -2,17 +2,24 @@ import { getErrorMessage } from "@sutura/domain/error-messages";
 import { TONES, type Tone } from "@sutura/theme/tones";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useAnnouncement } from "@/lib/hooks/use-announcement";
+import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { ToneView } from "./tone-view";
 
 interface NoticeProps {
+  action?: { label: string; onPress: () => void };
   icon: IconName;
   message: string;
   tone?: Tone;
 }
 
-export function Notice({ icon, message, tone = "primary" }: NoticeProps) {
+export function Notice({
+  icon,
+  message,
+  tone = "primary",
+  action,
+}: NoticeProps) {
   const isAlert = tone === "warning" || tone === "destructive";
   return (
     <ToneView
@@ -24,6 +31,14 @@ export function Notice({ icon, message, tone = "primary" }: NoticeProps) {
       <Text className="flex-1" color={TONES[tone].content} variant="caption">
         {message}
       </Text>
+      {action ? (
+        <Button
+          className="-my-2.5 -mr-3.5 -ml-2"
+          isCompact
+          variant="plain"
+          {...action}
+        />
+      ) : null}
     </ToneView>
   );
 }

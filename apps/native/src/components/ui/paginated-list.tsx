@@ -19,7 +19,11 @@ import { Button } from "./button";
 import { Divider } from "./card";
 import { FLOATING_BUTTON_CLEARANCE } from "./floating-button";
 import { ErrorNotice, OfflineNotice } from "./notice";
-import { getAvailableData, QueryFallback } from "./query-fallback";
+import {
+  getAvailableData,
+  getQueryFailure,
+  QueryFallback,
+} from "./query-fallback";
 
 function Gap() {
   return <View className="h-3" />;
@@ -32,6 +36,8 @@ interface PaginatedListProps<Item> {
   cover?: ReactNode;
   emptyState: ReactNode;
   hasFloatingButton?: boolean;
+  /** Moves a failure above the header, which would otherwise push it off a small screen. */
+  hasTallHeader?: boolean;
   header?: ReactNode;
   listRef?: RefObject<FlashListRef<Item> | null>;
   /** Refetches what the header shows, on pull to refresh. */
@@ -54,6 +60,7 @@ export function PaginatedList<Item extends { id: string }>({
   listRef,
   separator = "gap",
   hasFloatingButton = false,
+  hasTallHeader = false,
 }: PaginatedListProps<Item>) {
   const palette = usePalette();
   const isOnline = useIsOnline();
@@ -65,6 +72,8 @@ export function PaginatedList<Item extends { id: string }>({
     () => data?.pages.flatMap((page) => page.items) ?? [],
     [data]
   );
+  const hasFailureNotice =
+    hasTallHeader && !data && getQueryFailure(query) !== null;
   const ownListRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef ?? ownListRef);
 
@@ -96,13 +105,15 @@ export function PaginatedList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyExtractor={(item) => item.id}
       ListEmptyComponent={
-        <View>
-          {data ? (
-            emptyState
-          ) : (
-            <QueryFallback query={query} skeleton={skeleton} />
-          )}
-        </View>
+        hasFailureNotice ? null : (
+          <View>
+            {data ? (
+              emptyState
+            ) : (
+              <QueryFallback query={query} skeleton={skeleton} />
+            )}
+          </View>
+        )
       }
       ListFooterComponent={
         query.hasNextPage && isOnline ? (
@@ -123,6 +134,9 @@ export function PaginatedList<Item extends { id: string }>({
       ListHeaderComponent={
         <View className="gap-3">
           {cover}
+          {hasFailureNotice ? (
+            <QueryFallback isCompact query={query} skeleton={null} />
+          ) : null}
           {data ? <OfflineNotice /> : null}
           {data && isOnline && query.isRefetchError ? (
             <ErrorNotice error={query.error} />

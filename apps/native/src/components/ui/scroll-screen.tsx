@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/lib/theme/theme-scope";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
+import { FontScaleLimit } from "./font-scale";
 import { Screen } from "./screen";
 import { TopBar } from "./top-bar";
 
@@ -66,7 +67,7 @@ export function ScrollScreen({
                 : undefined,
             }}
           >
-            {footer}
+            <FontScaleLimit>{footer}</FontScaleLimit>
           </View>
         </KeyboardStickyView>
       ) : null}

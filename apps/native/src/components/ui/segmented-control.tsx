@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { View } from "react-native";
 import { useScheme } from "@/lib/theme/theme-scope";
+import { useIsLargeText } from "./font-scale";
 import { PressableScale } from "./pressable-scale";
 import { RAISED_SHADOW } from "./shadows";
 import { Text } from "./text";
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isStacked = useIsLargeText() && options.length > 2;
   // The shadow is invisible in the dark theme, so the outline marks the selection.
   const outlineClass =
     useScheme() === "dark" ? "border-input" : "border-border";
@@ -30,7 +32,10 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       aria-label={label}
-      className="flex-row rounded-field bg-muted"
+      className={clsx(
+        "rounded-field bg-muted",
+        isStacked ? "flex-col" : "flex-row"
+      )}
       role="radiogroup"
     >
       {options.map((option) => {
@@ -39,7 +44,7 @@ export function SegmentedControl<Value extends string>({
           <PressableScale
             aria-checked={isSelected}
             className="min-h-11 items-center justify-center px-2.5 py-2"
-            containerClassName="shrink grow"
+            containerClassName={isStacked ? "grow-0" : "shrink grow"}
             key={option.value}
             onPress={() => onChange(option.value)}
             role="radio"

@@ -48,7 +48,11 @@ export function Skeleton({ className }: { className: string }) {
   return <View className={clsx("rounded-card bg-muted", className)} />;
 }
 
-function RowSkeleton() {
+export function HeaderCardSkeleton({ className }: { className: string }) {
+  return <View className={clsx("rounded-header bg-muted", className)} />;
+}
+
+export function RowSkeleton() {
   return (
     <View className="flex-row items-center gap-3 py-1">
       <Skeleton className="h-11 w-11" />
@@ -64,6 +68,35 @@ export function RowSkeletons() {
   return (
     <SkeletonGroup repeatCount={5}>
       <RowSkeleton />
+    </SkeletonGroup>
+  );
+}
+
+export function CardRowSkeletons({ count = 5 }: { count?: number }) {
+  return (
+    <SkeletonGroup repeatCount={count}>
+      <Card className="px-3 py-2.5">
+        <RowSkeleton />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+/** A form's labelled single-line fields, and then its text area. */
+export function FormSkeleton({ fieldCount }: { fieldCount: number }) {
+  return (
+    <SkeletonGroup>
+      {[...new Array(fieldCount + 1).keys()].map((index) => (
+        <View className="mb-4 gap-2" key={index}>
+          <Skeleton className="h-3.5 w-24" />
+          <View
+            className={clsx(
+              "rounded-field bg-muted",
+              index < fieldCount ? "h-[50px]" : "h-32"
+            )}
+          />
+        </View>
+      ))}
     </SkeletonGroup>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { FontScaleLimit } from "./font-scale";
 import { Text } from "./text";
 
 interface TabHeaderProps {
@@ -11,14 +12,16 @@ interface TabHeaderProps {
 /** The heading of a tab's screen. */
 export function TabHeader({ overline, title, action }: TabHeaderProps) {
   return (
-    <View className="flex-row items-center gap-3 px-4 pt-2 pb-1">
-      <View className="flex-1">
-        <Text color="accent-text" numberOfLines={1} variant="overline">
-          {overline}
-        </Text>
-        <Text variant="title">{title}</Text>
+    <FontScaleLimit>
+      <View className="flex-row items-center gap-3 px-4 pt-2 pb-1">
+        <View className="flex-1">
+          <Text color="accent-text" numberOfLines={1} variant="overline">
+            {overline}
+          </Text>
+          <Text variant="title">{title}</Text>
+        </View>
+        {action}{" "}
       </View>
-      {action}
-    </View>
+    </FontScaleLimit>
   );
 }

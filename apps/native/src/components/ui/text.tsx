@@ -1,11 +1,13 @@
 import type { ColorToken } from "@sutura/theme/colors";
 import { clsx } from "clsx";
+import { use } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from "react-native";
 import { usePalette } from "@/lib/theme/theme-scope";
+import { LARGE_FONT_SCALE, MaxFontScaleContext } from "./font-scale";
 
 const VARIANT_CLASSES = {
   wordmark: "font-serif text-[68px] leading-[84px]",
@@ -27,16 +29,23 @@ const VARIANT_CLASSES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
-const HEADING_VARIANTS: TextVariant[] = [
-  "wordmark",
-  "display",
-  "title",
-  "section",
-];
-// At 200% a heading would break inside its words.
-const MAX_HEADING_SCALE = 1.3;
+// At 200% a heading would break inside its words. The smallest one still outgrows the body text.
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  wordmark: 1,
+  display: LARGE_FONT_SCALE,
+  title: LARGE_FONT_SCALE,
+  section: 1.6,
+};
+
 // The serif font defaults to old-style figures, whose 0 resembles the letter o.
 const HEADING_STYLE: TextStyle = { fontVariant: ["lining-nums"] };
+
+const MAX_TITLE_LENGTH = 32;
+
+/** A long name or title in the title variant would fill a small screen. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_TITLE_LENGTH ? "section" : "title";
+}
 
 interface TextProps extends NativeTextProps {
   color?: ColorToken;
@@ -51,12 +60,13 @@ export function Text({
   ...textProps
 }: TextProps) {
   const palette = usePalette();
-  const isHeading = HEADING_VARIANTS.includes(variant);
+  const isHeading = variant in MAX_HEADING_SCALES;
+  const maxScale = use(MaxFontScaleContext) ?? MAX_HEADING_SCALES[variant];
 
   return (
     <NativeText
       className={clsx(VARIANT_CLASSES[variant], className)}
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : undefined}
+      maxFontSizeMultiplier={maxScale}
       role={isHeading ? "heading" : undefined}
       style={[{ color: palette[color] }, isHeading && HEADING_STYLE, style]}
       {...textProps}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BackButton } from "@/navigation/back-button";
+import { FontScaleLimit } from "./font-scale";
 import { Text } from "./text";
 
 interface TopBarProps {
@@ -11,19 +12,21 @@ interface TopBarProps {
 /** The bar of a stacked screen: back, a centred title and one action. */
 export function TopBar({ title, action }: TopBarProps) {
   return (
-    <View className="min-h-[60px] flex-row items-center gap-3 px-4 py-2">
-      <View className="w-11">
-        <BackButton />
+    <FontScaleLimit>
+      <View className="min-h-[60px] flex-row items-center gap-3 px-4 py-2">
+        <View className="w-11">
+          <BackButton />
+        </View>
+        <Text
+          className="flex-1 text-center"
+          numberOfLines={1}
+          role={title ? "heading" : undefined}
+          variant="barTitle"
+        >
+          {title}
+        </Text>
+        <View className="min-w-11 items-end">{action}</View>{" "}
       </View>
-      <Text
-        className="flex-1 text-center"
-        numberOfLines={1}
-        role={title ? "heading" : undefined}
-        variant="barTitle"
-      >
-        {title}
-      </Text>
-      <View className="min-w-11 items-end">{action}</View>
-    </View>
+    </FontScaleLimit>
   );
 }

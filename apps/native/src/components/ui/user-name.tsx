@@ -1,6 +1,7 @@
 import type { Schemas } from "@sutura/api/types";
 import { FORMER_MEMBER_NAME } from "@sutura/domain/text";
 import { View } from "react-native";
+import { useIsLargeText } from "./font-scale";
 import { Icon } from "./icon";
 import { Text, type TextVariant } from "./text";
 
@@ -17,7 +18,7 @@ export function UserName({ user, variant = "bodyStrong" }: UserNameProps) {
       <Text
         className="shrink"
         color={user ? "foreground" : "muted-foreground"}
-        numberOfLines={1}
+        numberOfLines={useIsLargeText() ? 2 : 1}
         variant={variant}
       >
         {user?.displayName ?? FORMER_MEMBER_NAME}

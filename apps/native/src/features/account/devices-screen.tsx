@@ -8,7 +8,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { Screen } from "@/components/ui/screen";
-import { RowSkeletons } from "@/components/ui/skeleton";
+import { CardRowSkeletons } from "@/components/ui/skeleton";
 import { Tag } from "@/components/ui/tag";
 import { TopBar } from "@/components/ui/top-bar";
 import { api } from "@/lib/api/client";
@@ -102,7 +102,7 @@ export function DevicesScreen() {
         }
         query={authSessionsQuery}
         renderItem={(authSession) => <DeviceCard authSession={authSession} />}
-        skeleton={<RowSkeletons />}
+        skeleton={<CardRowSkeletons />}
       />
     </Screen>
   );

@@ -10,14 +10,18 @@ import { LegalLinks } from "@/features/legal/legal-links";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 
 const STITCH_PATH = "M4 20C60-24 72 70 108 108S186 112 222 112S262 170 330 215";
-// In a shorter window, the wordmark would cut STITCH_PATH off.
+// In a shorter window, or with larger text, the wordmark would cut STITCH_PATH off.
 const MIN_TALL_WINDOW_HEIGHT = 780;
 const FLAT_STITCH_PATH = "M4 20C50-14 76 40 112 52S190 20 330 60";
+
+// Above this, the tagline would take a third line.
+const MAX_TAGLINE_SCALE = 1.15;
 
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const paddingBottom = useBottomClearance();
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
 
   return (
     <Screen backdrop={<DiscBackdrop />}>
@@ -40,10 +44,10 @@ export function WelcomeScreen() {
           </View>
         </View>
         <View className="grow px-7 pb-6">
-          <Text color="primary" maxFontSizeMultiplier={1} variant="wordmark">
+          <Text color="primary" variant="wordmark">
             Sutura
           </Text>
-          <Text maxFontSizeMultiplier={1.3} variant="tagline">
+          <Text maxFontSizeMultiplier={MAX_TAGLINE_SCALE} variant="tagline">
             No surgeon should{"\n"}work{" "}
             <Text color="accent-text" variant="taglineEmphasis">
               alone.

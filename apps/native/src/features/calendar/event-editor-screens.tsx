@@ -9,7 +9,7 @@ import {
   QueryFallback,
 } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { CardSkeletons } from "@/components/ui/skeleton";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { FormTextField } from "@/components/ui/text-field";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";
@@ -111,7 +111,7 @@ export function EditEventScreen({
     <ScrollScreen title="Private event">
       <QueryFallback
         query={eventQuery}
-        skeleton={<CardSkeletons count={1} />}
+        skeleton={<FormSkeleton fieldCount={4} />}
       />
     </ScrollScreen>
   );

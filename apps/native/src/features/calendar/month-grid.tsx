@@ -9,9 +9,6 @@ import { Text } from "@/components/ui/text";
 import { useToday } from "@/lib/hooks/use-today";
 import { getMonthStart, listMonthWeeks } from "./month-dates";
 
-// Seven columns leave no room for larger digits.
-const MAX_DAY_FONT_SCALE = 1.4;
-
 interface DayCellProps {
   date: string;
   entryCount: number;
@@ -53,7 +50,6 @@ function DayCell({
       >
         <Text
           color={isSelected ? "primary-foreground" : "foreground"}
-          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
           variant={isSelected || isToday ? "bodyStrong" : "body"}
         >
           {formatCalendarDate(date, "d")}

@@ -1,5 +1,6 @@
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { PaginatedList } from "@/components/ui/paginated-list";
@@ -40,14 +41,19 @@ export function MonthView({ selectedDate, onSelect, onAdd }: MonthViewProps) {
           />
         </Card>
       }
+      hasTallHeader
       header={
         <>
-          <MonthGrid
-            entryDates={monthQuery.data?.entryDates ?? []}
-            onSelect={onSelect}
-            selectedDate={selectedDate}
-          />
-          <DayHeading date={selectedDate} />
+          <FontScaleLimit>
+            <MonthGrid
+              entryDates={monthQuery.data?.entryDates ?? []}
+              onSelect={onSelect}
+              selectedDate={selectedDate}
+            />
+          </FontScaleLimit>
+          {monthQuery.data || monthQuery.isFetching ? (
+            <DayHeading date={selectedDate} />
+          ) : null}
         </>
       }
       query={monthQuery}

@@ -3,10 +3,12 @@ import {
   type TimeSpan,
 } from "@sutura/domain/surgical-sessions";
 import { formatTime } from "@sutura/domain/time";
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { Card } from "@/components/ui/card";
+import { FontScaleLimit, useIsLargeText } from "@/components/ui/font-scale";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -43,28 +45,38 @@ export function ScheduleCard({
   tag,
   onPress,
 }: ScheduleCardProps) {
+  const isLargeText = useIsLargeText();
   const { timezone } = useCurrentUser();
   return (
     <PressableScale onPress={onPress}>
       <Card className="flex-row items-center gap-3 px-4 py-3">
         <View className="min-w-12 gap-0.5">
-          <Text variant="bodyStrong">
-            {formatTime(entry.startAt, timezone)}
-          </Text>
-          <Text color="muted-foreground" variant="caption">
-            {formatDuration(entry.durationMin)}
-          </Text>
+          <FontScaleLimit>
+            <Text variant="bodyStrong">
+              {formatTime(entry.startAt, timezone)}
+            </Text>
+            <Text color="muted-foreground" variant="caption">
+              {formatDuration(entry.durationMin)}{" "}
+            </Text>
+          </FontScaleLimit>
         </View>
         <DashedDivider />
         <View className="flex-1">
-          <Text className="text-left" numberOfLines={2} variant="bodyStrong">
+          <Text
+            className="text-left"
+            numberOfLines={isLargeText ? 4 : 2}
+            variant="bodyStrong"
+          >
             {entry.title}
           </Text>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text
-              className="min-w-28 flex-1 text-left"
+              className={clsx(
+                "shrink grow text-left",
+                isLargeText ? "basis-full" : "basis-28"
+              )}
               color="muted-foreground"
-              numberOfLines={1}
+              numberOfLines={isLargeText ? 2 : 1}
               variant="caption"
             >
               {subtitle}

@@ -9,7 +9,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import type { Attachment } from "@/features/media/attachment";
 import { AttachmentList } from "@/features/media/attachment-list";
 import { PdfRow } from "@/features/media/pdf-row";
-import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
+import type { AttachmentPicker } from "@/features/media/use-attachment-picker";
 import type { CaseDraft } from "./case-draft";
 
 const MAX_FILE_COUNT = CASE_LIMITS.mediaKeys.maxItems;
@@ -47,6 +47,7 @@ interface CaseAttachmentsFieldProps {
     attachment: Attachment,
     replacement: Attachment
   ) => void;
+  picker: AttachmentPicker;
   progressByPath: Record<string, number>;
 }
 
@@ -55,9 +56,9 @@ export function CaseAttachmentsField({
   onChange,
   onRemoveAttachment,
   onReplaceAttachment,
+  picker: { chooseAttachments, isPreparing },
   progressByPath,
 }: CaseAttachmentsFieldProps) {
-  const { chooseAttachments, isPreparing } = useAttachmentPicker();
   const remainingCount = MAX_FILE_COUNT - keptMedia.length - attachments.length;
 
   async function addAttachments() {

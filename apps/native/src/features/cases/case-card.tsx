@@ -12,6 +12,7 @@ import { TONES } from "@sutura/theme/tones";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
+import { FontScaleLimit, useIsLargeText } from "@/components/ui/font-scale";
 import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
@@ -60,28 +61,44 @@ export function CaseCard({
   onPress,
   isDisabled,
 }: CaseCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <PressableScale disabled={isDisabled} onPress={onPress}>
       <Card className="flex-row items-center gap-3 p-3">
         <View className="min-w-12 items-center rounded-tile bg-muted px-2 py-1.5">
-          <Text variant="barTitle">{formatCalendarDate(date, "d")}</Text>
-          <Text className="uppercase" color="muted-foreground" variant="micro">
-            {formatCalendarDate(date, "MMM")}
-          </Text>
+          <FontScaleLimit>
+            <Text variant="barTitle">{formatCalendarDate(date, "d")}</Text>
+            <Text
+              className="uppercase"
+              color="muted-foreground"
+              variant="micro"
+            >
+              {formatCalendarDate(date, "MMM")}{" "}
+            </Text>
+          </FontScaleLimit>
           {review ? <ReviewBadge status={review.status} /> : null}
         </View>
         <View className="flex-1 gap-1.5">
-          <View className="flex-row items-baseline gap-2">
+          <View
+            className={
+              isLargeText
+                ? "flex-col"
+                : "flex-row items-baseline justify-between gap-2"
+            }
+          >
+            {" "}
             <Text
-              className="flex-1 text-left"
-              numberOfLines={2}
+              className="shrink text-left"
+              numberOfLines={isLargeText ? 4 : 2}
               variant="bodyStrong"
             >
               {procedure}
             </Text>
-            <Text color="muted-foreground" variant="caption">
-              {diagnosisCode}
-            </Text>
+            {diagnosisCode ? (
+              <Text color="muted-foreground" variant="caption">
+                {diagnosisCode}
+              </Text>
+            ) : null}
           </View>
           <View className="flex-row flex-wrap items-center gap-1">
             {children}

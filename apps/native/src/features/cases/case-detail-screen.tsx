@@ -11,7 +11,6 @@ import {
   QueryFallback,
 } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { CardSkeletons } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { CaseCommentBar } from "@/features/case-reviews/case-comment-bar";
@@ -20,7 +19,7 @@ import { ReviewerCard } from "@/features/case-reviews/reviewer-card";
 import { useCaseCommentsQuery } from "@/features/case-reviews/use-case-comments-query";
 import { CommentLayout } from "@/features/comments/comment-layout";
 import { useCurrentUser } from "@/lib/auth/current-user";
-import { CaseDetails } from "./case-details";
+import { CaseDetails, CaseDetailsSkeleton } from "./case-details";
 import { CaseMenuButton } from "./case-menu-button";
 import { useQueuedCases } from "./case-outbox";
 import { useCaseQuery } from "./case-queries";
@@ -40,10 +39,7 @@ export function CaseDetailScreen({
   if (!caseLog) {
     return (
       <ScrollScreen title="Case">
-        <QueryFallback
-          query={caseQuery}
-          skeleton={<CardSkeletons count={2} />}
-        />
+        <QueryFallback query={caseQuery} skeleton={<CaseDetailsSkeleton />} />
       </ScrollScreen>
     );
   }

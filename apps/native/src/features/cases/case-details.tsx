@@ -7,6 +7,12 @@ import {
 import { formatCalendarDate } from "@sutura/domain/time";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
+import {
+  HeaderCardSkeleton,
+  RowSkeleton,
+  Skeleton,
+  SkeletonGroup,
+} from "@/components/ui/skeleton";
 import { Stitch } from "@/components/ui/stitch";
 import { Text } from "@/components/ui/text";
 import { MediaGallery } from "@/features/media/media-gallery";
@@ -61,5 +67,25 @@ export function CaseDetails({ caseLog }: { caseLog: CaseLog }) {
         </Card>
       ) : null}
     </>
+  );
+}
+
+export function CaseDetailsSkeleton() {
+  return (
+    <SkeletonGroup>
+      <HeaderCardSkeleton className="h-36" />
+      <Card className="mt-3 gap-2 p-4">
+        <Skeleton className="h-3 w-20" />
+        <Skeleton className="h-3.5 w-3/4" />
+        <Skeleton className="mt-3 h-3 w-20" />
+        <Skeleton className="h-3.5" />
+        <Skeleton className="h-3.5 w-2/3" />
+      </Card>
+      <Card className="mt-3 gap-3 p-4">
+        <Skeleton className="h-6 w-24" />
+        <RowSkeleton />
+        <Skeleton className="h-11" />
+      </Card>
+    </SkeletonGroup>
   );
 }

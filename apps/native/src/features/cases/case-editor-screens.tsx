@@ -6,7 +6,7 @@ import { useState } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { CardSkeletons } from "@/components/ui/skeleton";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { useToday } from "@/lib/hooks/use-today";
 import { createEditDraft } from "./case-draft";
@@ -75,7 +75,10 @@ function SavedCaseEditor({ caseId }: { caseId: string }) {
           tone="muted"
         />
       ) : (
-        <QueryFallback query={caseQuery} skeleton={<CardSkeletons />} />
+        <QueryFallback
+          query={caseQuery}
+          skeleton={<FormSkeleton fieldCount={5} />}
+        />
       )}
     </ScrollScreen>
   );

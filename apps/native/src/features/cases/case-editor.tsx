@@ -5,6 +5,7 @@ import { confirmAction } from "@/components/ui/dialog";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice, OfflineNotice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { showFormError } from "@/lib/forms/show-form-error";
@@ -48,6 +49,7 @@ export function CaseEditor({
     isRestored,
   } = useCaseForm({ draftKey, initialDraft, today });
   const { save, progressByPath } = useSaveCase();
+  const picker = useAttachmentPicker();
   const { leaveScreen } = useDiscardGuard(hasChanges);
 
   const submitCase = form.handleSubmit((values) => {
@@ -100,6 +102,7 @@ export function CaseEditor({
       }
       footer={
         <Button
+          isDisabled={picker.isPreparing}
           isLoading={save.isPending}
           label="Save case"
           onPress={submitCase}
@@ -135,6 +138,7 @@ export function CaseEditor({
           onChange={updateDraft}
           onRemoveAttachment={removeAttachment}
           onReplaceAttachment={replaceAttachment}
+          picker={picker}
           progressByPath={progressByPath}
         />
       </View>

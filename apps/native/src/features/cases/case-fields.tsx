@@ -61,7 +61,7 @@ export const CaseFields = memo(function CaseFields({
           value={role.value}
         />
       </Field>
-      <Field label="Outcome">
+      <Field label="Outcome (optional)">
         <SegmentedControl
           label="Outcome"
           onChange={(value) =>
@@ -82,7 +82,7 @@ export const CaseFields = memo(function CaseFields({
       <FormTextField
         characterLimit={CASE_LIMITS.notes.maxLength}
         control={control}
-        label="Notes"
+        label="Notes (optional)"
         multiline
         name="notes"
         placeholder="Findings, technique, what you learned"

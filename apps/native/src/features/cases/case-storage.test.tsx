@@ -66,7 +66,10 @@ describe("a full case outbox", () => {
 describe("the case editor", () => {
   it("restores its draft after the system kills the app", async () => {
     renderScreen(NewCaseScreen);
-    fireEvent.changeText(screen.getByLabelText("Notes"), "Lanz incision.");
+    fireEvent.changeText(
+      screen.getByLabelText("Notes (optional)"),
+      "Lanz incision."
+    );
 
     await restartApp();
     renderScreen(NewCaseScreen);

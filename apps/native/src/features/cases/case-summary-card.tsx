@@ -1,6 +1,7 @@
 import type { Schemas } from "@sutura/api/types";
 import { formatNumber } from "@sutura/domain/text";
 import { View } from "react-native";
+import { LARGE_FONT_SCALE } from "@/components/ui/font-scale";
 import { Text } from "@/components/ui/text";
 
 function Statistic({ value = "–", label }: { value?: string; label: string }) {
@@ -9,7 +10,11 @@ function Statistic({ value = "–", label }: { value?: string; label: string }) 
       <Text color="primary-foreground" role="none" variant="title">
         {value}
       </Text>
-      <Text color="primary-foreground" variant="caption">
+      <Text
+        color="primary-foreground"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        variant="caption"
+      >
         {label}
       </Text>
     </View>

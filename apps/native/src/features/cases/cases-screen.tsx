@@ -7,12 +7,13 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { ListHeading } from "@/components/ui/list-heading";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { TabHeader } from "@/components/ui/tab-header";
-import { Text } from "@/components/ui/text";
 import { ReviewsButton } from "@/features/case-reviews/reviews-button";
+import { listPageItems } from "@/lib/api/pagination";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 import { CaseCardSkeletons } from "./case-card";
@@ -28,14 +29,6 @@ const MAX_SEARCH_LENGTH = 100;
 
 function getMonth(caseLog: CaseLog | undefined): string | undefined {
   return caseLog?.date.slice(0, "yyyy-MM".length);
-}
-
-function SectionHeading({ title }: { title: string }) {
-  return (
-    <Text color="accent-text" role="heading" variant="overline">
-      {title}
-    </Text>
-  );
 }
 
 function EmptyLogbook() {
@@ -66,7 +59,7 @@ export function CasesScreen() {
   const casesQuery = useCaseListQuery(appliedSearchText);
   const { data: summary } = useQuery(CASE_SUMMARY_QUERY);
   const queuedCases = useQueuedCases();
-  const cases = casesQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const cases = listPageItems(casesQuery.data);
   const monthStartIds = cases
     .filter((item, index) => getMonth(item) !== getMonth(cases[index - 1]))
     .map(({ id }) => id);
@@ -75,9 +68,9 @@ export function CasesScreen() {
     return (
       <View className="gap-3">
         {monthStartIds.includes(caseLog.id) ? (
-          <SectionHeading
-            title={formatCalendarDate(caseLog.date, "MMMM yyyy")}
-          />
+          <ListHeading>
+            {formatCalendarDate(caseLog.date, "MMMM yyyy")}
+          </ListHeading>
         ) : null}
         <SavedCaseCard caseLog={caseLog} />
       </View>
@@ -127,7 +120,7 @@ export function CasesScreen() {
               </>
             )}
             {queuedCases.length > 0 ? (
-              <SectionHeading title="On this phone" />
+              <ListHeading>On this phone</ListHeading>
             ) : null}
             {queuedCases.map((queuedCase) => (
               <QueuedCaseCard key={queuedCase.id} queuedCase={queuedCase} />

@@ -28,6 +28,7 @@ export function SuggestionField({
   autoFocus,
 }: SuggestionFieldProps) {
   const { field } = useController({ control, name });
+  const isProcedure = name === "procedure";
   const suggestions = suggest(field.value, history, MAX_SUGGESTION_COUNT);
 
   function selectSuggestion(value: string) {
@@ -38,17 +39,19 @@ export function SuggestionField({
   return (
     <View className="gap-2">
       <FormTextField
-        autoCapitalize={name === "procedure" ? "sentences" : "words"}
+        autoCapitalize={isProcedure ? "sentences" : "words"}
         autoCorrect={false}
         autoFocus={autoFocus}
         characterLimit={CASE_LIMITS[name].maxLength}
         control={control}
         enterKeyHint="done"
-        label={CASE_FIELD_LABELS[name]}
-        name={name}
-        placeholder={
-          suggestions.length > 0 ? "Type, or choose below" : undefined
+        label={
+          isProcedure
+            ? CASE_FIELD_LABELS[name]
+            : `${CASE_FIELD_LABELS[name]} (optional)`
         }
+        name={name}
+        placeholder={suggestions.length > 0 ? "Type or choose" : undefined}
       />
       {suggestions.includes(field.value) ? null : (
         <SuggestionChips

@@ -64,7 +64,7 @@ export function SupervisionFields({ control, values }: SupervisionFieldsProps) {
   return (
     <>
       <SelectField
-        label="Supervision"
+        label="Supervision (optional)"
         onPress={chooseLevel}
         valueLabel={formatCaseValues(values).supervisionLevel}
       />

@@ -2,6 +2,7 @@ import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import { ERROR_MESSAGES } from "@sutura/domain/error-messages";
 import { IDENTIFIER_REMINDER } from "@sutura/domain/patient-identifiers";
 import { ScrollView, View } from "react-native";
+import { LARGE_FONT_SCALE } from "@/components/ui/font-scale";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { MessageBar } from "@/components/ui/message-bar";
@@ -93,7 +94,12 @@ export function ChatComposer({ conversation, onSent }: ChatComposerProps) {
           name={isPreparing ? "loader" : "shield"}
           size={12}
         />
-        <Text className="shrink" color="muted-foreground" variant="micro">
+        <Text
+          className="shrink"
+          color="muted-foreground"
+          maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          variant="micro"
+        >
           {isPreparing ? "Preparing…" : IDENTIFIER_REMINDER}
         </Text>
       </View>

@@ -7,7 +7,11 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { OfflineNotice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { RowSkeletons } from "@/components/ui/skeleton";
+import {
+  CardRowSkeletons,
+  HeaderCardSkeleton,
+  SkeletonGroup,
+} from "@/components/ui/skeleton";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { UserRow } from "@/components/ui/user-row";
 import { apiClient } from "@/lib/api/client";
@@ -100,7 +104,7 @@ function ChatDetails({ conversation }: ConversationProps) {
       }
       title="Chat details"
     >
-      <OfflineNotice consequence="Connect to make changes." />
+      <OfflineNotice consequence="Reconnect to make changes." />
       <HeaderCard
         description={caption}
         overline={isGroup ? "Group chat" : "Direct chat"}
@@ -136,7 +140,14 @@ export function ChatDetailsScreen({ route }: ConversationScreenProps) {
     <ConversationLoader
       Content={ChatDetails}
       conversationId={route.params.conversationId}
-      skeleton={<RowSkeletons />}
+      skeleton={
+        <>
+          <SkeletonGroup>
+            <HeaderCardSkeleton className="h-32" />
+          </SkeletonGroup>
+          <CardRowSkeletons count={2} />
+        </>
+      }
       title="Chat details"
     />
   );

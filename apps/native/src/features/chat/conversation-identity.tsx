@@ -2,6 +2,7 @@ import { formatCount } from "@sutura/domain/text";
 import { formatLocalTime } from "@sutura/domain/time";
 import { getIdentityTone } from "@sutura/theme/tones";
 import { Avatar } from "@/components/ui/avatar";
+import { useIsLargeText } from "@/components/ui/font-scale";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { UserName } from "@/components/ui/user-name";
@@ -30,10 +31,15 @@ export function ConversationAvatar({
 }
 
 export function ConversationName({ conversation }: ConversationProps) {
+  const isLargeText = useIsLargeText();
   return conversation.kind === "direct" ? (
     <UserName user={conversation.peer} />
   ) : (
-    <Text className="shrink text-left" numberOfLines={1} variant="bodyStrong">
+    <Text
+      className="shrink text-left"
+      numberOfLines={isLargeText ? 2 : 1}
+      variant="bodyStrong"
+    >
       {conversation.title}
     </Text>
   );

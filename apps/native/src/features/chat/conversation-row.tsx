@@ -3,6 +3,7 @@ import type { ColorToken } from "@sutura/theme/colors";
 import { clsx } from "clsx";
 import { memo } from "react";
 import { View } from "react-native";
+import { LARGE_FONT_SCALE } from "@/components/ui/font-scale";
 import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
@@ -71,7 +72,11 @@ export const ConversationRow = memo(
         <View className="flex-1">
           <View className="flex-row items-center justify-between gap-2">
             <ConversationName conversation={conversation} />
-            <Text color="muted-foreground" variant="caption">
+            <Text
+              color="muted-foreground"
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+              variant="caption"
+            >
               {formatActivityTime(lastMessageAt, timezone, today)}
             </Text>
           </View>
@@ -99,7 +104,11 @@ export const ConversationRow = memo(
                 )}
                 role="img"
               >
-                <Text color="primary-foreground" variant="tag">
+                <Text
+                  color="primary-foreground"
+                  maxFontSizeMultiplier={LARGE_FONT_SCALE}
+                  variant="tag"
+                >
                   {formatBadgeCount(unreadCount)}
                 </Text>
               </View>

@@ -52,7 +52,7 @@ export function NewChatScreen() {
           onChange={setSelectedUsers}
           selectedUsers={selectedUsers}
         />
-        <OfflineNotice consequence="Connect to start a chat." />
+        <OfflineNotice consequence="Reconnect to start a chat." />
         <Button
           isDisabled={!isOnline || memberIds.length === 0}
           isLoading={createDirectChat.isPending}

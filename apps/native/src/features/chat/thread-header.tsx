@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice, OfflineNotice } from "@/components/ui/notice";
@@ -50,29 +51,31 @@ export function ThreadHeader({ conversation }: ConversationProps) {
     navigation.navigate("ChatDetails", { conversationId: conversation.id });
 
   return (
-    <View className="gap-2 px-4">
-      <View className="flex-row items-center gap-3 border-border border-b py-1">
-        <BackButton />
-        <View className="flex-1">
-          <ListRow
-            action={
-              <IconButton
-                icon="more-horizontal"
-                label="Chat details"
-                onPress={openDetails}
-                variant="plain"
-              />
-            }
-            leading={
-              <ConversationAvatar conversation={conversation} size={44} />
-            }
-            onPress={openDetails}
-            subtitle={caption}
-            title={<ConversationName conversation={conversation} />}
-          />
+    <FontScaleLimit>
+      <View className="gap-2 px-4">
+        <View className="flex-row items-center gap-3 border-border border-b py-1">
+          <BackButton />
+          <View className="flex-1">
+            <ListRow
+              action={
+                <IconButton
+                  icon="more-horizontal"
+                  label="Chat details"
+                  onPress={openDetails}
+                  variant="plain"
+                />
+              }
+              leading={
+                <ConversationAvatar conversation={conversation} size={44} />
+              }
+              onPress={openDetails}
+              subtitle={caption}
+              title={<ConversationName conversation={conversation} />}
+            />
+          </View>
         </View>
+        <ConnectionNotice />{" "}
       </View>
-      <ConnectionNotice />
-    </View>
+    </FontScaleLimit>
   );
 }

@@ -49,7 +49,7 @@ function TitleForm({
         label="Chat name"
         name="title"
         onSubmitEditing={() => submitTitle()}
-        placeholder="Such as Cleft team, January"
+        placeholder="Such as Cleft team"
         returnKeyType="done"
       />
       <ErrorNotice error={save.error} />

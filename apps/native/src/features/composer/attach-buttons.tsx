@@ -5,7 +5,7 @@ import { Field } from "@/components/ui/field";
 import type { Attachment } from "@/features/media/attachment";
 import {
   ATTACHMENT_SOURCES,
-  useAttachmentPicker,
+  type AttachmentPicker,
 } from "@/features/media/use-attachment-picker";
 
 const MAX_IMAGE_COUNT = FIELD_LIMITS.PostCreateRequest.mediaKeys.maxItems;
@@ -14,14 +14,15 @@ interface AttachButtonsProps {
   attachments: Attachment[];
   isDisabled: boolean;
   onAttach: (attachments: Attachment[]) => void;
+  picker: AttachmentPicker;
 }
 
 export function AttachButtons({
   attachments,
   onAttach,
   isDisabled,
+  picker: { pickAttachments, isPreparing },
 }: AttachButtonsProps) {
-  const { pickAttachments, isPreparing } = useAttachmentPicker();
   const hasPdf = attachments.some(({ kind }) => kind === "pdf");
   const maxImageCount = hasPdf ? 0 : MAX_IMAGE_COUNT - attachments.length;
 

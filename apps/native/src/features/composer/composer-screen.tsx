@@ -11,6 +11,7 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { TextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
 import { AttachmentList } from "@/features/media/attachment-list";
+import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { POST_TEXT_LIMITS, postTextSchema } from "@/features/posts/post-text";
 import { useIsOnline } from "@/lib/api/connectivity";
@@ -39,6 +40,7 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
     discardDraft,
   } = usePostDraft(route.params);
   const { publication, progressByPath } = usePublishPost(finishPost);
+  const picker = useAttachmentPicker();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const textError = postTextSchema.safeParse(draft.text).error?.issues[0]
     ?.message;
@@ -105,7 +107,7 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
             <OfflineNotice consequence="Your draft is saved to post later." />
           )}
           <Button
-            isDisabled={!isOnline}
+            isDisabled={!isOnline || picker.isPreparing}
             isLoading={publication.isPending}
             label={publication.isError ? "Retry" : "Post"}
             onPress={submitPost}
@@ -143,6 +145,7 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
         attachments={draft.attachments}
         isDisabled={publication.isPending}
         onAttach={addAttachments}
+        picker={picker}
       />
       {/* A draft stays clinical when its author loses verification. */}
       {isVerified || settings.isClinical ? (

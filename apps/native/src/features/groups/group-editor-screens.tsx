@@ -2,6 +2,7 @@ import { StackActions, type StaticScreenProps } from "@react-navigation/native";
 import { readData } from "@sutura/api/client";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { apiClient } from "@/lib/api/client";
 import { GroupForm } from "./group-form";
 import { GroupLoader } from "./group-loader";
@@ -25,7 +26,11 @@ export function EditGroupScreen({
   route,
 }: StaticScreenProps<{ groupId: string }>) {
   return (
-    <GroupLoader groupId={route.params.groupId} title="Edit group">
+    <GroupLoader
+      groupId={route.params.groupId}
+      skeleton={<FormSkeleton fieldCount={1} />}
+      title="Edit group"
+    >
       {({ id, name, description, visibility, canManage }) =>
         canManage ? (
           <GroupForm

@@ -103,7 +103,7 @@ export function GroupForm({
         characterLimit={LIMITS.description.maxLength}
         control={form.control}
         hint="The name and description are always public."
-        label="Description"
+        label="Description (optional)"
         multiline
         name="description"
         placeholder="Who it’s for, and what you’ll discuss"

@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { Screen } from "@/components/ui/screen";
-import { RowSkeletons } from "@/components/ui/skeleton";
+import { CardRowSkeletons } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { UserRow } from "@/components/ui/user-row";
@@ -47,11 +47,10 @@ function JoinRequestCard({ groupId, requester }: JoinRequestCardProps) {
   return (
     <Card className="gap-1 px-4 pt-2 pb-4">
       <UserRow user={requester.user} />
-      <View className="flex-row gap-3">
+      <ButtonRow>
         {DECISIONS.map(({ decision, label, variant }) => (
           <Button
             accessibilityLabel={`${label} ${requester.user?.displayName}`}
-            className="flex-1"
             isCompact
             isDisabled={
               !isOnline || (review.isPending && pendingDecision !== decision)
@@ -63,7 +62,7 @@ function JoinRequestCard({ groupId, requester }: JoinRequestCardProps) {
             variant={variant}
           />
         ))}
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -100,7 +99,7 @@ export function JoinRequestsScreen({
             requester={requester}
           />
         )}
-        skeleton={<RowSkeletons />}
+        skeleton={<CardRowSkeletons />}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { FloatingButton } from "@/components/ui/floating-button";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { RowSkeletons } from "@/components/ui/skeleton";
+import { CardRowSkeletons } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { OrganizationCard } from "@/features/organizations/organization-card";
 import { api } from "@/lib/api/client";
@@ -68,7 +68,7 @@ function OwnGroups() {
         hasFloatingButton={isVerified}
         query={groupsQuery}
         renderItem={(group) => <GroupCard group={group} />}
-        skeleton={<RowSkeletons />}
+        skeleton={<CardRowSkeletons />}
       />
       {isVerified ? (
         <FloatingButton
@@ -103,7 +103,7 @@ function OwnOrganizations() {
       renderItem={(organization) => (
         <OrganizationCard organization={organization} />
       )}
-      skeleton={<RowSkeletons />}
+      skeleton={<CardRowSkeletons />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import {
   CardSkeletons,
-  Skeleton,
+  HeaderCardSkeleton,
   SkeletonGroup,
 } from "@/components/ui/skeleton";
 
@@ -9,7 +9,7 @@ export function PageSkeleton() {
   return (
     <>
       <SkeletonGroup>
-        <Skeleton className="h-48" />
+        <HeaderCardSkeleton className="h-48" />
       </SkeletonGroup>
       <CardSkeletons count={2} />
     </>

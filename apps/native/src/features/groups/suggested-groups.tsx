@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { ListHeading } from "@/components/ui/list-heading";
-import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { CardRowSkeletons } from "@/components/ui/skeleton";
 import { api } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
 import { GroupCard } from "./group-card";
@@ -24,9 +24,7 @@ export function SuggestedGroups() {
     <View className="mt-2 gap-3">
       <ListHeading>Suggested groups</ListHeading>
       {suggestionsQuery.isLoading ? (
-        <SkeletonGroup repeatCount={SUGGESTION_COUNT}>
-          <Skeleton className="h-[74px]" />
-        </SkeletonGroup>
+        <CardRowSkeletons count={SUGGESTION_COUNT} />
       ) : (
         groups.map((group) => <GroupCard group={group} key={group.id} />)
       )}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { CheckMark } from "@/components/ui/checkbox";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
+import { ListHeading } from "@/components/ui/list-heading";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { presentSheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -63,9 +64,7 @@ export async function showAudioSheet(
             close();
           }}
         />
-        <Text className="mt-2" color="accent-text" variant="overline">
-          Play sound through
-        </Text>
+        <ListHeading className="mt-2">Play sound through</ListHeading>
         <View aria-label="Play sound through" role="radiogroup">
           {outputs.map((output) => (
             <OutputRow

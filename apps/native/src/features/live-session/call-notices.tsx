@@ -5,43 +5,14 @@ import {
 } from "@sutura/live-session/labels";
 import type { ConnectionStatus, LocalMedia } from "@sutura/live-session/types";
 import type { AudioOnlyMode } from "@sutura/live-session/use-audio-only-mode";
-import type { Tone } from "@sutura/theme/tones";
 import { openSettings } from "expo-linking";
-import { View } from "react-native";
-import { Button } from "@/components/ui/button";
-import type { IconName } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
-import { ToneView } from "@/components/ui/tone-view";
-
-interface ActionNoticeProps {
-  action?: { label: string; onPress: () => void };
-  icon: IconName;
-  message: string;
-  tone?: Tone;
-}
-
-function ActionNotice({
-  action,
-  tone = "warning",
-  ...noticeProps
-}: ActionNoticeProps) {
-  return (
-    <ToneView className="flex-row items-center rounded-tile" tone={tone}>
-      <View className="flex-1">
-        <Notice tone={tone} {...noticeProps} />
-      </View>
-      {action ? (
-        <Button className="-ml-3" isCompact variant="plain" {...action} />
-      ) : null}
-    </ToneView>
-  );
-}
 
 export function DeviceNotice({ localMedia }: { localMedia: LocalMedia }) {
   const message = getDeviceNotice(localMedia);
 
   return message ? (
-    <ActionNotice
+    <Notice
       action={
         isAnyDeviceDenied(localMedia)
           ? { label: "Settings", onPress: openSettings }
@@ -49,6 +20,7 @@ export function DeviceNotice({ localMedia }: { localMedia: LocalMedia }) {
       }
       icon={localMedia.microphone.failure ? "mic-off" : "video-off"}
       message={message}
+      tone="warning"
     />
   ) : null;
 }
@@ -64,30 +36,34 @@ export function ConnectionNotice({
 }: ConnectionNoticeProps) {
   if (status === "reconnecting") {
     return (
-      <ActionNotice icon="wifi-off" message={CONNECTION_NOTICES.reconnecting} />
+      <Notice
+        icon="wifi-off"
+        message={CONNECTION_NOTICES.reconnecting}
+        tone="warning"
+      />
     );
   }
   if (audioOnlyMode.isOn) {
     return (
-      <ActionNotice
+      <Notice
         action={{
           label: "Show video",
           onPress: () => audioOnlyMode.setIsOn(false),
         }}
         icon="headphones"
         message={CONNECTION_NOTICES.audioOnly}
-        tone="primary"
       />
     );
   }
   return status === "poor" ? (
-    <ActionNotice
+    <Notice
       action={{
         label: "Audio only",
         onPress: () => audioOnlyMode.setIsOn(true),
       }}
       icon="wifi"
       message={CONNECTION_NOTICES.poor}
+      tone="warning"
     />
   ) : null;
 }

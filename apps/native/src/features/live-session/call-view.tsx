@@ -4,6 +4,7 @@ import type { LiveSessionOptions } from "@sutura/live-session/types";
 import { useAudioOnlyMode } from "@sutura/live-session/use-audio-only-mode";
 import { clsx } from "clsx";
 import { useWindowDimensions, View } from "react-native";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import { Screen } from "@/components/ui/screen";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { useServices } from "@/services/app-services";
@@ -34,46 +35,48 @@ export function CallView({ session, options }: CallViewProps) {
   useLeaveGuard(session.id, credentials.participant.isHost);
 
   return (
-    <Screen>
-      <View className="flex-1 gap-3 px-4 pt-2" style={{ paddingBottom }}>
-        <CallHeader liveSession={liveSession} title={session.title} />
-        <ConnectionNotice
-          audioOnlyMode={audioOnlyMode}
-          status={liveSession.status}
-        />
-        <DeviceNotice localMedia={localMedia} />
-        <View
-          className={clsx(
-            "flex-1 gap-3",
-            isLandscape ? "flex-row" : "flex-col"
-          )}
-        >
-          <VideoArea
-            isAudioOnly={audioOnlyMode.isOn}
-            isFrontCamera={localMedia.isFrontCamera}
-            isLandscape={isLandscape}
-            liveSession={liveSession}
+    <FontScaleLimit>
+      <Screen>
+        <View className="flex-1 gap-3 px-4 pt-2" style={{ paddingBottom }}>
+          <CallHeader liveSession={liveSession} title={session.title} />
+          <ConnectionNotice
+            audioOnlyMode={audioOnlyMode}
+            status={liveSession.status}
           />
-          <ControlBar
-            extraControls={{
-              audio: {
-                label: "Audio",
-                accessibilityLabel: "Audio options",
-                icon: "volume-2",
-                onPress: () => showAudioSheet(audio, audioOnlyMode),
-              },
-              leave: {
-                label: "Leave",
-                icon: "phone-off",
-                tone: "destructive",
-                onPress: navigation.goBack,
-              },
-            }}
-            isVertical={isLandscape}
-            localMedia={localMedia}
-          />
+          <DeviceNotice localMedia={localMedia} />
+          <View
+            className={clsx(
+              "flex-1 gap-3",
+              isLandscape ? "flex-row" : "flex-col"
+            )}
+          >
+            <VideoArea
+              isAudioOnly={audioOnlyMode.isOn}
+              isFrontCamera={localMedia.isFrontCamera}
+              isLandscape={isLandscape}
+              liveSession={liveSession}
+            />
+            <ControlBar
+              extraControls={{
+                audio: {
+                  label: "Audio",
+                  accessibilityLabel: "Audio options",
+                  icon: "volume-2",
+                  onPress: () => showAudioSheet(audio, audioOnlyMode),
+                },
+                leave: {
+                  label: "Leave",
+                  icon: "phone-off",
+                  tone: "destructive",
+                  onPress: navigation.goBack,
+                },
+              }}
+              isVertical={isLandscape}
+              localMedia={localMedia}
+            />
+          </View>
         </View>
-      </View>
-    </Screen>
+      </Screen>
+    </FontScaleLimit>
   );
 }

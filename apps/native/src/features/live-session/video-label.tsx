@@ -3,9 +3,6 @@ import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
-// Larger text would cover the video.
-const MAX_LABEL_SCALE = 1.3;
-
 const TILE_ICONS = {
   screen: "monitor",
   muted: "mic-off",
@@ -26,12 +23,7 @@ export function VideoLabel({ icon, label }: VideoLabelProps) {
   return (
     <View className="max-w-full flex-row items-center gap-1 rounded-full bg-card px-2 py-[3px]">
       <Icon name={icon} size={12} />
-      <Text
-        className="shrink"
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        numberOfLines={1}
-        variant="tag"
-      >
+      <Text className="shrink" numberOfLines={1} variant="tag">
         {label}
       </Text>
     </View>

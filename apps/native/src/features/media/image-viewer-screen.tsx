@@ -37,7 +37,7 @@ export function ImageViewerScreen({
             <AuthenticatedImage contentFit="contain" url={url} />
             <AuthenticatedImage
               contentFit="contain"
-              fallback={null}
+              hasPlaceholder={false}
               url={url}
               variant="original"
             />

@@ -79,6 +79,7 @@ export function MediaGallery({
                 <AuthenticatedImage
                   blurRadius={isBlurred ? BLUR_RADIUS : 0}
                   canCacheOnDisk={canCacheOnDisk}
+                  hasPlaceholder={!isBlurred}
                   url={getMediaUrl(image.key)}
                 />
                 {isBlurred ? <Tag icon="eye" label="Tap to view" /> : null}

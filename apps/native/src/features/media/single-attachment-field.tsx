@@ -6,7 +6,7 @@ import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import type { Attachment } from "./attachment";
 import { AttachmentList } from "./attachment-list";
-import { useAttachmentPicker } from "./use-attachment-picker";
+import type { AttachmentPicker } from "./use-attachment-picker";
 
 interface SingleAttachmentFieldProps {
   actionLabel: string;
@@ -19,6 +19,7 @@ interface SingleAttachmentFieldProps {
   onAttach: (attachments: Attachment[]) => void;
   onRemove: (attachment: Attachment) => void;
   onReplace: (attachment: Attachment, replacement: Attachment) => void;
+  picker: AttachmentPicker;
   progressByPath: Record<string, number>;
 }
 
@@ -31,11 +32,9 @@ export function SingleAttachmentField({
   error,
   isGalleryOnly = false,
   onAttach,
+  picker: { pickAttachments, chooseAttachments, isPreparing },
   ...listProps
 }: SingleAttachmentFieldProps) {
-  const { pickAttachments, chooseAttachments, isPreparing } =
-    useAttachmentPicker();
-
   async function pickFile() {
     onAttach(
       await (isGalleryOnly

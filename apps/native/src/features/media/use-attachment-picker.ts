@@ -20,6 +20,8 @@ interface ChooseOptions extends ImagePickOptions {
   title: string;
 }
 
+export type AttachmentPicker = ReturnType<typeof useAttachmentPicker>;
+
 /** Both functions resolve with an empty list when the user cancels, or after showing why a file was refused. */
 export function useAttachmentPicker() {
   const { files } = useServices();

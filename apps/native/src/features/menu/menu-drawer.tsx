@@ -1,3 +1,4 @@
+import { useDrawerStatus } from "@react-navigation/drawer";
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,11 +9,15 @@ import { UserName } from "@/components/ui/user-name";
 import { useSignOut } from "@/features/auth/use-sign-out";
 import { VerificationMenuRow } from "@/features/verification/verification-menu-row";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { useDebouncedValue } from "@/lib/hooks/use-debounced-value";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { MenuRow } from "./menu-row";
 import { ThemeControl } from "./theme-control";
 
-export function MenuDrawer() {
+// Longer than the animation that closes the drawer.
+const UNMOUNT_DELAY_MS = 500;
+
+function MenuContent() {
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
   const signOut = useSignOut();
@@ -94,4 +99,11 @@ export function MenuDrawer() {
       </ScrollView>
     </View>
   );
+}
+
+/** The navigator keeps a closed drawer mounted. An empty one costs no render at launch, and has nothing to focus. */
+export function MenuDrawer() {
+  const isOpen = useDrawerStatus() === "open";
+  const wasOpen = useDebouncedValue(isOpen, UNMOUNT_DELAY_MS);
+  return isOpen || wasOpen ? <MenuContent /> : null;
 }

@@ -91,7 +91,7 @@ export function ReportForm({ target, onSent }: ReportFormProps) {
           message="Reviewers will see this message only, not the rest of the chat."
         />
       ) : null}
-      <OfflineNotice consequence="Reporting needs a connection." />
+      <OfflineNotice consequence="Reconnect to report." />
       <ErrorNotice error={isOnline ? submission.error : null} />
       <Button
         isDisabled={!isOnline}

@@ -3,6 +3,7 @@ import { formatAge } from "@sutura/domain/time";
 import { TONES } from "@sutura/theme/tones";
 import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
+import { LARGE_FONT_SCALE } from "@/components/ui/font-scale";
 import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { PressableScale } from "@/components/ui/pressable-scale";
@@ -57,6 +58,7 @@ export function NotificationRow({ notification }: NotificationRowProps) {
           </View>
           <Text
             color={notification.isRead ? "muted-foreground" : "accent-text"}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
             variant="caption"
           >
             {formatAge(notification.createdAt, timezone)}

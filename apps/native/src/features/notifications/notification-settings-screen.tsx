@@ -40,7 +40,7 @@ function SettingSwitch({ name, label, description }: SettingSwitchProps) {
 export function NotificationSettingsScreen() {
   return (
     <ScrollScreen title="Notification settings">
-      <OfflineNotice consequence="Changing these needs a connection." />
+      <OfflineNotice consequence="Reconnect to make changes." />
       <PushPermissionCard />
       <ListHeading className="mt-1">Push</ListHeading>
       <Card className="px-4">

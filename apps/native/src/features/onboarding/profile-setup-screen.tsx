@@ -12,6 +12,7 @@ export function ProfileSetupScreen() {
     <StepScreen
       footer={
         <Button
+          isDisabled={profileForm.photoPicker.isPreparing}
           isLoading={profileForm.isSaving}
           label="Finish"
           onPress={profileForm.submitForm}

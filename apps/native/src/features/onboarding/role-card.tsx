@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { View } from "react-native";
 import { CheckMark } from "@/components/ui/checkbox";
+import { useIsLargeText } from "@/components/ui/font-scale";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { PressableScale } from "@/components/ui/pressable-scale";
@@ -21,6 +22,7 @@ export function RoleCard({
   isSelected,
   onSelect,
 }: RoleCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <PressableScale
       aria-checked={isSelected}
@@ -33,7 +35,9 @@ export function RoleCard({
       onPress={onSelect}
       role="radio"
     >
-      <IconTile icon={icon} tone={isSelected ? "solid" : "accent"} />
+      {isLargeText ? null : (
+        <IconTile icon={icon} tone={isSelected ? "solid" : "accent"} />
+      )}
       <View className="flex-1">
         <Text variant="barTitle">{title}</Text>
         <Text color="muted-foreground" variant="caption">

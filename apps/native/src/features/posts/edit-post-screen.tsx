@@ -11,7 +11,7 @@ import {
   QueryFallback,
 } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { CardSkeletons } from "@/components/ui/skeleton";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { FormTextField } from "@/components/ui/text-field";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checked-texts";
@@ -87,7 +87,10 @@ export function EditPostScreen({
     <EditPostForm post={post} />
   ) : (
     <ScrollScreen title="Edit post">
-      <QueryFallback query={postQuery} skeleton={<CardSkeletons count={1} />} />
+      <QueryFallback
+        query={postQuery}
+        skeleton={<FormSkeleton fieldCount={0} />}
+      />
     </ScrollScreen>
   );
 }

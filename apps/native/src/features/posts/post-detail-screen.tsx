@@ -35,7 +35,12 @@ export function PostDetailScreen({
       <ScrollScreen title="Post">
         <QueryFallback
           query={postQuery}
-          skeleton={<CardSkeletons count={1} />}
+          skeleton={
+            <>
+              <CardSkeletons count={1} />
+              <RowSkeletons />
+            </>
+          }
         />
       </ScrollScreen>
     );

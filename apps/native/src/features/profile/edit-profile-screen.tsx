@@ -15,7 +15,7 @@ export function EditProfileScreen() {
     <ScrollScreen
       footer={
         <Button
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || profileForm.photoPicker.isPreparing}
           isLoading={profileForm.isSaving}
           label="Save"
           onPress={profileForm.submitForm}

@@ -22,7 +22,7 @@ export function LanguagesField({
       <SelectField
         error={fieldState.error?.message}
         icon="plus"
-        label="Languages"
+        label="Languages (optional)"
         onPress={addLanguage}
         placeholder="Add a language"
       />

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { useOpenDirectChat } from "@/features/chat/use-open-direct-chat";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useCurrentUser } from "@/lib/auth/current-user";
@@ -23,22 +23,20 @@ export function ProfileActions({ profile }: { profile: UserProfile }) {
     );
   }
   return (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       <Button
-        className="flex-1"
         isDisabled={!isOnline}
         label={profile.isFollowed ? "Unfollow" : "Follow"}
         onPress={() => follow.mutate(!profile.isFollowed)}
         variant={profile.isFollowed ? "soft" : "primary"}
       />
       <Button
-        className="flex-1"
         icon="message-circle"
         isLoading={isPending}
         label="Message"
         onPress={() => openDirectChat(profile.id)}
         variant="secondary"
       />
-    </View>
+    </ButtonRow>
   );
 }

@@ -28,12 +28,13 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
         characterLimit={PROFILE_LIMITS.headline.maxLength}
         control={control}
         enterKeyHint="done"
-        label="Headline"
+        label="Headline (optional)"
         name="headline"
-        placeholder="What you do, in one line"
+        placeholder="What you do"
       />
       <ReferenceField
         control={control}
+        isOptional
         label="Specialty"
         listName="specialties"
         name="specialty"
@@ -71,7 +72,7 @@ export function ProfileFields({ profileForm }: { profileForm: ProfileForm }) {
       <FormTextField
         characterLimit={PROFILE_LIMITS.bio.maxLength}
         control={control}
-        label="About you"
+        label="About you (optional)"
         multiline
         name="bio"
         placeholder="Where you work, and what you’d like to learn or teach"

@@ -7,7 +7,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { ListHeading } from "@/components/ui/list-heading";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Tag } from "@/components/ui/tag";
-import { Text } from "@/components/ui/text";
+import { getTitleVariant, Text } from "@/components/ui/text";
 import { useCurrentTime } from "@/lib/hooks/use-current-time";
 import { ProfileActions } from "./profile-actions";
 import type { UserProfile } from "./profile-queries";
@@ -40,7 +40,7 @@ function FollowCount({
 }) {
   return (
     <PressableScale
-      className="min-h-11 flex-row items-center gap-1"
+      className="min-h-11 flex-row items-center gap-1 py-1.5"
       onPress={onPress}
     >
       <Text variant="bodyStrong">{formatNumber(count)}</Text>
@@ -59,7 +59,10 @@ export function ProfileHeader({ profile }: { profile: UserProfile }) {
   return (
     <View className="gap-2">
       <View>
-        <Text className="text-left" variant="title">
+        <Text
+          className="text-left"
+          variant={getTitleVariant(profile.displayName)}
+        >
           {profile.displayName}
         </Text>
         {profile.headline ? (

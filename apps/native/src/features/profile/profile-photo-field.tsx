@@ -4,7 +4,6 @@ import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { AttachmentImage } from "@/features/media/attachment-image";
 import { RedactButton } from "@/features/media/redaction/redact-button";
-import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import type { ProfileForm } from "./use-profile-form";
 
@@ -16,7 +15,7 @@ export function ProfilePhotoField({
   const { newPhoto, setNewPhoto, removePhoto, savedPhotoUrl, photoProgress } =
     profileForm;
   const currentUser = useCurrentUser();
-  const { chooseAttachments, isPreparing } = useAttachmentPicker();
+  const { chooseAttachments, isPreparing } = profileForm.photoPicker;
   const hasPhoto = Boolean(newPhoto ?? savedPhotoUrl);
 
   async function choosePhoto() {

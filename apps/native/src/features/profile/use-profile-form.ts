@@ -6,6 +6,7 @@ import { getCalendars, getLocales } from "expo-localization";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
+import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { useAttachmentUpload } from "@/features/media/use-attachment-upload";
 import { useTemporaryAttachment } from "@/features/media/use-temporary-attachment";
 import { queryClient } from "@/lib/api/query-client";
@@ -70,6 +71,7 @@ export function useProfileForm(onSaved?: () => void) {
     defaultValues: getDefaultValues(currentUser),
   });
   const [newPhoto, setNewPhoto] = useTemporaryAttachment();
+  const photoPicker = useAttachmentPicker();
   const [isPhotoRemoved, setIsPhotoRemoved] = useState(false);
   const { submitWithUploads, progressByPath } = useAttachmentUpload();
 
@@ -97,6 +99,7 @@ export function useProfileForm(onSaved?: () => void) {
 
   return {
     form,
+    photoPicker,
     newPhoto,
     setNewPhoto,
     removePhoto,

@@ -58,6 +58,7 @@ export function chooseReferenceValue(
 interface ReferenceFieldProps<Values extends FieldValues>
   extends FormFieldProps<Values> {
   hint?: string;
+  isOptional?: boolean;
   label: string;
   listName: ReferenceListName;
 }
@@ -69,6 +70,7 @@ export function ReferenceField<Values extends FieldValues>({
   label,
   listName,
   hint,
+  isOptional = false,
 }: ReferenceFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
   const selectedOption = useReferenceOptions(listName).data?.find(
@@ -85,7 +87,7 @@ export function ReferenceField<Values extends FieldValues>({
     <SelectField
       error={fieldState.error?.message}
       hint={hint}
-      label={label}
+      label={isOptional ? `${label} (optional)` : label}
       onPress={chooseValue}
       valueLabel={selectedOption?.label ?? field.value}
     />

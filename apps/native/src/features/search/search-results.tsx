@@ -1,6 +1,6 @@
 import { Card } from "@/components/ui/card";
 import { PaginatedList } from "@/components/ui/paginated-list";
-import { RowSkeletons } from "@/components/ui/skeleton";
+import { CardRowSkeletons } from "@/components/ui/skeleton";
 import { UserRow } from "@/components/ui/user-row";
 import { GroupCard } from "@/features/groups/group-card";
 import { OrganizationCard } from "@/features/organizations/organization-card";
@@ -12,7 +12,10 @@ interface ResultsProps {
   searchQuery: string;
 }
 
-const LIST_STATES = { emptyState: <NoResults />, skeleton: <RowSkeletons /> };
+const LIST_STATES = {
+  emptyState: <NoResults />,
+  skeleton: <CardRowSkeletons />,
+};
 
 function buildSearchRequest(searchQuery: string) {
   return { params: { query: { q: searchQuery } } };

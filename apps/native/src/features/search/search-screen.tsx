@@ -4,8 +4,9 @@ import {
   useNavigation,
 } from "@react-navigation/native";
 import { SHORT_QUERY_HINT } from "@sutura/domain/search";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { FontScaleLimit, useIsLargeText } from "@/components/ui/font-scale";
 import { HeaderCard } from "@/components/ui/header-card";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
@@ -29,8 +30,6 @@ const SEGMENTS = [
   },
 ] as const;
 
-const MAX_HEADER_FONT_SCALE = 1.3;
-
 type SearchParams =
   | { segment: "users" | "groups" | "organizations" }
   | undefined;
@@ -38,9 +37,9 @@ type SearchParams =
 export function SearchScreen({ route }: StaticScreenProps<SearchParams>) {
   const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   // The header does not scroll, so beside a keyboard or large text it would leave no room for results.
-  const isHeaderHidden = isKeyboardVisible || fontScale > MAX_HEADER_FONT_SCALE;
+  const isHeaderHidden = isKeyboardVisible || isLargeText;
   const { searchText, setSearchText, searchQuery, isTooShort } =
     useSearchText();
   const { value: selectedSegment, Results } =
@@ -74,14 +73,16 @@ export function SearchScreen({ route }: StaticScreenProps<SearchParams>) {
           onChange={setSearchText}
           value={searchText}
         />
-        <SegmentedControl
-          label="Search in"
-          onChange={(segment) =>
-            navigation.dispatch(CommonActions.setParams({ segment }))
-          }
-          options={SEGMENTS}
-          value={selectedSegment}
-        />
+        <FontScaleLimit>
+          <SegmentedControl
+            label="Search in"
+            onChange={(segment) =>
+              navigation.dispatch(CommonActions.setParams({ segment }))
+            }
+            options={SEGMENTS}
+            value={selectedSegment}
+          />
+        </FontScaleLimit>
       </View>
       {renderContent()}
     </Screen>

@@ -12,6 +12,7 @@ import { TextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/features/drafts/use-draft";
 import { SingleAttachmentField } from "@/features/media/single-attachment-field";
+import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
 import { useIsOnline } from "@/lib/api/connectivity";
 import type { Ticket } from "./ticket-queries";
@@ -46,6 +47,7 @@ export function NewTicketScreen() {
     discardDraft,
   } = useDraft("support-ticket");
   const { submission, progressByPath } = useSubmitTicket(finishTicket);
+  const picker = useAttachmentPicker();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const messageError = messageSchema.safeParse(draft.text).error?.issues[0]
     ?.message;
@@ -73,7 +75,7 @@ export function NewTicketScreen() {
           <OfflineNotice consequence="Your draft is saved to send later." />
           <ErrorNotice error={isOnline && submission.error} />
           <Button
-            isDisabled={!isOnline}
+            isDisabled={!isOnline || picker.isPreparing}
             isLoading={submission.isPending}
             label={submission.isError ? "Retry" : "Send ticket"}
             onPress={submitTicket}
@@ -106,13 +108,14 @@ export function NewTicketScreen() {
       <SingleAttachmentField
         actionLabel="Add a screenshot"
         attachments={draft.attachments}
-        description="Optional"
+        description="From your gallery"
         hint="Check that it shows no patient details."
         isGalleryOnly
-        label="Screenshot"
+        label="Screenshot (optional)"
         onAttach={addAttachments}
         onRemove={removeAttachment}
         onReplace={replaceAttachment}
+        picker={picker}
         progressByPath={progressByPath}
       />
     </ScrollScreen>

@@ -11,7 +11,7 @@ import {
   QueryFallback,
 } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { CardSkeletons } from "@/components/ui/skeleton";
+import { RowSkeleton, Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { TicketHeading } from "./ticket-card";
@@ -24,6 +24,20 @@ const STATUS_EXPLANATIONS: Record<Ticket["status"], string> = {
   answered: "Still need help? A reply reopens this ticket.",
   closed: "This ticket is closed. A reply reopens it.",
 };
+
+function TicketSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card className="px-4 py-3">
+        <RowSkeleton />
+      </Card>
+      <Skeleton className="mt-3 h-20 w-3/4 self-end" />
+      <Skeleton className="mt-2 h-3 w-1/3 self-end" />
+      <Skeleton className="mt-3 h-24 w-3/4" />
+      <Skeleton className="mt-2 h-3 w-1/3" />
+    </SkeletonGroup>
+  );
+}
 
 export function TicketScreen({
   route,
@@ -39,10 +53,7 @@ export function TicketScreen({
   if (!ticket) {
     return (
       <ScrollScreen title="Ticket">
-        <QueryFallback
-          query={ticketQuery}
-          skeleton={<CardSkeletons count={2} />}
-        />
+        <QueryFallback query={ticketQuery} skeleton={<TicketSkeleton />} />
       </ScrollScreen>
     );
   }

@@ -48,7 +48,7 @@ export function InviteesField() {
       counter={`${participantCount} of ${MAX_PARTICIPANT_COUNT} people`}
       error={fieldState.error?.message}
       hint="Invite anyone on Sutura."
-      label="Invitees"
+      label="Invitees (optional)"
     >
       <View>
         {invites.map(({ userId, user, response }) => (

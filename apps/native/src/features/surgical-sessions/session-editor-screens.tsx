@@ -1,13 +1,14 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { FormProvider } from "react-hook-form";
 import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Notice, OfflineNotice } from "@/components/ui/notice";
 import {
   getAvailableData,
   QueryFallback,
 } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { CardSkeletons } from "@/components/ui/skeleton";
+import { FormSkeleton } from "@/components/ui/skeleton";
 import { FormTextField } from "@/components/ui/text-field";
 import { ScheduleFields } from "@/features/calendar/schedule-fields";
 import {
@@ -117,15 +118,16 @@ export function EditSessionScreen({
   return (
     <ScrollScreen title="Edit session">
       {session ? (
-        <Notice
+        <EmptyState
           icon="lock"
-          message="Only the host can edit this session."
+          message="Ask this session’s host to make the change."
+          title="For the host only"
           tone="muted"
         />
       ) : (
         <QueryFallback
           query={sessionQuery}
-          skeleton={<CardSkeletons count={2} />}
+          skeleton={<FormSkeleton fieldCount={4} />}
         />
       )}
     </ScrollScreen>

@@ -16,14 +16,10 @@ const CLOCK_INTERVAL_MS = 1000;
 /** The session's main action, which changes by itself as time passes. */
 export function SessionFooter({ session }: { session: SurgicalSession }) {
   const navigation = useNavigation();
-  const { id: userId, timezone, isVerified } = useCurrentUser();
+  const { timezone, isVerified } = useCurrentUser();
   const isOnline = useIsOnline();
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
   const joinState = getJoinState(session, now);
-  const isParticipant =
-    session.hostId === userId ||
-    session.ownResponse === "accepted" ||
-    session.ownResponse === "pending";
 
   if (session.status === "cancelled") {
     return (
@@ -34,9 +30,7 @@ export function SessionFooter({ session }: { session: SurgicalSession }) {
       />
     );
   }
-  if (!isParticipant) {
-    return null;
-  }
+
   if (joinState !== "closed" || session.canRejoin) {
     const openLabel = session.canRejoin ? "Rejoin session" : "Join session";
     return (

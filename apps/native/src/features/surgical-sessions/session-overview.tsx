@@ -9,7 +9,7 @@ import { Card, Divider } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
-import { Text } from "@/components/ui/text";
+import { getTitleVariant, Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import { AddToCalendarButton } from "./add-to-calendar-button";
 import type { SurgicalSession } from "./session-queries";
@@ -40,7 +40,7 @@ export function SessionOverview({
         <Text color="accent-text" variant="overline">
           {session.procedure}
         </Text>
-        <Text variant="title">{session.title}</Text>
+        <Text variant={getTitleVariant(session.title)}>{session.title}</Text>
       </View>
       <Card className="px-4 py-1.5">
         <ListRow

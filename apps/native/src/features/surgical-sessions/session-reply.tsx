@@ -1,7 +1,7 @@
 import type { Schemas } from "@sutura/api/types";
 import { MAX_PARTICIPANT_COUNT } from "@sutura/domain/surgical-sessions";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
@@ -74,14 +74,10 @@ export function SessionReply({ session }: { session: SurgicalSession }) {
   }
   if (session.ownResponse === "pending") {
     return (
-      <View className="flex-row gap-3">
-        <Button
-          {...getButtonProps("declined")}
-          className="flex-1"
-          variant="secondary"
-        />
-        <Button {...getButtonProps("accepted")} className="flex-1" />
-      </View>
+      <ButtonRow>
+        <Button {...getButtonProps("declined")} variant="secondary" />
+        <Button {...getButtonProps("accepted")} />
+      </ButtonRow>
     );
   }
   const { title, icon, tone, alternative } =

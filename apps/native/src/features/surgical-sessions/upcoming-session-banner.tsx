@@ -27,14 +27,15 @@ export function UpcomingSessionBanner() {
     { params: { query: { limit: SESSION_COUNT } } },
     { meta: { isPersisted: true } }
   );
+  // The server lists an ended session only while its call overruns and the user can rejoin it.
   const session = data?.items.find(
-    (item) => getJoinState(item, now) !== "closed"
+    (item) => item.status === "ended" || getJoinState(item, now) !== "closed"
   );
   if (!session) {
     return null;
   }
 
-  const isJoinOpen = getJoinState(session, now) === "open";
+  const isJoinOpen = getJoinState(session, now) !== "early";
   const attendance =
     session.ownResponse === "pending" && !isJoinOpen
       ? "Reply needed"

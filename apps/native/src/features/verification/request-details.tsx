@@ -2,11 +2,13 @@ import { PROFESSION_LABELS } from "@sutura/domain/verification";
 import { clsx } from "clsx";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
+import { useIsLargeText } from "@/components/ui/font-scale";
 import { Text } from "@/components/ui/text";
 import { MediaGallery } from "@/features/media/media-gallery";
 import type { VerificationRequest } from "./use-verification-query";
 
 export function RequestDetails({ request }: { request: VerificationRequest }) {
+  const isLargeText = useIsLargeText();
   const rows = [
     { label: "Legal name", value: request.legalName },
     { label: "Profession", value: PROFESSION_LABELS[request.profession] },
@@ -21,7 +23,8 @@ export function RequestDetails({ request }: { request: VerificationRequest }) {
       {rows.map(({ label, value }, index) => (
         <View
           className={clsx(
-            "flex-row items-center gap-4 py-3",
+            "py-3",
+            isLargeText ? "flex-col" : "flex-row items-center gap-4",
             index > 0 && "border-border border-t"
           )}
           key={label}
@@ -29,7 +32,9 @@ export function RequestDetails({ request }: { request: VerificationRequest }) {
           <Text color="muted-foreground" variant="caption">
             {label}
           </Text>
-          <Text className="flex-1 text-right">{value}</Text>
+          <Text className={isLargeText ? "text-left" : "flex-1 text-right"}>
+            {value}
+          </Text>
         </View>
       ))}
       <MediaGallery media={[request.document]} />

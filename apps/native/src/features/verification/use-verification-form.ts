@@ -6,6 +6,7 @@ import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/features/drafts/use-draft";
+import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { useAttachmentUpload } from "@/features/media/use-attachment-upload";
 import { apiClient } from "@/lib/api/client";
 import { type CurrentUser, useCurrentUser } from "@/lib/auth/current-user";
@@ -87,6 +88,7 @@ export function useVerificationForm(
     discardDraft,
   } = useDraft("licence-document");
   const { submitWithUploads, progressByPath } = useAttachmentUpload();
+  const picker = useAttachmentPicker();
   const hasDocument = draft.attachments.length > 0;
 
   useEffect(
@@ -116,6 +118,7 @@ export function useVerificationForm(
     form,
     documentField: {
       attachments: draft.attachments,
+      picker,
       progressByPath,
       onAttach: addAttachments,
       onRemove: removeAttachment,

@@ -29,7 +29,7 @@ export function VerificationFields({
         enterKeyHint="done"
         label="Legal name"
         name="legalName"
-        placeholder="As it appears on your licence"
+        placeholder="As on your licence"
       />
       <ProfessionField control={control} />
       <ReferenceField
@@ -85,7 +85,9 @@ export function VerificationFormFooter({
     <>
       <OfflineNotice consequence="Your details are saved to send later." />
       <Button
-        isDisabled={!isOnline}
+        isDisabled={
+          !isOnline || verificationForm.documentField.picker.isPreparing
+        }
         isLoading={verificationForm.isSubmitting}
         label="Submit for review"
         onPress={verificationForm.submitForm}

@@ -1,9 +1,14 @@
 import type { Schemas } from "@sutura/api/types";
+import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { OfflineNotice } from "@/components/ui/notice";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
-import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import {
+  HeaderCardSkeleton,
+  RowSkeleton,
+  SkeletonGroup,
+} from "@/components/ui/skeleton";
 import { RequestDetails } from "./request-details";
 import { useVerificationForm } from "./use-verification-form";
 import {
@@ -22,8 +27,12 @@ const SCREEN_TITLE = "Verification";
 function VerificationSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton className="mb-3 h-44" />
-      <Skeleton className="h-56" />
+      <HeaderCardSkeleton className="mb-3 h-44" />
+      <Card className="gap-3 p-4">
+        <RowSkeleton />
+        <RowSkeleton />
+        <RowSkeleton />
+      </Card>
     </SkeletonGroup>
   );
 }

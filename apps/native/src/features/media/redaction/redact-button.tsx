@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/button";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import type { Attachment } from "../attachment";
 import { useReplacementHandler } from "./replacement-handlers";
 
@@ -29,13 +30,15 @@ export function RedactButton({
   }
 
   return (
-    <Button
-      accessibilityLabel={`Cover parts of ${name}`}
-      icon="eye-off"
-      isCompact
-      label="Cover parts"
-      onPress={openEditor}
-      variant="secondary"
-    />
+    <FontScaleLimit>
+      <Button
+        accessibilityLabel={`Cover parts of ${name}`}
+        icon="eye-off"
+        isCompact
+        label="Cover parts"
+        onPress={openEditor}
+        variant="secondary"
+      />
+    </FontScaleLimit>
   );
 }

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useReducer } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
@@ -48,51 +49,55 @@ export function RedactionScreen({
 
   return (
     <ThemeScope scheme="dark">
-      <Screen backdrop={captureSurface}>
-        <TopBar
-          action={
-            <IconButton
-              icon="corner-up-left"
-              isDisabled={state.undoStack.length === 0}
-              label="Undo"
-              onPress={() => dispatchUnlessSaving({ type: "undo" })}
-            />
-          }
-          title="Cover parts"
-        />
-        <View className="flex-1 gap-3 px-4" style={{ paddingBottom }}>
-          <RedactionCanvas
-            dispatch={dispatchUnlessSaving}
-            photo={photo}
-            state={state}
-          />
-          {redaction.isError ? (
-            <Notice
-              icon="alert-circle"
-              message="The boxes weren’t saved, so this photo is still uncovered."
-              tone="destructive"
-            />
-          ) : (
-            <Text
-              className="text-center"
-              color="muted-foreground"
-              variant="caption"
-            >
-              Drag over faces, labels and tattoos, or tap them. What you cover
-              never leaves this phone.
-            </Text>
-          )}
-          <BoxControls dispatch={dispatchUnlessSaving} state={state} />
-          <Button
-            isDisabled={!hasBoxes}
-            isLoading={redaction.isPending}
-            label={redaction.isError ? "Retry" : "Save photo"}
-            onPress={() =>
-              redaction.mutate(state.boxes, { onSuccess: () => leaveScreen() })
+      <FontScaleLimit>
+        <Screen backdrop={captureSurface}>
+          <TopBar
+            action={
+              <IconButton
+                icon="corner-up-left"
+                isDisabled={state.undoStack.length === 0}
+                label="Undo"
+                onPress={() => dispatchUnlessSaving({ type: "undo" })}
+              />
             }
+            title="Cover parts"
           />
-        </View>
-      </Screen>
+          <View className="flex-1 gap-3 px-4" style={{ paddingBottom }}>
+            <RedactionCanvas
+              dispatch={dispatchUnlessSaving}
+              photo={photo}
+              state={state}
+            />
+            {redaction.isError ? (
+              <Notice
+                icon="alert-circle"
+                message="The boxes weren’t saved, so this photo is still uncovered."
+                tone="destructive"
+              />
+            ) : (
+              <Text
+                className="text-center"
+                color="muted-foreground"
+                variant="caption"
+              >
+                Drag over faces, labels and tattoos, or tap them. What you cover
+                never leaves this phone.
+              </Text>
+            )}
+            <BoxControls dispatch={dispatchUnlessSaving} state={state} />
+            <Button
+              isDisabled={!hasBoxes}
+              isLoading={redaction.isPending}
+              label={redaction.isError ? "Retry" : "Save photo"}
+              onPress={() =>
+                redaction.mutate(state.boxes, {
+                  onSuccess: () => leaveScreen(),
+                })
+              }
+            />
+          </View>
+        </Screen>
+      </FontScaleLimit>
     </ThemeScope>
   );
 }
