@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { createAccount } from "../helpers/accounts";
 import { getButton, getVisibleText } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
 
 test("privacy and security", async ({ openPhone }) => {
@@ -23,8 +23,7 @@ test("privacy and security", async ({ openPhone }) => {
   await getButton(page, "Back").click();
 
   await getButton(page, "Signed-in devices").click();
-  await expect(getVisibleText(page, "This phone")).toBeVisible();
-  await captureScreen(page, "account-devices");
+  await captureLoadedScreen(page, "account-devices", "This phone");
   await getButton(page, "Back").click();
 
   page.once("dialog", (prompt) => prompt.accept());

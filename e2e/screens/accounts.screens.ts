@@ -28,7 +28,7 @@ test("registration", async ({ openPhone }) => {
   await chooseRole(page, "Supporter");
   await expect(getButton(page, "Time zone: Blantyre, Malawi")).toBeVisible();
   await captureScreen(page, "profile-setup");
-  await getButton(page, "Specialty: Choose").click();
+  await getButton(page, "Specialty (optional):  Choose").click();
   await captureScreen(page, "profile-setup-picker");
 });
 

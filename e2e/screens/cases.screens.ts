@@ -6,7 +6,7 @@ import {
   getButton,
   getVisibleText,
 } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import {
   createCase,
   editCaseNotes,
@@ -15,7 +15,6 @@ import {
 } from "../helpers/cases";
 import { createPdf } from "../helpers/files";
 import { test } from "../helpers/fixtures";
-import { failRequests, stallRequests } from "../helpers/network";
 
 function createProvider() {
   return createAccount({ displayName: "Ruth Mwale", verification: "verified" });
@@ -56,7 +55,7 @@ test("case editor", async ({ openPhone }) => {
   await fillField(page, "Diagnosis (optional)", "K35.80");
   await fillField(
     page,
-    "Notes",
+    "Notes (optional)",
     "Perforated at the base. MRN 4471902. Washout and drain."
   );
   await getButton(page, "Add supervision and hospital").click();
@@ -83,7 +82,7 @@ test("unsynced cases", async ({ openPhone }) => {
   await expect(getVisibleText(page, "You’re offline.")).toBeVisible();
   await getButton(page, "Case options").click();
   await getButton(page, "Edit").click();
-  await fillField(page, "Notes", "Wound infection on day 4.");
+  await fillField(page, "Notes (optional)", "Wound infection on day 4.");
   await page.getByRole("radio", { name: "Complication" }).click();
   await getButton(page, "Save case").click();
   await captureScreen(page, "case-offline");
@@ -92,8 +91,7 @@ test("unsynced cases", async ({ openPhone }) => {
 
   await editCaseNotes(owner, caseLog, "Home on day 2.");
   await page.context().setOffline(false);
-  await expect(getVisibleText(page, "Needs your attention")).toBeVisible();
-  await captureScreen(page, "cases-refused");
+  await captureLoadedScreen(page, "cases-refused", "Needs your attention");
   await getCaseCard(page).click();
   await expect(page.getByRole("dialog")).toBeVisible();
   await captureScreen(page, "case-conflict");
@@ -101,21 +99,9 @@ test("unsynced cases", async ({ openPhone }) => {
 
 test("cases without content", async ({ openPhone }) => {
   const page = await openPhone(await createProvider(), "/reviews");
-  await expect(getVisibleText(page, "Nothing to review")).toBeVisible();
-  await captureScreen(page, "case-reviews-empty");
+  await captureLoadedScreen(page, "case-reviews-empty", "Nothing to review");
 
-  await stallRequests(page, "/case*");
   await page.goto("/cases");
-  await expect(page.getByRole("progressbar")).toBeVisible();
-  await captureScreen(page, "cases-loading");
-
-  await failRequests(page, "/case*");
-  await page.reload();
-  await expect(getButton(page, "Retry")).toBeVisible();
-  await captureScreen(page, "cases-error");
-
-  await page.unrouteAll();
-  await page.reload();
   await expect(getButton(page, "Log your first case")).toBeVisible();
   await captureScreen(page, "cases-empty");
 });
@@ -126,6 +112,5 @@ test("case reviews on the phone", async ({ openPhone }) => {
   await captureScreen(page, "case-reviews");
 
   await getCaseCard(page, "Chest drain").click();
-  await expect(getVisibleText(page, "Logged this case")).toBeVisible();
-  await captureScreen(page, "case-review");
+  await captureLoadedScreen(page, "case-review", "Logged this case");
 });

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { createAccount, getSeededAccount } from "../helpers/accounts";
-import { getButton, getVisibleText } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { getButton } from "../helpers/actions";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import {
   attachFile,
   createChatPath,
@@ -44,8 +44,7 @@ test("group chat", async ({ openPhone }) => {
   await captureScreen(page, "chat-group");
 
   await getButton(page, "Chat details").click();
-  await expect(getVisibleText(page, "Owner")).toBeVisible();
-  await captureScreen(page, "chat-details-group");
+  await captureLoadedScreen(page, "chat-details-group", "Owner");
 });
 
 test("new chat", async ({ openPhone }) => {
@@ -65,8 +64,7 @@ test("new chat", async ({ openPhone }) => {
 test("first chat", async ({ openPhone }) => {
   const account = await createAccount({ displayName: "Ruth Mwale" });
   const page = await openPhone(account, "/chats");
-  await expect(getVisibleText(page, "No chats yet")).toBeVisible();
-  await captureScreen(page, "chats-empty");
+  await captureLoadedScreen(page, "chats-empty", "No chats yet");
 
   const peer = await createAccount({
     displayName: "Chikondi Banda",
@@ -90,6 +88,5 @@ test("unsent messages", async ({ openPhone }) => {
   await captureScreen(page, "chat-offline");
 
   await page.goto("/chats");
-  await expect(getVisibleText(page, "You’re offline.")).toBeVisible();
-  await captureScreen(page, "chats-offline");
+  await captureLoadedScreen(page, "chats-offline", "You’re offline.");
 });

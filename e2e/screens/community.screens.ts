@@ -1,25 +1,16 @@
-import { expect, type Page } from "@playwright/test";
 import { createAccount, getSeededAccount } from "../helpers/accounts";
 import { fillField, getButton, getVisibleText } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
 import { searchByName } from "../helpers/groups";
-import { stallRequests } from "../helpers/network";
-
-async function captureLoadedScreen(
-  page: Page,
-  name: string,
-  expectedText: string
-): Promise<void> {
-  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test("search", async ({ openPhone }) => {
   const page = await openPhone(await getSeededAccount("supporter"), "/search");
   await captureLoadedScreen(page, "search", "Cardiac Surgery Forum");
   await searchByName(page, "Users", "mar");
   await captureLoadedScreen(page, "search-users", "Mariam Haddad");
+  await searchByName(page, "Organizations", "la");
+  await captureLoadedScreen(page, "search-organizations", "Lakeside");
   await searchByName(page, "Organizations", "zzz");
   await captureLoadedScreen(page, "search-no-results", "No results");
   await searchByName(page, "Groups", "car");
@@ -39,12 +30,6 @@ test("group", async ({ openPhone }) => {
   await captureScreen(page, "group-options");
   await getButton(page, "Edit group").click();
   await captureScreen(page, "group-edit");
-  await getButton(page, "Back").click();
-
-  await stallRequests(page, "/groups/*");
-  await page.goto(`/groups/${crypto.randomUUID()}`);
-  await expect(page.getByRole("heading", { name: "Group" })).toBeVisible();
-  await captureScreen(page, "group-loading");
 });
 
 test("group management", async ({ openPhone }) => {

@@ -1,13 +1,7 @@
 import { expect } from "@playwright/test";
 import { createAccount, getSeededAccount } from "../helpers/accounts";
-import {
-  chooseFiles,
-  fillField,
-  getButton,
-  getVisibleText,
-  openTab,
-} from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { chooseFiles, fillField, getButton, openTab } from "../helpers/actions";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
 import {
@@ -29,16 +23,28 @@ test("feed", async ({ openPhone }) => {
 
   await abortRequests(page);
   await page.reload();
-  await expect(getVisibleText(page, "You’re offline.")).toBeVisible();
-  await captureScreen(page, "feed-offline");
+  await captureLoadedScreen(page, "feed-offline", "You’re offline.");
+});
+
+test("feed without its photos", async ({ openPhone }) => {
+  const page = await openPhone(
+    await getSeededAccount("provider"),
+    "about:blank"
+  );
+  await failRequests(page, "/media/*");
+  await page.goto("/feed");
+  await captureLoadedScreen(
+    page,
+    "feed-photo-failed",
+    "This photo didn’t load"
+  );
 });
 
 test("empty feed", async ({ openPhone }) => {
   const page = await openPhone(
     await createAccount({ displayName: "Ruth Mwale" })
   );
-  await expect(getVisibleText(page, "Your feed starts here")).toBeVisible();
-  await captureScreen(page, "feed-empty");
+  await captureLoadedScreen(page, "feed-empty", "Your feed starts here");
 });
 
 test("composer", async ({ openPhone }) => {
@@ -87,6 +93,10 @@ test("post", async ({ openPhone }) => {
 
   await getButton(page, "Post options").click();
   await captureScreen(page, "post-options");
+  await getButton(page, "Delete").click();
+  await captureScreen(page, "post-delete");
+  await getButton(page, "Cancel").click();
+  await getButton(page, "Post options").click();
   await getButton(page, "Edit").click();
   await captureScreen(page, "post-edit");
   await fillField(page, "Your post", "Changed");
@@ -94,8 +104,7 @@ test("post", async ({ openPhone }) => {
   await captureScreen(page, "post-edit-discard");
 
   await page.goto(`/posts/${crypto.randomUUID()}`);
-  await expect(getVisibleText(page, "This isn’t available")).toBeVisible();
-  await captureScreen(page, "post-not-found");
+  await captureLoadedScreen(page, "post-not-found", "This isn’t available");
 });
 
 test("profile", async ({ openPhone }) => {
@@ -110,16 +119,6 @@ test("profile", async ({ openPhone }) => {
   await page.getByRole("button", { name: "followers" }).click();
   await expect(page.getByRole("progressbar")).toBeHidden();
   await captureScreen(page, "followers");
-
-  await stallRequests(page, "/users/*/followers*");
-  await page.reload();
-  await expect(page.getByRole("heading", { name: "Followers" })).toBeVisible();
-  await captureScreen(page, "followers-loading");
-
-  await failRequests(page, "/users/*/followers*");
-  await page.reload();
-  await expect(getButton(page, "Retry")).toBeVisible();
-  await captureScreen(page, "followers-error");
 });
 
 test("own profile with a long name", async ({ openPhone }) => {

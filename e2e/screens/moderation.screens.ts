@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { createAccount, getSeededAccount } from "../helpers/accounts";
-import { getButton, getVisibleText } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { getButton } from "../helpers/actions";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
 
 test("report and block", async ({ openPhone }) => {
@@ -31,6 +31,5 @@ test("no blocked users", async ({ openPhone }) => {
     await createAccount({ displayName: "Ruth Mwale" }),
     "/blocked-users"
   );
-  await expect(getVisibleText(page, "Nobody is blocked")).toBeVisible();
-  await captureScreen(page, "blocked-users-empty");
+  await captureLoadedScreen(page, "blocked-users-empty", "Nobody is blocked");
 });

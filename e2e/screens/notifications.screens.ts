@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { createAccount, getSeededAccount } from "../helpers/accounts";
-import { getButton, getVisibleText } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { getButton } from "../helpers/actions";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
 
 test("notifications", async ({ openPhone }) => {
@@ -9,10 +9,7 @@ test("notifications", async ({ openPhone }) => {
     await getSeededAccount("provider"),
     "/notifications"
   );
-  await expect(
-    getVisibleText(page, "Started following you").first()
-  ).toBeVisible();
-  await captureScreen(page, "notifications");
+  await captureLoadedScreen(page, "notifications", "Started following you");
 
   await getButton(page, "Notification settings").click();
   await captureScreen(page, "notification-settings");
@@ -27,6 +24,5 @@ test("no notifications", async ({ openPhone }) => {
     await createAccount({ displayName: "Ruth Mwale" }),
     "/notifications"
   );
-  await expect(getVisibleText(page, "Nothing new yet")).toBeVisible();
-  await captureScreen(page, "notifications-empty");
+  await captureLoadedScreen(page, "notifications-empty", "Nothing new yet");
 });

@@ -1,4 +1,3 @@
-import { expect, type Page } from "@playwright/test";
 import { readData } from "@sutura/api/client";
 import {
   type Account,
@@ -11,7 +10,7 @@ import {
   getVisibleText,
   openTab,
 } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { fillDateField } from "../helpers/date-picker";
 import { test } from "../helpers/fixtures";
 import {
@@ -36,31 +35,22 @@ async function findSessionPath(
   return `/sessions/${items.find((entry) => entry.title === title)?.id}`;
 }
 
-async function captureWithText(
-  page: Page,
-  text: string,
-  name: string
-): Promise<void> {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test("calendar", async ({ openPhone }) => {
   const page = await openPhone(await getSeededAccount("provider"));
-  await captureWithText(page, "4 attending", "session-banner");
+  await captureLoadedScreen(page, "session-banner", "4 attending");
 
   await openTab(page, "Calendar");
-  await captureWithText(page, "Ward round", "calendar-month");
+  await captureLoadedScreen(page, "calendar-month", "Ward round");
   await getButton(page, "Previous month").click();
-  await captureWithText(page, "Nothing planned", "calendar-empty-day");
+  await captureLoadedScreen(page, "calendar-empty-day", "Nothing planned");
   await page.getByRole("radio", { name: "Agenda" }).click();
-  await captureWithText(page, "Reply needed", "calendar-agenda");
+  await captureLoadedScreen(page, "calendar-agenda", "Reply needed");
   await getVisibleText(page, "Outreach clinic").click();
-  await captureWithText(page, "Save event", "calendar-event");
+  await captureLoadedScreen(page, "calendar-event", "Save event");
 
   await abortRequests(page);
   await page.goto("/calendar");
-  await captureWithText(page, "You’re offline.", "calendar-offline");
+  await captureLoadedScreen(page, "calendar-offline", "You’re offline.");
 });
 
 test("calendar without entries", async ({ openPhone }) => {
@@ -73,14 +63,14 @@ test("calendar without entries", async ({ openPhone }) => {
 
   await failRequests(page, "/calendar*");
   await page.getByRole("radio", { name: "Agenda" }).click();
-  await captureWithText(page, "This didn’t load", "calendar-error");
+  await captureLoadedScreen(page, "calendar-error", "This didn’t load");
 
   await restoreRequests(page);
   await getButton(page, "Retry").click();
-  await captureWithText(page, "Nothing coming up", "calendar-empty");
+  await captureLoadedScreen(page, "calendar-empty", "Nothing coming up");
 
   await page.goto("/calendar/events/new");
-  await captureWithText(page, "Save event", "calendar-event-new");
+  await captureLoadedScreen(page, "calendar-event-new", "Save event");
 });
 
 test("session detail", async ({ openPhone }) => {
@@ -89,19 +79,19 @@ test("session detail", async ({ openPhone }) => {
     account,
     await findSessionPath(account, "Hernia case review")
   );
-  await captureWithText(page, "Decline", "session-invitation");
+  await captureLoadedScreen(page, "session-invitation", "Decline");
 
   await page.goto(await findSessionPath(account, "First laparoscopic list"));
-  await captureWithText(page, "You’re going", "session-accepted");
+  await captureLoadedScreen(page, "session-accepted", "You’re going");
   await page.goto(
     await findSessionPath(
       await getSeededAccount("mentor"),
       "Knot tying on camera"
     )
   );
-  await captureWithText(page, "Add me to this session", "session-group");
+  await captureLoadedScreen(page, "session-group", "Add me to this session");
   await page.goto(await findSessionPath(account, "Sigmoid volvulus"));
-  await captureWithText(page, "Log this case", "session-ended");
+  await captureLoadedScreen(page, "session-ended", "Log this case");
 });
 
 test("session cancellation", async ({ openPhone }) => {
@@ -113,27 +103,31 @@ test("session cancellation", async ({ openPhone }) => {
     host,
     `/sessions/${(await createSession(host)).id}`
   );
-  await captureWithText(page, "Join session", "session-joinable");
+  await captureLoadedScreen(page, "session-joinable", "Join session");
 
   await getButton(page, "Session options").click();
   await captureScreen(page, "session-options");
   await getButton(page, "Cancel session").click();
-  await captureWithText(page, "Keep it", "session-cancel");
+  await captureLoadedScreen(page, "session-cancel", "Keep it");
   await getButton(page, "Cancel session").click();
-  await captureWithText(
+  await captureLoadedScreen(
     page,
-    "This session was cancelled.",
-    "session-cancelled"
+    "session-cancelled",
+    "This session was cancelled."
   );
 });
 
 test("session editor", async ({ openPhone }) => {
   const account = await getSeededAccount("provider");
   const page = await openPhone(account, "/sessions/new");
-  await captureWithText(page, "Schedule session", "session-new");
+  await captureLoadedScreen(page, "session-new", "Schedule session");
   await fillField(page, "Duration in minutes", "600");
   await getButton(page, "Schedule session").click();
-  await captureWithText(page, "Give the session a title.", "session-invalid");
+  await captureLoadedScreen(
+    page,
+    "session-invalid",
+    "Give the session a title."
+  );
 
   const editPage = await openPhone(
     account,
@@ -143,5 +137,5 @@ test("session editor", async ({ openPhone }) => {
   await getButton(editPage, "Choose a group").scrollIntoViewIfNeeded();
   await captureScreen(editPage, "session-edit");
   await getButton(editPage, "Save changes").click();
-  await captureWithText(editPage, "This time overlaps", "session-overlap");
+  await captureLoadedScreen(editPage, "session-overlap", "This time overlaps");
 });

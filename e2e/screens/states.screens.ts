@@ -1,11 +1,12 @@
 import { expect, type Page } from "@playwright/test";
 import { createAccount } from "../helpers/accounts";
-import { getButton, getVisibleText } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { getButton } from "../helpers/actions";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
+import { searchByName } from "../helpers/groups";
 import { abortRequests, failRequests, stallRequests } from "../helpers/network";
 
-// No request for this id reaches the server, so no such row has to exist.
+// No row has this id.
 const ID = "00000000-0000-4000-8000-000000000000";
 
 const PHONE_PATHS = {
@@ -35,6 +36,13 @@ const PHONE_PATHS = {
   "support-ticket": `/support/${ID}`,
   "blocked-users": "/blocked-users",
   devices: "/account/devices",
+};
+
+const EDITOR_PATHS = {
+  "post-edit": `/posts/${ID}/edit`,
+  "group-edit": `/groups/${ID}/edit`,
+  "session-edit": `/sessions/${ID}/edit`,
+  "case-edit": `/cases/${ID}/edit`,
 };
 
 const PROVIDER = {
@@ -76,7 +84,46 @@ for (const [name, path] of Object.entries(PHONE_PATHS)) {
 
     await abortRequests(page);
     await getButton(page, "Retry").first().click();
-    await expect(getVisibleText(page, "You’re offline").first()).toBeVisible();
-    await captureScreen(page, `states/${name}-offline`);
+    await captureLoadedScreen(page, `states/${name}-offline`, "You’re offline");
   });
 }
+
+test("editors without data", async ({ openPhone }) => {
+  const page = await openPhone(await createAccount(PROVIDER), "about:blank");
+  for (const [name, path] of Object.entries(EDITOR_PATHS)) {
+    await openIntercepted(page, path, stallRequests);
+    await expect(page.getByRole("progressbar").first()).toBeVisible();
+    await captureScreen(page, `states/${name}-loading`);
+  }
+});
+
+test("records that do not exist", async ({ openPhone }) => {
+  const page = await openPhone(await createAccount(PROVIDER), "about:blank");
+  for (const name of ["profile", "group", "chat", "session", "case"] as const) {
+    await page.goto(PHONE_PATHS[name]);
+    await captureLoadedScreen(
+      page,
+      `states/${name}-not-found`,
+      "This isn’t available"
+    );
+  }
+});
+
+test("search without data", async ({ openPhone }) => {
+  const page = await openPhone(await createAccount(PROVIDER), "/search");
+  await searchByName(page, "Users", "m");
+  await captureScreen(page, "states/search-too-short");
+
+  await stallRequests(page, "/search/*");
+  await searchByName(page, "Users", "mar");
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "states/search-loading");
+
+  await failRequests(page, "/search/*");
+  await searchByName(page, "Groups", "car");
+  await captureLoadedScreen(page, "states/search-error", "This didn’t load");
+
+  await abortRequests(page);
+  await getButton(page, "Retry").click();
+  await captureLoadedScreen(page, "states/search-offline", "You’re offline");
+});

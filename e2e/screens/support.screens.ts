@@ -1,19 +1,13 @@
 import { expect } from "@playwright/test";
 import { getSeededAccount } from "../helpers/accounts";
-import {
-  chooseFiles,
-  fillField,
-  getButton,
-  getVisibleText,
-} from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { chooseFiles, fillField, getButton } from "../helpers/actions";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
 
 test("support tickets", async ({ openPhone }) => {
   const page = await openPhone(await getSeededAccount("provider"), "/support");
-  await expect(getVisibleText(page, "Your tickets")).toBeVisible();
-  await captureScreen(page, "support");
+  await captureLoadedScreen(page, "support", "Your tickets");
 
   await page.getByRole("button", { name: "Video froze" }).click();
   await expect(getButton(page, "Send")).toBeVisible();
@@ -22,8 +16,7 @@ test("support tickets", async ({ openPhone }) => {
 
 test("new support ticket", async ({ openPhone }) => {
   const page = await openPhone(await getSeededAccount("noah"), "/support");
-  await expect(getVisibleText(page, "No tickets yet")).toBeVisible();
-  await captureScreen(page, "support-empty");
+  await captureLoadedScreen(page, "support-empty", "No tickets yet");
 
   await getButton(page, "New ticket").click();
   await captureScreen(page, "support-new");

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { getSeededAccount } from "../helpers/accounts";
 import { getButton, getVisibleText } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
 import {
   chooseRole,
@@ -22,8 +22,7 @@ for (const [status, login] of Object.entries(LOGINS_BY_STATUS)) {
       await getSeededAccount(login),
       "/verification"
     );
-    await expect(getVisibleText(page, "Legal name")).toBeVisible();
-    await captureScreen(page, `verification-${status}`);
+    await captureLoadedScreen(page, `verification-${status}`, "Legal name");
   });
 }
 
