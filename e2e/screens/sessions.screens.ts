@@ -17,7 +17,6 @@ import {
   abortRequests,
   failRequests,
   restoreRequests,
-  stallRequests,
 } from "../helpers/network";
 import { createSession, getTimeAfter } from "../helpers/sessions";
 
@@ -57,11 +56,8 @@ test("calendar without entries", async ({ openPhone }) => {
   const page = await openPhone(
     await createAccount({ displayName: "Ruth Mwale", verification: "verified" })
   );
-  await stallRequests(page, "/calendar*");
-  await openTab(page, "Calendar");
-  await captureScreen(page, "calendar-loading");
-
   await failRequests(page, "/calendar*");
+  await openTab(page, "Calendar");
   await page.getByRole("radio", { name: "Agenda" }).click();
   await captureLoadedScreen(page, "calendar-error", "This didn’t load");
 

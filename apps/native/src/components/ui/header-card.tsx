@@ -21,7 +21,7 @@ export function HeaderCard({
   return (
     <View className="gap-1.5 overflow-hidden rounded-header bg-primary p-5">
       <View className="absolute -top-16 -right-12 items-center justify-center">
-        <StitchedRing size={126} />
+        <StitchedRing isOnPrimary size={126} />
         <View className="absolute h-[98px] w-[98px] rounded-full bg-accent" />
       </View>
       {tag ? <View className="flex-row">{tag}</View> : null}

@@ -49,7 +49,7 @@ export function CaseDetails({ caseLog }: { caseLog: CaseLog }) {
         <Text color="primary-foreground" variant="section">
           {caseLog.procedure}
         </Text>
-        <Stitch />
+        <Stitch isOnPrimary />
         <View className="mt-2 flex-row flex-wrap gap-2">
           <CaseTags outcome={caseLog.outcome} role={caseLog.role} />
         </View>

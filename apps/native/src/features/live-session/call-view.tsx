@@ -4,7 +4,6 @@ import type { LiveSessionOptions } from "@sutura/live-session/types";
 import { useAudioOnlyMode } from "@sutura/live-session/use-audio-only-mode";
 import { clsx } from "clsx";
 import { useWindowDimensions, View } from "react-native";
-import { FontScaleLimit } from "@/components/ui/font-scale";
 import { Screen } from "@/components/ui/screen";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
 import { useServices } from "@/services/app-services";
@@ -35,48 +34,46 @@ export function CallView({ session, options }: CallViewProps) {
   useLeaveGuard(session.id, credentials.participant.isHost);
 
   return (
-    <FontScaleLimit>
-      <Screen>
-        <View className="flex-1 gap-3 px-4 pt-2" style={{ paddingBottom }}>
-          <CallHeader liveSession={liveSession} title={session.title} />
-          <ConnectionNotice
-            audioOnlyMode={audioOnlyMode}
-            status={liveSession.status}
+    <Screen>
+      <View className="flex-1 gap-3 px-4 pt-2" style={{ paddingBottom }}>
+        <CallHeader liveSession={liveSession} title={session.title} />
+        <ConnectionNotice
+          audioOnlyMode={audioOnlyMode}
+          status={liveSession.status}
+        />
+        <DeviceNotice localMedia={localMedia} />
+        <View
+          className={clsx(
+            "flex-1 gap-3",
+            isLandscape ? "flex-row" : "flex-col"
+          )}
+        >
+          <VideoArea
+            isAudioOnly={audioOnlyMode.isOn}
+            isFrontCamera={localMedia.isFrontCamera}
+            isLandscape={isLandscape}
+            liveSession={liveSession}
           />
-          <DeviceNotice localMedia={localMedia} />
-          <View
-            className={clsx(
-              "flex-1 gap-3",
-              isLandscape ? "flex-row" : "flex-col"
-            )}
-          >
-            <VideoArea
-              isAudioOnly={audioOnlyMode.isOn}
-              isFrontCamera={localMedia.isFrontCamera}
-              isLandscape={isLandscape}
-              liveSession={liveSession}
-            />
-            <ControlBar
-              extraControls={{
-                audio: {
-                  label: "Audio",
-                  accessibilityLabel: "Audio options",
-                  icon: "volume-2",
-                  onPress: () => showAudioSheet(audio, audioOnlyMode),
-                },
-                leave: {
-                  label: "Leave",
-                  icon: "phone-off",
-                  tone: "destructive",
-                  onPress: navigation.goBack,
-                },
-              }}
-              isVertical={isLandscape}
-              localMedia={localMedia}
-            />
-          </View>
+          <ControlBar
+            extraControls={{
+              audio: {
+                label: "Audio",
+                accessibilityLabel: "Audio options",
+                icon: "volume-2",
+                onPress: () => showAudioSheet(audio, audioOnlyMode),
+              },
+              leave: {
+                label: "Leave",
+                icon: "phone-off",
+                tone: "destructive",
+                onPress: navigation.goBack,
+              },
+            }}
+            isVertical={isLandscape}
+            localMedia={localMedia}
+          />
         </View>
-      </Screen>
-    </FontScaleLimit>
+      </View>
+    </Screen>
   );
 }

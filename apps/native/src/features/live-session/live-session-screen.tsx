@@ -9,6 +9,7 @@ import { useJoinFlow } from "@sutura/live-session/use-join-flow";
 import { useState } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
@@ -73,11 +74,13 @@ export function LiveSessionScreen({
   }
   if (sessionQuery.data) {
     return (
-      <CallFlow
-        key={sessionQuery.data.id}
-        onStop={setStopReason}
-        session={sessionQuery.data}
-      />
+      <FontScaleLimit>
+        <CallFlow
+          key={sessionQuery.data.id}
+          onStop={setStopReason}
+          session={sessionQuery.data}
+        />
+      </FontScaleLimit>
     );
   }
   return (

@@ -25,7 +25,7 @@ function MenuContent() {
   const paddingBottom = useBottomClearance();
 
   return (
-    <View className="flex-1 overflow-hidden rounded-l-sheet bg-background">
+    <View className="flex-1 overflow-hidden rounded-l-sheet border-border border-l bg-background">
       <ScrollView
         contentContainerStyle={{
           flexGrow: 1,
