@@ -1,10 +1,10 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 
 import structlog
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
@@ -68,7 +68,7 @@ def run_after_commit(db_session: AsyncSession, callback: Callable[[AppContext], 
 async def commit_transaction(db_session: AsyncSession) -> None:
     """Commit, return the connection to the pool, and run the after-commit callbacks.
 
-    open_transaction calls this. Call it earlier only before a refusal that must leave a record, or before
+    open_session calls this. Call it earlier only before a refusal that must leave a record, or before
     slow work without SQL (hashing, file I/O, SMTP), which should not hold a connection.
     """
     await db_session.commit()
@@ -80,13 +80,15 @@ async def commit_transaction(db_session: AsyncSession) -> None:
 
 
 @asynccontextmanager
-async def open_transaction(context: AppContext) -> AsyncIterator[AsyncSession]:
-    async with AsyncSession(
-        context.engine, expire_on_commit=False, info={CONTEXT_KEY: context}
-    ) as db_session:
+async def open_session(context: AppContext, engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    async with AsyncSession(engine, expire_on_commit=False, info={CONTEXT_KEY: context}) as db_session:
         yield db_session
         # psycopg discards prepared statements on ROLLBACK, so read-only transactions also end with COMMIT.
         await commit_transaction(db_session)
+
+
+def open_transaction(context: AppContext) -> AbstractAsyncContextManager[AsyncSession]:
+    return open_session(context, context.engine)
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -97,10 +99,24 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_database_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with open_transaction(await get_context(connection)) as db_session:
+async def get_database_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield one transaction, except that a GET commits each statement and so saves two round trips.
+
+    At READ COMMITTED, each statement of a transaction would read a snapshot of its own too. A GET writes at
+    most one audit event.
+    """
+    context = await get_context(request)
+    engine = context.autocommit_engine if request.method == "GET" else context.engine
+    async with open_session(context, engine) as db_session:
+        yield db_session
+
+
+async def get_transaction_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(context) as db_session:
         yield db_session
 
 
 # The function scope commits before the response is sent; the default scope answers 200 for a failed commit.
 DatabaseSession = Annotated[AsyncSession, Depends(get_database_session, scope="function")]
+# For a GET that streams rows, since a server-side cursor needs a transaction.
+TransactionSession = Annotated[AsyncSession, Depends(get_transaction_session, scope="function")]

@@ -96,7 +96,7 @@ def create_database_engine(
 
 
 def create_autocommit_engine(settings: DatabaseSettings, *, is_pooled: bool) -> AsyncEngine:
-    """For a hot single statement: no BEGIN or COMMIT."""
+    """For reads and for a write of a single statement: no BEGIN or COMMIT."""
     return create_database_engine(
         settings,
         is_pooled=is_pooled,

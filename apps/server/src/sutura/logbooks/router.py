@@ -6,7 +6,7 @@ from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
 from sutura.auth.dependencies import VerifiedProvider
 from sutura.cases.filters import OwnCaseConditions
-from sutura.context import Context, DatabaseSession
+from sutura.context import Context, DatabaseSession, TransactionSession
 from sutura.downloads import build_download_headers
 from sutura.logbooks import export, statistics
 from sutura.logbooks.imports import router as imports
@@ -46,7 +46,7 @@ async def export_logbook(
     conditions: OwnCaseConditions,
     current_user: VerifiedProvider,
     context: Context,
-    db_session: DatabaseSession,
+    db_session: TransactionSession,
 ) -> Response:
     await context.rate_limiter.enforce_limit(EXPORT_LIMIT, current_user.id)
     return Response(
