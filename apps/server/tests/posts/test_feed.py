@@ -66,6 +66,29 @@ async def test_posts_that_share_a_timestamp_each_appear_once(client, factory):
     assert sorted(get_item_values(first_page, "id") + get_item_values(second_page, "id")) == sorted(post_ids)
 
 
+async def test_pages_keep_their_order_with_more_sources_than_posts_per_page(client, factory):
+    authors = [await factory.create_user() for _ in range(5)]
+    viewer = await factory.create_user(following=authors)
+    for text, author_index in zip("abcdefgh", [4, 0, 1, 2, 3, 4, 4, 0], strict=True):
+        await factory.create_post(authors[author_index], text=text)
+
+    pages = [await get_feed(client, viewer, limit=2)]
+    while cursor := pages[-1].json()["nextCursor"]:
+        pages.append(await get_feed(client, viewer, limit=2, cursor=cursor))
+
+    assert ["".join(get_item_values(page, "text")) for page in pages] == ["hg", "fe", "dc", "ba"]
+
+
+async def test_sources_with_newer_hidden_posts_do_not_displace_a_visible_post(client, factory):
+    authors = [await factory.create_user() for _ in range(3)]
+    viewer = await factory.create_user(following=authors)
+    await factory.create_post(viewer, text="visible")
+    for author in authors:
+        await factory.update_row(Post, UUID((await factory.create_post(author))["id"]), hidden=True)
+
+    assert get_item_values(await get_feed(client, viewer, limit=1), "text") == ["visible"]
+
+
 async def test_last_page_has_no_next_cursor(client, factory):
     author = await factory.create_user()
     await factory.create_post(author)

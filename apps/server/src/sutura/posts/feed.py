@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Integer, bindparam, select, true, tuple_, union_all
+from sqlalchemy import BindParameter, Integer, Subquery, bindparam, select, true, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.groups.visibility import select_joined_group_ids
@@ -27,26 +27,32 @@ SOURCES = union_all(
     select_joined_organization_ids(VIEWER_ID),
 ).subquery("sources")
 
-# Taking one page per source bounds the work by the number of sources, however many posts exist.
-SOURCE_POSTS = (
-    select(Post.id, Post.created_at)
-    .where(
-        Post.target_id == SOURCES.c.target_id,
-        tuple_(*POST_SORT_COLUMNS) < CURSOR_KEY,
-        build_visibility_within_target(VIEWER_ID),
-    )
-    .order_by(Post.created_at.desc(), Post.id.desc())
-    .limit(ROW_LIMIT)
-    .lateral("source_posts")
-)
 
-PAGE_POSTS = (
-    select(SOURCE_POSTS)
-    .select_from(SOURCES.join(SOURCE_POSTS, true()))
-    .order_by(SOURCE_POSTS.c.created_at.desc(), SOURCE_POSTS.c.id.desc())
-    .limit(ROW_LIMIT)
-    .subquery("page_posts")
-)
+def select_newest_posts(sources: Subquery, *, limit_per_source: int | BindParameter[int]) -> Subquery:
+    """Select a page of the sources' newest posts. Its cost depends on the sources, not on all posts."""
+    source_posts = (
+        select(Post.id, Post.created_at, Post.target_id)
+        .where(
+            Post.target_id == sources.c.target_id,
+            tuple_(*POST_SORT_COLUMNS) < CURSOR_KEY,
+            build_visibility_within_target(VIEWER_ID),
+        )
+        .order_by(Post.created_at.desc(), Post.id.desc())
+        .limit(limit_per_source)
+        .lateral()
+    )
+    return (
+        select(source_posts)
+        .select_from(sources.join(source_posts, true()))
+        .order_by(source_posts.c.created_at.desc(), source_posts.c.id.desc())
+        .limit(ROW_LIMIT)
+        .subquery()
+    )
+
+
+# A page of n posts can only come from the n sources that have the newest posts.
+RECENT_SOURCES = select_newest_posts(SOURCES, limit_per_source=1)
+PAGE_POSTS = select_newest_posts(RECENT_SOURCES, limit_per_source=ROW_LIMIT)
 
 SELECT_FEED_ROWS = (
     SELECT_POST_ROWS.join(PAGE_POSTS, PAGE_POSTS.c.id == Post.id)
