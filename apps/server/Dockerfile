@@ -4,7 +4,7 @@ WORKDIR /app
 COPY pyproject.toml poetry.lock poetry.toml ./
 RUN poetry install --only main --no-root --compile
 COPY src src
-RUN poetry install --only-root
+RUN poetry install --only-root && python -m compileall -q src
 
 FROM python:3.11-slim-bookworm
 RUN apt-get update \
@@ -17,7 +17,7 @@ COPY --from=build /app /app
 COPY alembic.ini ./
 COPY migrations migrations
 ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1
-# Returns the buffers of password hashing and image decoding to the system.
-ENV GLIBC_TUNABLES=glibc.malloc.mmap_threshold=1048576:glibc.malloc.trim_threshold=1048576
+# Returns the buffers of password hashing and image decoding to the system. Huge pages make them cheap to map again.
+ENV GLIBC_TUNABLES=glibc.malloc.mmap_threshold=1048576:glibc.malloc.trim_threshold=1048576:glibc.malloc.hugetlb=1
 USER sutura
 CMD ["python", "-m", "sutura.main"]
