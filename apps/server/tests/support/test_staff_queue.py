@@ -65,6 +65,14 @@ async def test_queue_omits_an_account_that_awaits_deletion(client, member, staff
     assert get_item_values(await staff.read_tickets(), "id") == []
 
 
+async def test_summary_omits_an_account_that_awaits_deletion(client, member, staff):
+    await member.create_ticket()
+
+    await request_deletion(client, member.user)
+
+    assert (await staff.read_tickets("/summary")).json()["openCount"] == 0
+
+
 async def test_summary_counts_only_open_tickets(member, staff):
     await member.create_ticket()
     await staff.send_reply(await member.create_ticket())

@@ -7,7 +7,7 @@ from sutura.audit.models import AuditEvent
 from sutura.notifications.models import Notification
 from sutura.surgical_sessions.models import SurgicalSession
 from sutura.users.models import User
-from tests.helpers.http import build_auth_headers, get_error
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.surgical_sessions import create_session, get_session, reply_to_session
 
 EVENTS_BY_ACTION = {
@@ -93,6 +93,26 @@ async def test_revocation_cancels_future_sessions(api, factory, applicant):
     await api.decide_request(request, "revoke")
 
     assert [session.status for session in await factory.list_rows(SurgicalSession)] == ["cancelled"]
+
+
+async def test_revocation_makes_an_owned_group_ownerless(api, client, factory, applicant):
+    request = await create_decided_request(api, applicant, "approve")
+    group = await factory.create_group(applicant)
+
+    await api.decide_request(request, "revoke")
+
+    response = await client.get("/staff/groups/ownerless", headers=build_auth_headers(api.reviewer))
+    assert get_item_values(response, "id") == [str(group.id)]
+
+
+async def test_approval_after_a_revocation_restores_the_group_owner(api, client, factory, applicant):
+    await factory.create_group(applicant)
+    await create_decided_request(api, applicant, "revoke")
+
+    await create_decided_request(api, applicant, "approve")
+
+    response = await client.get("/staff/groups/ownerless", headers=build_auth_headers(api.reviewer))
+    assert get_item_values(response, "id") == []
 
 
 async def test_revocation_removes_the_user_from_self_added_sessions(api, client, factory, applicant):

@@ -120,6 +120,13 @@ async def test_summary_covers_only_pending_requests(api):
     assert response.json() == {"pendingCount": 2, "oldestCreatedAt": oldest_request["createdAt"]}
 
 
+async def test_summary_omits_an_account_that_awaits_deletion(api, factory, applicant):
+    await api.create_request(applicant)
+    await factory.update_row(User, applicant.id, deletion_requested_at=get_current_time())
+
+    assert (await api.read_queue("/summary")).json()["pendingCount"] == 0
+
+
 async def test_queue_runs_2_queries(api):
     for _ in range(3):
         await api.create_request()

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.audit.models import AuditAction
@@ -17,10 +17,23 @@ from sutura.groups.schemas import GroupSummary
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.appointments import IS_APPOINTABLE_USER, require_appointable_user
 from sutura.users.models import User
+from sutura.users.visibility import SELECT_DELETED_USER_IDS
+from sutura.verification.models import VerificationRequest
 
 # A scalar subquery reads one user per group, whereas the planner answers NOT EXISTS by reading all users.
 IS_OWNERLESS = (
     select(User.id).where(User.id == Group.owner_id, IS_APPOINTABLE_USER).scalar_subquery().is_(None)
+)
+
+# Every way for an owner to stop being appointable. Each has an index, so no list has to test all groups.
+SELECT_DISQUALIFIED_USER_IDS = union_all(
+    SELECT_DELETED_USER_IDS,
+    select(User.id).where(User.suspended_at.is_not(None)),
+    select(VerificationRequest.user_id).where(VerificationRequest.is_revoked),
+)
+SELECT_CANDIDATE_GROUP_IDS = union_all(
+    select(Group.id).where(Group.owner_id.is_(None)),
+    select(Group.id).where(Group.owner_id.in_(SELECT_DISQUALIFIED_USER_IDS)),
 )
 
 
@@ -66,7 +79,7 @@ async def list_ownerless_groups(db_session: AsyncSession, page_request: PageRequ
     """List the groups whose owner is deleted, suspended or no longer verified, oldest first."""
     return await fetch_page(
         db_session,
-        select(Group).where(IS_OWNERLESS, ~Group.hidden),
+        select(Group).where(Group.id.in_(SELECT_CANDIDATE_GROUP_IDS), IS_OWNERLESS, ~Group.hidden),
         page_request,
         sort_columns=[Group.created_at, Group.id],
         is_descending=False,

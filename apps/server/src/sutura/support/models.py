@@ -47,7 +47,7 @@ class SupportTicket(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "client_id"),
         Index(None, "user_id", "status_changed_at", "id"),
-        Index(None, "status", "status_changed_at", "id"),
+        Index(None, "status", "status_changed_at", "id", postgresql_include=["user_id"]),
     )
 
     id: Mapped[UuidPrimaryKey]

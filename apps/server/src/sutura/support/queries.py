@@ -9,6 +9,7 @@ from sutura.pagination import Page, PageRequest, SortColumn, fetch_page
 from sutura.support.models import SupportTicket, TicketStatus, TicketType
 from sutura.support.schemas import StaffTicketResponse, TicketQueueSummary, TicketResponse
 from sutura.users.models import User
+from sutura.users.visibility import SELECT_DELETED_USER_IDS
 
 SORT_COLUMNS: list[SortColumn] = [SupportTicket.status_changed_at, SupportTicket.id]
 UNDELETED_USER = SupportTicket.user.and_(User.deletion_requested_at.is_(None))
@@ -66,9 +67,9 @@ async def list_staff_tickets(
 
 async def summarize_queue(db_session: AsyncSession) -> TicketQueueSummary:
     result = await db_session.execute(
-        select(func.count(), func.min(SupportTicket.status_changed_at))
-        .join(UNDELETED_USER)
-        .where(SupportTicket.status == TicketStatus.OPEN)
+        select(func.count(), func.min(SupportTicket.status_changed_at)).where(
+            SupportTicket.status == TicketStatus.OPEN, SupportTicket.user_id.not_in(SELECT_DELETED_USER_IDS)
+        )
     )
     open_count, oldest_opened_at = result.one()
     return TicketQueueSummary(open_count=open_count, oldest_opened_at=oldest_opened_at)

@@ -10,6 +10,8 @@ from sutura.users.models import Block, User, VerificationStatus
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 IS_ACTIVE_USER = and_(User.suspended_at.is_(None), User.deletion_requested_at.is_(None))
 IS_VERIFIED_USER = User.verification == VerificationStatus.VERIFIED
+# These users are few, since the purge removes them, so excluding them is cheaper than a join.
+SELECT_DELETED_USER_IDS = select(User.id).where(User.deletion_requested_at.is_not(None))
 
 
 def select_blocked_user_ids(viewer_id: IdExpression) -> CompoundSelect[UUID]:

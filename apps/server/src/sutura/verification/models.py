@@ -36,7 +36,8 @@ class VerificationRequest(Base):
         CheckConstraint("(status = 'pending') = (reviewed_at IS NULL)", name="review_time"),
         Index(None, "user_id", unique=True, postgresql_where=text("status <> 'rejected'")),
         Index(None, "user_id", "created_at"),
-        Index(None, "status", "created_at", "id"),
+        Index(None, "status", "created_at", "id", postgresql_include=["user_id"]),
+        Index("ix_verification_requests_revoked", "user_id", postgresql_where=text("is_revoked")),
         Index(None, "status", "reviewed_at", "id"),
         Index(
             "ix_verification_requests_legal_name_words",
