@@ -18,7 +18,6 @@ from sutura.surgical_sessions.queries import (
 )
 from sutura.surgical_sessions.timing import build_ends_after_condition
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY
 
 EVENT_END_AT = CalendarEvent.start_at + CalendarEvent.duration_min * timedelta(minutes=1)
 
@@ -49,7 +48,6 @@ async def list_calendar_entries(
         .outerjoin(CalendarEvent, CalendarEvent.id == entries.c.id)
         .outerjoin(SurgicalSession, SurgicalSession.id == entries.c.id)
         .outerjoin(User, IS_VISIBLE_HOST)
-        .options(LOAD_USER_SUMMARY)
     )
     if starts_before:
         statement = statement.where(entries.c.start_at < starts_before)

@@ -15,14 +15,17 @@ from sutura.notifications.service import notify_users
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.patient_identifiers.service import require_no_identifiers
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import build_user_visibility
 
 
-def build_comment_response(cipher: Cipher, comment: CaseComment, author: User | None) -> CaseCommentResponse:
+def build_comment_response(
+    cipher: Cipher, comment: CaseComment, author: UserSummary | None
+) -> CaseCommentResponse:
     return CaseCommentResponse(
         id=comment.id,
-        author=build_user_summary(author),
+        author=author,
         text=cipher.decrypt_text(comment.encrypted_text, comment.id),
         created_at=comment.created_at,
     )
@@ -33,10 +36,9 @@ async def list_comments(
 ) -> Page[CaseCommentResponse]:
     case_log = await get_accessible_case(db_session, viewer, case_id, build_case_visibility(viewer.id))
     statement = (
-        select(CaseComment, User)
+        select(CaseComment, USER_SUMMARY)
         .outerjoin(User, and_(User.id == CaseComment.author_id, build_user_visibility(viewer.id)))
         .where(CaseComment.case_id == case_id)
-        .options(LOAD_USER_SUMMARY)
     )
     if viewer.id != case_log.owner_id:
         statement = statement.where(CaseComment.reviewer_id == viewer.id)

@@ -17,6 +17,7 @@ from sutura.cases.queries import get_visible_case
 from sutura.cases.schemas import CaseResponse
 from sutura.context import Context, DatabaseSession
 from sutura.pagination import Page, PageQuery
+from sutura.users.schemas import UserSummary
 
 router = APIRouter(tags=["case_reviews"])
 
@@ -94,4 +95,4 @@ async def create_case_comment(
     db_session: DatabaseSession,
 ) -> CaseCommentResponse:
     comment = await comments.create_comment(db_session, context.cipher, current_user, case_id, body)
-    return comments.build_comment_response(context.cipher, comment, current_user)
+    return comments.build_comment_response(context.cipher, comment, UserSummary.model_validate(current_user))

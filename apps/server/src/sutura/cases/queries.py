@@ -17,7 +17,8 @@ from sutura.errors import NotFoundError
 from sutura.pagination import PageRequest, SortColumn, fetch_page
 from sutura.users.models import User
 from sutura.users.permissions import require_verification
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
 DATE_SORT_COLUMNS = (CaseLog.date, CaseLog.created_at, CaseLog.id)
@@ -31,11 +32,10 @@ LEADING_SORT_COLUMNS: dict[CaseSort, list[SortColumn]] = {
 
 # Selects the records that build_case_response takes. The caller adds the visibility predicate.
 SELECT_CASE_ROWS = (
-    select(CaseLog, CaseReview, User)
+    select(CaseLog, CaseReview, USER_SUMMARY)
     .select_from(CaseLog)
     .outerjoin(CaseReview, CaseReview.case_id == CaseLog.id)
     .outerjoin(User, and_(User.id == CaseReview.reviewer_id, build_user_visibility(VIEWER_ID)))
-    .options(LOAD_USER_SUMMARY)
 )
 SELECT_VISIBLE_CASE_ROW = SELECT_CASE_ROWS.where(
     CaseLog.id == bindparam("case_id"), build_case_visibility(VIEWER_ID)
@@ -43,14 +43,14 @@ SELECT_VISIBLE_CASE_ROW = SELECT_CASE_ROWS.where(
 
 
 def build_case_response(
-    cipher: Cipher, case_log: CaseLog, review: CaseReview | None, reviewer: User | None
+    cipher: Cipher, case_log: CaseLog, review: CaseReview | None, reviewer: UserSummary | None
 ) -> CaseResponse:
     response = CaseResponse.model_validate(case_log)
     response.notes = cipher.decrypt_text(case_log.encrypted_notes, case_log.id)
     if review:
         response.review = CaseReviewResponse(
             status=review.status,
-            reviewer=build_user_summary(reviewer),
+            reviewer=reviewer,
             has_access=review.has_access,
             requested_at=review.requested_at,
             decided_at=review.decided_at,

@@ -13,7 +13,7 @@ from sutura.chat.visibility import lock_visible_conversation, require_member, se
 from sutura.errors import ConflictError, ErrorCode, ForbiddenError
 from sutura.realtime.publisher import queue_event
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import IS_ACTIVE_USER, build_user_visibility
 
 
@@ -68,15 +68,12 @@ async def list_members(
 ) -> list[ConversationMemberResponse]:
     await require_member(db_session, conversation_id=conversation_id, user_id=viewer_id)
     rows = await db_session.execute(
-        select(ConversationMember.user_id, User)
+        select(ConversationMember.user_id, USER_SUMMARY)
         .outerjoin(User, and_(User.id == ConversationMember.user_id, build_user_visibility(viewer_id)))
         .where(ConversationMember.conversation_id == conversation_id)
         .order_by(User.display_name, ConversationMember.user_id)
-        .options(LOAD_USER_SUMMARY)
     )
-    return [
-        ConversationMemberResponse(user_id=user_id, user=build_user_summary(user)) for user_id, user in rows
-    ]
+    return [ConversationMemberResponse(user_id=user_id, user=user) for user_id, user in rows]
 
 
 async def add_members(

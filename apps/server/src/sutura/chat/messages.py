@@ -18,15 +18,15 @@ from sutura.media.attachments import discard_media
 from sutura.media.models import MediaRecordType
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import IS_ACTIVE_USER, VIEWER_ID, build_user_visibility
 
 # Selects the last two arguments of decrypt_message.
 SELECT_VISIBLE_MESSAGE_ROWS = (
-    select(Message, User)
+    select(Message, USER_SUMMARY)
     .outerjoin(User, and_(User.id == Message.sender_id, build_user_visibility(VIEWER_ID)))
     .where(build_message_visibility(VIEWER_ID))
-    .options(LOAD_USER_SUMMARY)
 )
 
 
@@ -34,13 +34,13 @@ def decrypt_message_text(cipher: Cipher, message: Message) -> str | None:
     return cipher.decrypt_text(message.encrypted_text, message.id) if message.encrypted_text else None
 
 
-def build_message_response(message: Message, sender: User | None, text: str | None) -> MessageResponse:
+def build_message_response(message: Message, sender: UserSummary | None, text: str | None) -> MessageResponse:
     return MessageResponse(
         id=message.id,
         client_id=message.client_id,
         conversation_id=message.conversation_id,
         sender_id=message.sender_id,
-        sender=build_user_summary(sender),
+        sender=sender,
         text=text,
         media=message.media[0] if message.media else None,
         is_removed=message.is_removed,
@@ -49,7 +49,7 @@ def build_message_response(message: Message, sender: User | None, text: str | No
     )
 
 
-def decrypt_message(cipher: Cipher, message: Message, sender: User | None) -> MessageResponse:
+def decrypt_message(cipher: Cipher, message: Message, sender: UserSummary | None) -> MessageResponse:
     return build_message_response(message, sender, decrypt_message_text(cipher, message))
 
 
@@ -105,7 +105,7 @@ async def remove_message(db_session: AsyncSession, message_id: UUID) -> None:
     message.media = []
     await discard_media(db_session, MediaRecordType.MESSAGE, [message_id])
 
-    sender = await db_session.scalar(select(User).where(User.id == message.sender_id, IS_ACTIVE_USER))
+    sender = await db_session.scalar(select(USER_SUMMARY).where(User.id == message.sender_id, IS_ACTIVE_USER))
     audience = select_audience(message.conversation_id, literal(message.sender_id, Uuid()))
     result = await db_session.execute(select(*build_audience_columns(audience)))
     reachable_ids, unreachable_ids = result.one()

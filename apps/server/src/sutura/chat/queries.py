@@ -15,7 +15,7 @@ from sutura.encryption import Cipher
 from sutura.errors import NotFoundError
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
 CONVERSATION_IDS = any_(bindparam("conversation_ids", type_=ARRAY(Uuid())))
@@ -60,14 +60,13 @@ SELECT_LAST_MESSAGE_ROWS = SELECT_VISIBLE_MESSAGE_ROWS.join(
 ).where(Conversation.id == CONVERSATION_IDS)
 
 SELECT_PEERS = (
-    select(ConversationMember.conversation_id, User)
+    select(ConversationMember.conversation_id, USER_SUMMARY)
     .join_from(ConversationMember, User)
     .where(
         ConversationMember.conversation_id == CONVERSATION_IDS,
         ConversationMember.user_id != VIEWER_ID,
         build_user_visibility(VIEWER_ID),
     )
-    .options(LOAD_USER_SUMMARY)
 )
 
 SELECT_TOTAL_UNREAD_COUNT = (
@@ -111,7 +110,7 @@ async def load_previews(
     for conversation_id, peer in await db_session.execute(
         SELECT_PEERS, {"viewer_id": viewer_id, "conversation_ids": direct_ids}
     ):
-        conversations_by_id[conversation_id].peer = build_user_summary(peer)
+        conversations_by_id[conversation_id].peer = peer
 
 
 async def list_conversations(

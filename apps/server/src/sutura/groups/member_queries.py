@@ -10,15 +10,16 @@ from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.search.matching import fetch_matches, select_matches
 from sutura.search.models import SearchTargetType
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
 
 def select_member_rows(
     status: MembershipStatus, *, includes_former_members: bool = False
-) -> Select[GroupMembership, User]:
+) -> Select[GroupMembership, UserSummary | None]:
     return (
-        select(GroupMembership, User)
+        select(GroupMembership, USER_SUMMARY)
         .join_from(
             GroupMembership,
             User,
@@ -26,7 +27,6 @@ def select_member_rows(
             isouter=includes_former_members,
         )
         .where(GroupMembership.group_id == bindparam("group_id"), GroupMembership.status == status)
-        .options(LOAD_USER_SUMMARY)
     )
 
 
@@ -35,10 +35,10 @@ SELECT_MATCHING_MEMBERS = select_matches(
 )
 
 
-def build_member_response(membership: GroupMembership, user: User | None) -> GroupMemberResponse:
+def build_member_response(membership: GroupMembership, user: UserSummary | None) -> GroupMemberResponse:
     return GroupMemberResponse(
         id=membership.user_id,
-        user=build_user_summary(user),
+        user=user,
         role=membership.role,
         created_at=membership.created_at,
     )

@@ -8,7 +8,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.clock import get_current_time
@@ -21,19 +21,22 @@ from sutura.surgical_sessions.models import SurgicalSession
 from sutura.surgical_sessions.timing import ACTIVE_STATUSES, get_current_status
 from sutura.surgical_sessions.visibility import build_participant_condition
 from sutura.users.models import User
-from sutura.users.visibility import IS_ACTIVE_USER
+from sutura.users.visibility import IS_ACTIVE_USER, VIEWER_ID
 
 # A restart of the media server empties its rooms. The participants of an overrun have this long to return.
 EMPTY_ROOM_TIMEOUT = timedelta(minutes=2)
 
+SELECT_ROOM_ACCESS = select(
+    exists().where(
+        SurgicalSession.id == bindparam("session_id"),
+        build_participant_condition(VIEWER_ID),
+        exists().where(User.id == VIEWER_ID, IS_ACTIVE_USER),
+    )
+)
+
 
 async def has_room_access(db_session: AsyncSession, *, session_id: UUID, user_id: UUID) -> bool:
-    return await has_row(
-        db_session,
-        SurgicalSession.id == session_id,
-        build_participant_condition(user_id),
-        exists().where(User.id == user_id, IS_ACTIVE_USER),
-    )
+    return bool(await db_session.scalar(SELECT_ROOM_ACCESS, {"session_id": session_id, "viewer_id": user_id}))
 
 
 def build_rejoin_condition(user_id: IdExpression) -> ColumnElement[bool]:

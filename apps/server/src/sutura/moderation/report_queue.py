@@ -15,15 +15,15 @@ from sutura.moderation.targets import load_reported_content
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
 from sutura.users.schemas import UserSummary
-from sutura.users.summaries import build_user_summary
+from sutura.users.summaries import USER_SUMMARY
 
 MAX_STATEMENT_COUNT = 50
 QUEUE_SORT_COLUMNS = (Report.priority, Report.created_at, Report.id)
 
 
-def build_report_summary(report: Report, author: User | None) -> ReportSummary:
+def build_report_summary(report: Report, author: UserSummary | None) -> ReportSummary:
     summary = ReportSummary.model_validate(report)
-    summary.author = build_user_summary(author)
+    summary.author = author
     return summary
 
 
@@ -37,7 +37,7 @@ async def list_reports(
     """List open reports by priority, then oldest first, and decided ones latest first."""
     is_open = status == ReportStatus.OPEN
     statement = (
-        select(Report, User)
+        select(Report, USER_SUMMARY)
         .outerjoin(User, User.id == Report.author_id)
         .where(IS_OPEN_REPORT if is_open else ~IS_OPEN_REPORT)
     )
@@ -56,16 +56,14 @@ async def list_reports(
 async def list_statements(db_session: AsyncSession, report: Report) -> list[ReporterStatement]:
     is_open_duplicate = and_(Report.target_id == report.target_id, IS_OPEN_REPORT)
     rows = await db_session.execute(
-        select(Report.reason, Report.note, Report.created_at, User)
+        select(Report.reason, Report.note, Report.created_at, USER_SUMMARY)
         .join(User, User.id == Report.reporter_id)
         .where(Report.id == report.id if report.decision else is_open_duplicate)
         .order_by(*QUEUE_SORT_COLUMNS)
         .limit(MAX_STATEMENT_COUNT)
     )
     return [
-        ReporterStatement(
-            reporter=UserSummary.model_validate(reporter), reason=reason, note=note, created_at=created_at
-        )
+        ReporterStatement(reporter=reporter, reason=reason, note=note, created_at=created_at)
         for reason, note, created_at, reporter in rows
     ]
 
@@ -74,7 +72,7 @@ async def get_report_detail(
     db_session: AsyncSession, cipher: Cipher, *, report_id: UUID, staff_id: UUID
 ) -> ReportDetailResponse:
     report = await get_report(db_session, report_id)
-    author = await db_session.get(User, report.author_id) if report.author_id else None
+    author = await db_session.scalar(select(USER_SUMMARY).where(User.id == report.author_id))
     record_audit_event(db_session, AuditAction.REPORT_VIEWED, actor_id=staff_id, target_id=report.id)
     return ReportDetailResponse(
         report=build_report_summary(report, author),

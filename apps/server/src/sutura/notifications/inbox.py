@@ -14,7 +14,8 @@ from sutura.posts.visibility import build_post_visibility
 from sutura.surgical_sessions.models import SurgicalSession
 from sutura.surgical_sessions.visibility import build_session_visibility
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import VIEWER_ID, build_user_visibility, select_blocked_user_ids
 
 POST_EXCERPT_LENGTH = 120
@@ -41,21 +42,20 @@ TARGET_TITLE = func.coalesce(
 )
 # Selects the arguments of build_notification_response.
 SELECT_NOTIFICATION_ROWS = (
-    select(Notification, User, TARGET_TITLE)
+    select(Notification, USER_SUMMARY, TARGET_TITLE)
     .select_from(Notification)
     .outerjoin(User, and_(User.id == Notification.actor_id, build_user_visibility(VIEWER_ID)))
     .where(build_notification_visibility(VIEWER_ID))
-    .options(LOAD_USER_SUMMARY)
 )
 
 
 def build_notification_response(
-    notification: Notification, actor: User | None, target_title: str | None
+    notification: Notification, actor: UserSummary | None, target_title: str | None
 ) -> NotificationResponse:
     return NotificationResponse(
         id=notification.id,
         kind=notification.kind,
-        actor=build_user_summary(actor),
+        actor=actor,
         target_id=notification.target_id,
         target_title=target_title,
         is_read=notification.read_at is not None,

@@ -7,6 +7,7 @@ from sutura.context import DatabaseSession
 from sutura.pagination import Page, PageQuery
 from sutura.posts import comments
 from sutura.posts.schemas import CommentCreateRequest, CommentResponse
+from sutura.users.schemas import UserSummary
 
 router = APIRouter(tags=["posts"])
 
@@ -23,7 +24,7 @@ async def create_comment(
     post_id: UUID, body: CommentCreateRequest, current_user: CurrentUser, db_session: DatabaseSession
 ) -> CommentResponse:
     comment = await comments.create_comment(db_session, body, post_id=post_id, author_id=current_user.id)
-    return comments.build_comment_response(comment, current_user, can_delete=True)
+    return comments.build_comment_response(comment, UserSummary.model_validate(current_user), can_delete=True)
 
 
 @router.delete("/comments/{comment_id}", status_code=status.HTTP_204_NO_CONTENT)

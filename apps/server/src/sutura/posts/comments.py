@@ -14,15 +14,18 @@ from sutura.posts.queries import get_visible_post
 from sutura.posts.schemas import CommentCreateRequest, CommentResponse
 from sutura.posts.visibility import build_comment_visibility, lock_visible_post
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import build_user_visibility
 
 
-def build_comment_response(comment: Comment, author: User | None, *, can_delete: bool) -> CommentResponse:
+def build_comment_response(
+    comment: Comment, author: UserSummary | None, *, can_delete: bool
+) -> CommentResponse:
     return CommentResponse(
         id=comment.id,
         post_id=comment.post_id,
-        author=build_user_summary(author),
+        author=author,
         text=comment.text,
         can_delete=can_delete,
         created_at=comment.created_at,
@@ -34,16 +37,15 @@ async def list_comments(
 ) -> Page[CommentResponse]:
     post = await get_visible_post(db_session, post_id=post_id, viewer_id=viewer_id)
 
-    def build_item(comment: Comment, author: User | None) -> CommentResponse:
+    def build_item(comment: Comment, author: UserSummary | None) -> CommentResponse:
         can_delete = comment.author_id == viewer_id or post.can_delete
         return build_comment_response(comment, author, can_delete=can_delete)
 
     return await fetch_page(
         db_session,
-        select(Comment, User)
+        select(Comment, USER_SUMMARY)
         .outerjoin(User, and_(User.id == Comment.author_id, build_user_visibility(viewer_id)))
-        .where(Comment.post_id == post_id, ~Comment.hidden)
-        .options(LOAD_USER_SUMMARY),
+        .where(Comment.post_id == post_id, ~Comment.hidden),
         page_request,
         sort_columns=[Comment.created_at, Comment.id],
         is_descending=False,

@@ -1,9 +1,11 @@
 """Reads posts with everything that a card shows, in one statement."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import and_, bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import DictBundle
 
 from sutura.errors import NotFoundError
 from sutura.groups.models import Group
@@ -16,17 +18,33 @@ from sutura.posts.models import Like, Post, PostTargetType
 from sutura.posts.schemas import PostResponse
 from sutura.posts.visibility import build_post_visibility
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
 POST_SORT_COLUMNS = (Post.created_at, Post.id)
 IS_NEWS = Post.target_type == PostTargetType.ORGANIZATION
 
+# The columns that a PostResponse repeats unchanged. Post entities would add a sixth to the feed's CPU time.
+POST_FIELDS: DictBundle[dict[str, Any]] = DictBundle(
+    "post_fields",
+    Post.id,
+    Post.target_type,
+    Post.target_id,
+    Post.text,
+    Post.media,
+    Post.is_clinical,
+    Post.like_count,
+    Post.comment_count,
+    Post.created_at,
+    Post.edited_at,
+)
+
 # Selects the arguments of build_post_response. The caller adds the visibility predicate.
 SELECT_POST_ROWS = (
     select(
-        Post,
-        User,
+        POST_FIELDS,
+        USER_SUMMARY,
         func.coalesce(Group.name, Organization.name).label("target_name"),
         Organization.logo_key,
         exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("is_liked"),
@@ -40,15 +58,14 @@ SELECT_POST_ROWS = (
     .outerjoin(User, and_(User.id == Post.author_id, ~IS_NEWS, build_user_visibility(VIEWER_ID)))
     .outerjoin(Group, Group.id == Post.target_id)
     .outerjoin(Organization, Organization.id == Post.target_id)
-    .options(LOAD_USER_SUMMARY)
 )
 SELECT_VISIBLE_POST_ROWS = SELECT_POST_ROWS.where(build_post_visibility(VIEWER_ID))
 SELECT_VISIBLE_POST_ROW = SELECT_VISIBLE_POST_ROWS.where(Post.id == bindparam("post_id"))
 
 
 def build_post_response(
-    post: Post,
-    author: User | None,
+    post_fields: dict[str, Any],
+    author: UserSummary | None,
     target_name: str | None,
     logo_key: UUID | None,
     is_liked: bool,
@@ -56,22 +73,13 @@ def build_post_response(
     is_group_manager: bool,
 ) -> PostResponse:
     return PostResponse(
-        id=post.id,
-        author=build_user_summary(author),
-        target_type=post.target_type,
-        target_id=post.target_id,
+        **post_fields,
+        author=author,
         target_name=target_name,
         target_logo_url=build_media_url(logo_key),
-        text=post.text,
-        media=post.media,
-        is_clinical=post.is_clinical,
-        like_count=post.like_count,
-        comment_count=post.comment_count,
         is_liked=is_liked,
         can_edit=can_edit,
         can_delete=can_edit or is_group_manager,
-        created_at=post.created_at,
-        edited_at=post.edited_at,
     )
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.database import IdExpression
@@ -8,7 +8,7 @@ from sutura.errors import NotFoundError
 from sutura.groups.models import Group
 from sutura.groups.visibility import build_group_content_visibility
 from sutura.posts.models import Comment, Post, PostTargetType
-from sutura.users.visibility import build_verified_condition, select_blocked_user_ids
+from sutura.users.visibility import VIEWER_ID, build_verified_condition, select_blocked_user_ids
 
 
 def build_visibility_within_target(viewer_id: IdExpression) -> ColumnElement[bool]:
@@ -43,13 +43,16 @@ def build_comment_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
     return and_(~Comment.hidden, build_post_visibility(viewer_id))
 
 
+LOCK_VISIBLE_POST = (
+    select(Post)
+    .where(Post.id == bindparam("post_id"), build_post_visibility(VIEWER_ID))
+    .with_for_update(key_share=True)
+)
+
+
 async def lock_visible_post(db_session: AsyncSession, *, post_id: UUID, viewer_id: UUID) -> Post:
     """Lock the post, so that it cannot be deleted while a like or comment is being changed."""
-    post = await db_session.scalar(
-        select(Post)
-        .where(Post.id == post_id, build_post_visibility(viewer_id))
-        .with_for_update(key_share=True)
-    )
+    post = await db_session.scalar(LOCK_VISIBLE_POST, {"post_id": post_id, "viewer_id": viewer_id})
     if post is None:
         raise NotFoundError("post", post_id)
     return post

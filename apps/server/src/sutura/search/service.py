@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.groups.models import Group
 from sutura.groups.queries import SELECT_GROUP_ROWS, build_group_response
 from sutura.groups.schemas import GroupResponse
-from sutura.media.urls import build_media_url
 from sutura.organizations.models import Organization
 from sutura.organizations.queries import SELECT_ORGANIZATION_ROWS, build_organization_response
 from sutura.organizations.schemas import OrganizationResponse
@@ -15,13 +14,11 @@ from sutura.search.matching import fetch_matches, select_matches
 from sutura.search.models import SearchTargetType
 from sutura.users.models import User
 from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import IS_VERIFIED_USER, VIEWER_ID, build_user_visibility
 
-# This runs as people type, and columns cost a third less CPU than User entities.
 SELECT_MATCHING_USERS = select_matches(
-    select(User.id, User.display_name, User.headline, User.photo_key, IS_VERIFIED_USER, User.timezone).where(
-        ~User.is_staff, build_user_visibility(VIEWER_ID)
-    ),
+    select(USER_SUMMARY).where(~User.is_staff, build_user_visibility(VIEWER_ID)),
     SearchTargetType.USER,
     User.id,
 )
@@ -30,19 +27,6 @@ SELECT_MATCHING_GROUPS = select_matches(SELECT_GROUP_ROWS, SearchTargetType.GROU
 SELECT_MATCHING_ORGANIZATIONS = select_matches(
     SELECT_ORGANIZATION_ROWS, SearchTargetType.ORGANIZATION, Organization.id
 )
-
-
-def build_user_match(
-    user_id: UUID, display_name: str, headline: str, photo_key: UUID | None, is_verified: bool, timezone: str
-) -> UserSummary:
-    return UserSummary(
-        id=user_id,
-        display_name=display_name,
-        headline=headline,
-        photo_url=build_media_url(photo_key),
-        is_verified=is_verified,
-        timezone=timezone,
-    )
 
 
 async def search_users(
@@ -59,7 +43,7 @@ async def search_users(
         page_request,
         query=query,
         parameters={"viewer_id": viewer_id},
-        build_item=build_user_match,
+        build_item=lambda user: user,
     )
 
 

@@ -13,14 +13,14 @@ from sutura.surgical_sessions.schemas import SessionInviteResponse, SessionRespo
 from sutura.surgical_sessions.timing import build_active_condition, get_current_status
 from sutura.surgical_sessions.visibility import (
     IS_ATTENDING,
+    IS_VISIBLE_SESSION,
     build_participant_condition,
-    build_session_visibility,
 )
 from sutura.users.models import Block, User
-from sutura.users.summaries import LOAD_USER_SUMMARY, build_user_summary
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
 from sutura.users.visibility import VIEWER_ID, build_user_visibility
 
-IS_VISIBLE_SESSION = build_session_visibility(VIEWER_ID)
 IS_OWN_SESSION = build_participant_condition(VIEWER_ID)
 IS_VISIBLE_HOST = and_(User.id == SurgicalSession.host_id, build_user_visibility(VIEWER_ID))
 IS_SESSION_INVITE = SessionInvite.session_id == SurgicalSession.id
@@ -28,18 +28,13 @@ IS_SESSION_INVITE = SessionInvite.session_id == SurgicalSession.id
 # The arguments of build_session_summary. The statement must outer join User on IS_VISIBLE_HOST.
 SUMMARY_COLUMNS = (
     SurgicalSession,
-    User,
+    USER_SUMMARY,
     select(func.count() + 1).where(IS_SESSION_INVITE, IS_ATTENDING).scalar_subquery(),
     select(SessionInvite.response)
     .where(IS_SESSION_INVITE, SessionInvite.user_id == VIEWER_ID)
     .scalar_subquery(),
 )
-SELECT_SUMMARY_ROWS = (
-    select(*SUMMARY_COLUMNS)
-    .select_from(SurgicalSession)
-    .outerjoin(User, IS_VISIBLE_HOST)
-    .options(LOAD_USER_SUMMARY)
-)
+SELECT_SUMMARY_ROWS = select(*SUMMARY_COLUMNS).select_from(SurgicalSession).outerjoin(User, IS_VISIBLE_HOST)
 # Only the viewer's own blocks count, so that nobody learns of another user's.
 HAS_BLOCKED_PARTICIPANT = (
     select(SessionInvite.user_id)
@@ -57,21 +52,23 @@ SELECT_DETAIL_ROW = (
     .where(SurgicalSession.id == bindparam("session_id"), IS_VISIBLE_SESSION)
 )
 SELECT_INVITE_ROWS = (
-    select(SessionInvite.user_id, SessionInvite.response, User)
+    select(SessionInvite.user_id, SessionInvite.response, USER_SUMMARY)
     .outerjoin(User, and_(User.id == SessionInvite.user_id, build_user_visibility(VIEWER_ID)))
     .where(SessionInvite.session_id == bindparam("session_id"))
     .order_by(SessionInvite.created_at, SessionInvite.user_id)
-    .options(LOAD_USER_SUMMARY)
 )
 
 
 def build_session_summary(
-    session: SurgicalSession, host: User | None, participant_count: int, own_response: InviteResponse | None
+    session: SurgicalSession,
+    host: UserSummary | None,
+    participant_count: int,
+    own_response: InviteResponse | None,
 ) -> SessionSummary:
     return SessionSummary(
         id=session.id,
         host_id=session.host_id,
-        host=build_user_summary(host),
+        host=host,
         title=session.title,
         procedure=session.procedure,
         start_at=session.start_at,
@@ -93,7 +90,7 @@ async def get_visible_session(
     *summary_values, group_name, can_rejoin, has_blocked_participant = row
     summary = build_session_summary(*summary_values)
     invites = [
-        SessionInviteResponse(user_id=user_id, user=build_user_summary(user), response=response)
+        SessionInviteResponse(user_id=user_id, user=user, response=response)
         for user_id, response, user in await db_session.execute(SELECT_INVITE_ROWS, parameters)
     ]
     return SessionResponse(

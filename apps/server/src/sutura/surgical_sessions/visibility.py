@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, union_all
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.database import IdExpression
 from sutura.errors import NotFoundError
 from sutura.groups.visibility import select_joined_group_ids
 from sutura.surgical_sessions.models import InviteResponse, SessionInvite, SessionRemoval, SurgicalSession
-from sutura.users.visibility import build_verified_condition, select_blocked_user_ids
+from sutura.users.visibility import VIEWER_ID, build_verified_condition, select_blocked_user_ids
 
 IS_ATTENDING = SessionInvite.response != InviteResponse.DECLINED
 
@@ -50,11 +50,17 @@ def build_session_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
     )
 
 
+IS_VISIBLE_SESSION = build_session_visibility(VIEWER_ID)
+SELECT_VISIBLE_SESSION = select(SurgicalSession).where(
+    SurgicalSession.id == bindparam("session_id"), IS_VISIBLE_SESSION
+)
+
+
 async def load_visible_session(
     db_session: AsyncSession, *, session_id: UUID, viewer_id: UUID
 ) -> SurgicalSession:
     session = await db_session.scalar(
-        select(SurgicalSession).where(SurgicalSession.id == session_id, build_session_visibility(viewer_id))
+        SELECT_VISIBLE_SESSION, {"session_id": session_id, "viewer_id": viewer_id}
     )
     if session is None:
         raise NotFoundError("session", session_id)

@@ -11,7 +11,9 @@ from sutura.auth.models import Account
 from sutura.errors import NotFoundError
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
-from sutura.users.summaries import LOAD_USER_SUMMARY
+from sutura.users.schemas import UserSummary
+from sutura.users.summaries import USER_SUMMARY
+from sutura.users.visibility import SELECT_DELETED_USER_IDS
 from sutura.verification.models import VerificationRequest, VerificationRequestStatus
 from sutura.verification.schemas import VerificationFlag, VerificationQueueSummary, VerificationReviewResponse
 from sutura.verification.search import build_indexed_match, build_substring_match
@@ -66,16 +68,15 @@ FLAGS = func.array_remove(
 IS_APPLICANT = and_(User.id == VerificationRequest.user_id, User.deletion_requested_at.is_(None))
 
 SELECT_REVIEWS = (
-    select(VerificationRequest, User, Account.email, FLAGS, DUPLICATE_EMAILS, PREVIOUS_REASON)
+    select(VerificationRequest, USER_SUMMARY, Account.email, FLAGS, DUPLICATE_EMAILS, PREVIOUS_REASON)
     .join(User, IS_APPLICANT)
     .join(User.account)
-    .options(LOAD_USER_SUMMARY)
 )
 
 
 def build_review_response(
     request: VerificationRequest,
-    applicant: User,
+    applicant: UserSummary | None,
     applicant_email: str,
     flags: list[str],
     duplicate_emails: list[str] | None,
@@ -134,9 +135,10 @@ async def get_review(db_session: AsyncSession, request_id: UUID) -> Verification
 
 async def summarize_queue(db_session: AsyncSession) -> VerificationQueueSummary:
     result = await db_session.execute(
-        select(func.count(), func.min(VerificationRequest.created_at))
-        .join(User, IS_APPLICANT)
-        .where(VerificationRequest.status == VerificationRequestStatus.PENDING)
+        select(func.count(), func.min(VerificationRequest.created_at)).where(
+            VerificationRequest.status == VerificationRequestStatus.PENDING,
+            VerificationRequest.user_id.not_in(SELECT_DELETED_USER_IDS),
+        )
     )
     pending_count, oldest_created_at = result.one()
     return VerificationQueueSummary(pending_count=pending_count, oldest_created_at=oldest_created_at)
