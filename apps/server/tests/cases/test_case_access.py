@@ -42,7 +42,7 @@ async def test_staff_get_404(client, factory, case):
     assert await collect_status_codes(client, await factory.create_staff_user(), case) == {404}
 
 
-async def test_reviewer_reaches_the_case(client, case, reviewer):
+async def test_reviewer_can_access_the_case(client, case, reviewer):
     assert await collect_status_codes(client, reviewer, case, SHARED_REQUESTS) == {200, 201}
 
 

@@ -16,7 +16,7 @@ async def test_comments_are_listed_from_the_oldest(client, owner, case, reviewer
     assert get_item_values(response, "text") == ["How did you close?", "In layers."]
 
 
-async def test_comment_notifies_only_the_other_person(client, factory, owner, case, reviewer):
+async def test_comment_notifies_only_the_other_participant(client, factory, owner, case, reviewer):
     await post_case_comment(client, reviewer, case)
 
     notifications = await factory.list_rows(Notification, Notification.kind == "case_commented")

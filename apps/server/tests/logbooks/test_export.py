@@ -66,10 +66,15 @@ async def test_csv_export_writes_a_formula_as_text(client, owner, procedure):
     assert row["Procedure"] == f"'{procedure}"
 
 
-async def test_export_holds_only_own_cases_that_match_the_filter(client, owner, reviewer):
+async def test_export_excludes_cases_that_the_user_only_reviewed(client, factory, owner, reviewer):
+    await insert_review(factory, await create_case(client, owner), reviewer)
+
+    assert await export_csv_rows(client, reviewer) == []
+
+
+async def test_export_applies_the_filter(client, owner):
     await create_case(client, owner, procedure="Laparotomy", role="assistant")
     await create_case(client, owner, role="primary")
-    await create_case(client, reviewer, role="assistant")
 
     rows = await export_csv_rows(client, owner, role="assistant")
 

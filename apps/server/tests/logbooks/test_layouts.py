@@ -89,7 +89,7 @@ def test_acgme_dates_default_to_month_first():
 
 
 @pytest.mark.parametrize("header", ["CaseID", "Patient Years", "Patient Days", "Patient Sex", "MRN"])
-def test_patient_column_stays_out_even_when_the_user_maps_it(header):
+def test_patient_column_is_excluded_even_when_the_user_maps_it(header):
     content = create_csv(f"Date,Procedure,Role,{header}", "2026-01-08,Laparotomy,Primary,4471902")
 
     preview = preview_logbook(content, column_fields=["date", "procedure", "role", "notes"])

@@ -80,11 +80,19 @@ async def test_report_counts_sign_offs_by_reviewer(client, factory, owner, revie
     for status in ["signed_off", "signed_off", "returned"]:
         await insert_review(factory, await create_case(client, owner), reviewer, status)
 
-    report = (await get_logbook(client, owner, "report")).json()
+    [sign_offs] = (await get_logbook(client, owner, "report")).json()["signOffs"]
 
-    [sign_offs] = report["signOffs"]
     assert (sign_offs["reviewer"]["displayName"], sign_offs["caseCount"]) == ("Kenji Sato", 2)
-    assert report["totals"]["signedOffCount"] == 2
+
+
+@pytest.mark.parametrize("resource", ["overview", "report"])
+async def test_returned_case_does_not_count_as_signed_off(client, factory, owner, reviewer, resource):
+    for status in ["signed_off", "returned"]:
+        await insert_review(factory, await create_case(client, owner), reviewer, status)
+
+    response = await get_logbook(client, owner, resource)
+
+    assert response.json()["totals"]["signedOffCount"] == 1
 
 
 async def test_report_hides_the_name_of_a_blocked_reviewer(client, factory, owner, reviewer):

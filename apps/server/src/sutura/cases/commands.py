@@ -12,7 +12,7 @@ MAX_CODE_LENGTH = len("K35.8")
 
 
 def read_diagnosis_descriptions() -> dict[str, str]:
-    # The import parses the whole classification into 171 MiB, so only this command pays for it.
+    # The import parses the whole classification into 171 MiB, so only this command loads the package.
     import simple_icd_10_cm as icd  # type: ignore[import-untyped]
 
     return {
