@@ -18,6 +18,8 @@ from sutura.users.schemas import UserSummary
 from sutura.users.summaries import LOAD_USER_SUMMARY
 
 IS_PENDING = CaseReview.status == CaseReviewStatus.REQUESTED
+# The condition of the partial index that orders decided reviews.
+IS_DECIDED = CaseReview.decided_at.is_not(None)
 
 
 def select_assigned_cases(reviewer_id: UUID) -> Select[CaseReview, CaseLog]:
@@ -50,7 +52,7 @@ async def list_assigned_cases(
         select_assigned_cases(reviewer_id)
         .add_columns(User)
         .join(User, User.id == CaseLog.owner_id)
-        .where(~IS_PENDING if is_decided else IS_PENDING)
+        .where(IS_DECIDED if is_decided else IS_PENDING)
         .options(LOAD_USER_SUMMARY, load_only(CaseLog.date, CaseLog.procedure, CaseLog.role, raiseload=True)),
         page_request,
         sort_columns=(CaseReview.requested_at, CaseReview.case_id),

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, true
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sutura.database import Base, CreationTime, UuidPrimaryKey
@@ -22,6 +22,9 @@ class CaseReview(Base):
         CheckConstraint("(status = 'requested') = (decided_at IS NULL)", name="decision_time"),
         CheckConstraint("has_access OR status = 'signed_off'", name="access_status"),
         Index(None, "reviewer_id", "status", "requested_at", "case_id"),
+        Index(
+            None, "reviewer_id", "requested_at", "case_id", postgresql_where=text("decided_at IS NOT NULL")
+        ),
     )
 
     case_id: Mapped[UUID] = mapped_column(ForeignKey("case_logs.id", ondelete="CASCADE"), primary_key=True)

@@ -2,9 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import QueryableAttribute
 
 from sutura.cases.models import CaseLog, CaseRole
 from sutura.cases.schemas import CaseSuggestionsResponse, CaseSummaryResponse
@@ -13,6 +12,38 @@ from sutura.users.models import User
 
 MAX_PROCEDURE_COUNT = 200
 MAX_NAME_COUNT = 30
+
+IS_OWN_CASE = CaseLog.owner_id == bindparam("owner_id")
+SUGGESTED_COLUMNS = (CaseLog.procedure, CaseLog.supervisor, CaseLog.hospital)
+# Counts the values of all three columns in one pass. Each row has one value, and null in the other two.
+VALUE_COUNTS = (
+    select(*SUGGESTED_COLUMNS, func.count().label("case_count"), func.max(CaseLog.date).label("last_date"))
+    .where(IS_OWN_CASE)
+    .group_by(func.grouping_sets(*SUGGESTED_COLUMNS))
+    .cte()
+)
+
+
+def select_frequent_values(column: ColumnElement[str], limit: int) -> ColumnElement[list[str]]:
+    return func.array(
+        select(column)
+        .where(column != "")
+        .order_by(VALUE_COUNTS.c.case_count.desc(), VALUE_COUNTS.c.last_date.desc())
+        .limit(limit)
+        .scalar_subquery()
+    )
+
+
+SELECT_SUGGESTIONS = select(
+    select_frequent_values(VALUE_COUNTS.c.procedure, MAX_PROCEDURE_COUNT).label("procedures"),
+    select_frequent_values(VALUE_COUNTS.c.supervisor, MAX_NAME_COUNT).label("supervisors"),
+    select_frequent_values(VALUE_COUNTS.c.hospital, MAX_NAME_COUNT).label("hospitals"),
+    select(CaseLog.role)
+    .where(IS_OWN_CASE)
+    .order_by(CaseLog.created_at.desc(), CaseLog.date.desc())
+    .limit(1)
+    .label("last_role"),
+)
 
 
 async def get_case_summary(db_session: AsyncSession, owner: User, dashboard_url: str) -> CaseSummaryResponse:
@@ -27,28 +58,6 @@ async def get_case_summary(db_session: AsyncSession, owner: User, dashboard_url:
     return CaseSummaryResponse(**result.mappings().one(), dashboard_url=dashboard_url)
 
 
-async def list_frequent_values(
-    db_session: AsyncSession, owner_id: UUID, column: QueryableAttribute[str], limit: int
-) -> list[str]:
-    values = await db_session.scalars(
-        select(column)
-        .where(CaseLog.owner_id == owner_id, column != "")
-        .group_by(column)
-        .order_by(func.count().desc(), func.max(CaseLog.date).desc())
-        .limit(limit)
-    )
-    return list(values)
-
-
 async def get_case_suggestions(db_session: AsyncSession, owner_id: UUID) -> CaseSuggestionsResponse:
-    return CaseSuggestionsResponse(
-        procedures=await list_frequent_values(db_session, owner_id, CaseLog.procedure, MAX_PROCEDURE_COUNT),
-        supervisors=await list_frequent_values(db_session, owner_id, CaseLog.supervisor, MAX_NAME_COUNT),
-        hospitals=await list_frequent_values(db_session, owner_id, CaseLog.hospital, MAX_NAME_COUNT),
-        last_role=await db_session.scalar(
-            select(CaseLog.role)
-            .where(CaseLog.owner_id == owner_id)
-            .order_by(CaseLog.created_at.desc(), CaseLog.date.desc())
-            .limit(1)
-        ),
-    )
+    result = await db_session.execute(SELECT_SUGGESTIONS, {"owner_id": owner_id})
+    return CaseSuggestionsResponse.model_validate(result.one())

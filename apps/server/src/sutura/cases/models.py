@@ -36,8 +36,24 @@ class CaseLog(Base):
     __table_args__ = (
         UniqueConstraint("owner_id", "client_id"),
         UniqueConstraint("owner_id", "import_key"),
-        Index(None, "owner_id", "date", "created_at", "id"),
-        Index(None, "owner_id", "lowercase_procedure"),
+        # The included columns let statistics, suggestions and search counts skip the table, where one owner's
+        # cases are spread over many pages. One index with all of them could exceed 2,704 bytes per entry.
+        Index(
+            None,
+            "owner_id",
+            "date",
+            "created_at",
+            "id",
+            postgresql_include=[
+                "procedure",
+                "role",
+                "outcome",
+                "supervision_level",
+                "supervisor",
+                "hospital",
+            ],
+        ),
+        Index(None, "owner_id", "lowercase_procedure", postgresql_include=["diagnosis_code"]),
         Index(None, "import_id", postgresql_where=text("import_id IS NOT NULL")),
     )
 

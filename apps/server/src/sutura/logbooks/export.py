@@ -3,6 +3,7 @@ import codecs
 import csv
 import io
 from collections.abc import Iterable
+from functools import cache
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -53,6 +54,7 @@ SELECT_EXPORTED_COLUMNS = (
 )
 
 
+@cache
 def format_enum_value(value: str | None) -> str:
     return (value or "").replace("_", " ").capitalize()
 
