@@ -1,11 +1,16 @@
 from io import BytesIO
 
+import pillow_heif
 from PIL import Image
 
 
 def encode_image(image, image_format="JPEG", **save_options):
     output = BytesIO()
-    image.save(output, image_format, **save_options)
+    if image_format == "HEIF":
+        # Registering Pillow's plugin here would hide a server that fails to register it.
+        pillow_heif.from_pillow(image).save(output, **save_options)
+    else:
+        image.save(output, image_format, **save_options)
     return output.getvalue()
 
 

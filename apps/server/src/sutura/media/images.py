@@ -3,22 +3,24 @@
 from contextlib import nullcontext, suppress
 from dataclasses import dataclass
 from io import BytesIO
+from math import ceil
 from threading import Lock
 
-from PIL import Image, ImageCms, ImageOps
-from pillow_heif import register_heif_opener
+from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 
 from sutura.errors import ContentTooLargeError, ErrorCode, InvalidInputError
 
 MAX_PIXEL_COUNT = 52_000_000
 MAX_SIDE_PX = 2048
-THUMBNAIL_SIDE_PX = 720
+JPEG_QUALITY = 88
 MAX_THUMBNAIL_SIZE_BYTES = 60_000
-THUMBNAIL_QUALITIES = (70, 45, 20)
-DECODER_NAMES = ["JPEG", "PNG", "WEBP", "GIF", "HEIF", "AVIF"]
+# Each is a longest side in px and a quality. The first within MAX_THUMBNAIL_SIZE_BYTES is used.
+THUMBNAIL_SETTINGS = ((720, 70), (720, 45), (720, 20), (360, 20))
+# Encodes in half the time of the default of 4, for about 4% more bytes.
+WEBP_METHOD = 2
+CONTINUOUS_TONE_MODES = {"L", "RGB", "CMYK"}
 
-register_heif_opener()
-# Pillow's own limit only warns at first; open_image enforces MAX_PIXEL_COUNT instead.
+# Pillow's own limit only warns at first; validate_resolution enforces MAX_PIXEL_COUNT instead.
 Image.MAX_IMAGE_PIXELS = None
 
 # One image at MAX_PIXEL_COUNT takes over half of an API container's 1 GB while it is decoded.
@@ -34,13 +36,22 @@ class ProcessedImage:
 
 
 def open_image(content: bytes) -> Image.Image:
-    image = Image.open(BytesIO(content), formats=DECODER_NAMES)
+    try:
+        return Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP", "GIF"])
+    except UnidentifiedImageError:
+        # libheif takes 5 MiB, and the phone app converts photos to JPEG, so most processes never need it.
+        from pillow_heif import register_heif_opener
+
+        register_heif_opener()
+        return Image.open(BytesIO(content), formats=["HEIF", "AVIF"])
+
+
+def validate_resolution(image: Image.Image) -> None:
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise ContentTooLargeError(
             ErrorCode.IMAGE_RESOLUTION_TOO_HIGH,
             f"an image must have at most {MAX_PIXEL_COUNT} pixels, got {image.width} x {image.height}",
         )
-    return image
 
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:
@@ -58,14 +69,24 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
     return image.convert(output_mode)
 
 
+def shrink_image(image: Image.Image, max_side_px: int) -> None:
+    scale = max(1, max(image.size) / max_side_px)
+    # A JPEG decoder can scale down by powers of two. thumbnail() uses that only for far larger images.
+    image.draft(None, (ceil(image.width / scale), ceil(image.height / scale)))
+    image.thumbnail((max_side_px, max_side_px))
+
+
 def decode_image(content: bytes) -> Image.Image:
     """Return an upright sRGB image whose sides are at most MAX_SIDE_PX."""
     image = open_image(content)
+    validate_resolution(image)
     with large_image_lock if max(image.size) > MAX_SIDE_PX else nullcontext():
-        image.draft(None, (MAX_SIDE_PX, MAX_SIDE_PX))
+        # Shrinking first leaves fewer pixels to convert, but does not work on a palette or a color key.
+        if image.mode in CONTINUOUS_TONE_MODES and "transparency" not in image.info:
+            shrink_image(image, MAX_SIDE_PX)
         ImageOps.exif_transpose(image, in_place=True)
         image = convert_to_srgb(image)
-        image.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX))
+        shrink_image(image, MAX_SIDE_PX)
     return image
 
 
@@ -76,17 +97,17 @@ def flatten_image(image: Image.Image) -> Image.Image:
     return flat_image
 
 
-def encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:
+def encode_image(image: Image.Image, image_format: str, **options: int) -> bytes:
     output = BytesIO()
-    image.save(output, image_format, quality=quality)
+    image.save(output, image_format, **options)
     return output.getvalue()
 
 
 def create_thumbnail(image: Image.Image) -> bytes:
     small_image = image.copy()
-    small_image.thumbnail((THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX))
-    for quality in THUMBNAIL_QUALITIES:
-        thumbnail = encode_image(small_image, "WEBP", quality)
+    for max_side_px, quality in THUMBNAIL_SETTINGS:
+        shrink_image(small_image, max_side_px)
+        thumbnail = encode_image(small_image, "WEBP", quality=quality, method=WEBP_METHOD)
         if len(thumbnail) <= MAX_THUMBNAIL_SIZE_BYTES:
             break
     return thumbnail
@@ -101,7 +122,7 @@ def process_image(content: bytes) -> ProcessedImage:
         ) from error
     image = flatten_image(image)
     return ProcessedImage(
-        jpeg=encode_image(image, "JPEG", quality=88),
+        jpeg=encode_image(image, "JPEG", quality=JPEG_QUALITY),
         thumbnail=create_thumbnail(image),
         width=image.width,
         height=image.height,
