@@ -4,9 +4,11 @@ from zipfile import ZipFile
 
 import pytest
 
+from sutura.account.export_archive import BATCH_SIZE
 from sutura.users.models import User
 from tests.helpers.account_data import MARKER
 from tests.helpers.http import build_auth_headers
+from tests.helpers.logbooks import create_csv, post_logbook
 
 
 async def download_archive(client, user):
@@ -50,3 +52,23 @@ async def test_revoked_provider_still_gets_their_cases(client, factory, filled_u
     await factory.update_row(User, filled_user.id, verification="rejected")
 
     assert len(read_records(await download_archive(client, filled_user), "case_logs")) == 1
+
+
+@pytest.mark.parametrize("case_count", [0, BATCH_SIZE + 1])
+async def test_archive_holds_every_record(client, factory, case_count):
+    owner = await factory.create_verified_provider()
+    rows = ["2026-01-08,Laparotomy,Primary"] * case_count
+    await post_logbook(client, owner, create_csv("Date,Procedure,Role", *rows))
+
+    archive = await download_archive(client, owner)
+
+    assert len(read_records(archive, "case_logs")) == case_count
+
+
+async def test_archive_omits_files_of_other_users(client, factory):
+    author = await factory.create_user()
+    await factory.create_post(author, mediaKeys=[await factory.upload_media(author)])
+
+    archive = await download_archive(client, await factory.create_user())
+
+    assert [name for name in archive.namelist() if name.startswith("files/")] == []

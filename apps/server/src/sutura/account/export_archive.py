@@ -1,15 +1,21 @@
-"""Streams the zip of "Download my data", so that neither memory nor disk holds more than one file of it."""
+"""Streams the zip of "Download my data". Memory holds only the compressed records and one file."""
 
 import asyncio
 from collections.abc import AsyncIterator, Sequence
 from pathlib import PurePath
-from zipfile import ZIP_DEFLATED, ZipFile
+from typing import IO
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from pydantic_core import to_json
-from sqlalchemy import select
+from sqlalchemy import RowMapping, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sutura.account.export_records import Record, decrypt_record, fetch_export_records
+from sutura.account.export_records import (
+    RecordStatement,
+    build_export_conditions,
+    decrypt_record,
+    select_records,
+)
 from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
 from sutura.context import AppContext, commit_transaction
@@ -18,6 +24,8 @@ from sutura.encryption import Cipher
 from sutura.media.files import read_media_content
 from sutura.media.models import MediaFile, MediaVariant
 from sutura.users.models import User
+
+BATCH_SIZE = 500
 
 
 class ChunkBuffer:
@@ -39,36 +47,52 @@ class ChunkBuffer:
         return b"".join(chunks)
 
 
-def write_records(archive: ZipFile, cipher: Cipher, records_by_model: dict[type[Base], list[Record]]) -> None:
-    for model, records in records_by_model.items():
-        content = to_json([decrypt_record(cipher, model, record) for record in records], indent=2)
-        archive.writestr(f"records/{model.__tablename__}.json", content, ZIP_DEFLATED)
+def encode_records(cipher: Cipher, model: type[Base], rows: Sequence[RowMapping]) -> bytes:
+    return b",\n".join(to_json(decrypt_record(cipher, model, dict(row)), indent=2) for row in rows)
 
 
-async def stream_archive(
-    context: AppContext, records_by_model: dict[type[Base], list[Record]], media_files: Sequence[MediaFile]
-) -> AsyncIterator[bytes]:
+async def write_records(
+    db_session: AsyncSession, cipher: Cipher, model: type[Base], statement: RecordStatement, file: IO[bytes]
+) -> None:
+    """Write a JSON array, one batch of records at a time."""
+    result = await db_session.stream(statement)
+    separator = b""
+    file.write(b"[")
+    async for rows in result.mappings().partitions(BATCH_SIZE):
+        content = await asyncio.to_thread(encode_records, cipher, model, rows)
+        await asyncio.to_thread(file.write, separator + content)
+        separator = b",\n"
+    file.write(b"]")
+
+
+async def stream_archive(context: AppContext, db_session: AsyncSession, user: User) -> AsyncIterator[bytes]:
+    """The first chunk holds the records and the first file. The later chunks do not use db_session."""
     buffer = ChunkBuffer()
-    with ZipFile(buffer, "w") as archive:
-        await asyncio.to_thread(write_records, archive, context.cipher, records_by_model)
+    with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
+        for model, condition in build_export_conditions(user).items():
+            with archive.open(f"records/{model.__tablename__}.json", "w") as file:
+                await write_records(db_session, context.cipher, model, select_records(model, condition), file)
+        media_files = await db_session.scalars(
+            select(MediaFile).where(MediaFile.uploader_id == user.id, MediaFile.purge_at.is_(None))
+        )
+        await commit_transaction(db_session)
         for media_file in media_files:
-            yield buffer.take_bytes()
             content = await read_media_content(context, media_file.key, MediaVariant.ORIGINAL)
             path = f"files/{media_file.key}{PurePath(media_file.file_name).suffix}"
-            await asyncio.to_thread(archive.writestr, path, content)
+            await asyncio.to_thread(archive.writestr, path, content, ZIP_STORED)
+            yield buffer.take_bytes()
     yield buffer.take_bytes()
 
 
+async def prepend_chunk(first_chunk: bytes, chunks: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
+    yield first_chunk
+    async for chunk in chunks:
+        yield chunk
+
+
 async def export_account(context: AppContext, db_session: AsyncSession, user: User) -> AsyncIterator[bytes]:
-    """Read the database now, and return the archive's chunks, which need no connection."""
-    records_by_model = await fetch_export_records(db_session, user)
-    result = await db_session.scalars(
-        select(MediaFile).where(MediaFile.uploader_id == user.id, MediaFile.purge_at.is_(None))
-    )
-    media_files = result.all()
-    await commit_transaction(db_session)
-    if media_files:
-        # Once the response has started, an outage of the file store can only truncate it.
-        await read_media_content(context, media_files[0].key, MediaVariant.ORIGINAL)
+    chunks = stream_archive(context, db_session, user)
+    # Once the response has started, an outage of the database or the file store can only truncate it.
+    first_chunk = await anext(chunks)
     record_audit_event(db_session, AuditAction.DATA_EXPORTED, actor_id=user.id)
-    return stream_archive(context, records_by_model, media_files)
+    return prepend_chunk(first_chunk, chunks)

@@ -2,8 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, Select, select
 
 from sutura.auth.models import Account, AuthSession
 from sutura.calendar_events.models import CalendarEvent
@@ -28,6 +27,7 @@ from sutura.verification.models import VerificationRequest
 OMITTED_COLUMNS: dict[type[Base], str] = {Account: "password_hash", Report: "author_id"}
 
 Record = dict[str, Any]
+RecordStatement = Select[*tuple[Any, ...]]
 
 
 def build_export_conditions(user: User) -> dict[type[Base], ColumnElement[bool]]:
@@ -62,21 +62,17 @@ def build_export_conditions(user: User) -> dict[type[Base], ColumnElement[bool]]
     }
 
 
+def select_records(model: type[Base], condition: ColumnElement[bool]) -> RecordStatement:
+    columns = [
+        column
+        for column in model.__table__.columns
+        if column.computed is None and column.key != OMITTED_COLUMNS.get(model)
+    ]
+    return select(*columns).where(condition)
+
+
 def decrypt_record(cipher: Cipher, model: type[Base], record: Record) -> Record:
     if encrypted_column := ENCRYPTED_COLUMNS.get(model):
         ciphertext = record.pop(encrypted_column.name)
         record[encrypted_column.plaintext_name] = ciphertext and cipher.decrypt_text(ciphertext, record["id"])
     return record
-
-
-async def fetch_export_records(db_session: AsyncSession, user: User) -> dict[type[Base], list[Record]]:
-    records_by_model = {}
-    for model, condition in build_export_conditions(user).items():
-        columns = [
-            column
-            for column in model.__table__.columns
-            if column.computed is None and column.key != OMITTED_COLUMNS.get(model)
-        ]
-        result = await db_session.execute(select(*columns).where(condition))
-        records_by_model[model] = [dict(row) for row in result.mappings()]
-    return records_by_model
