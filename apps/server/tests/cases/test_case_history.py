@@ -34,6 +34,15 @@ async def test_most_frequent_procedure_is_suggested_first(client, owner):
     assert (await get_suggestions(client, owner))["procedures"] == ["Laparotomy", "Fasciotomy"]
 
 
+async def test_each_field_suggests_its_own_non_empty_values(client, owner):
+    await create_case(client, owner, supervisor="Kenji Sato")
+    await create_case(client, owner, hospital="Zomba")
+
+    suggestions = await get_suggestions(client, owner)
+
+    assert (suggestions["supervisors"], suggestions["hospitals"]) == (["Kenji Sato"], ["Zomba"])
+
+
 async def test_last_role_comes_from_case_logged_last(client, owner):
     await create_case(client, owner, date="2026-02-01", role="primary")
     await create_case(client, owner, date="2026-01-01", role="observer")
@@ -47,3 +56,12 @@ async def test_suggestions_exclude_cases_of_other_providers(client, factory, own
     suggestions = await get_suggestions(client, await factory.create_verified_provider())
 
     assert suggestions == {"procedures": [], "supervisors": [], "hospitals": [], "lastRole": None}
+
+
+async def test_summary_excludes_cases_of_other_providers(client, factory, owner):
+    await create_case(client, owner)
+    other_provider = await factory.create_verified_provider()
+
+    response = await client.get("/case-summary", headers=build_auth_headers(other_provider))
+
+    assert response.json()["caseCount"] == 0

@@ -1,4 +1,5 @@
 import asyncio
+import random
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -39,6 +40,17 @@ async def test_case_keeps_its_fields(client, owner):
     response = await get_case(client, owner, case)
 
     assert {name: response.json()[name] for name in fields} == fields
+
+
+async def test_longest_incompressible_texts_fit_the_indexes(client, owner):
+    four_byte_characters = [chr(code_point) for code_point in range(0x20000, 0x2A000)]
+    text = "".join(random.Random(0).sample(four_byte_characters, 540))
+
+    response = await post_case(
+        client, owner, procedure=text[:300], supervisor=text[300:420], hospital=text[420:]
+    )
+
+    assert response.status_code == 201
 
 
 @pytest.mark.parametrize(("code", "expected_code"), [(" k3580 ", "K35.80"), ("u99", "U99"), ("", None)])
@@ -170,3 +182,10 @@ async def test_each_use_of_a_case_is_audited(client, factory, owner, case):
         "case_updated",
         "case_deleted",
     ]
+
+
+@pytest.mark.parametrize(("file_count", "expected_status_code"), [(8, 201), (9, 422)])
+async def test_case_has_at_most_8_files(client, factory, owner, file_count, expected_status_code):
+    keys = [await factory.upload_media(owner) for _ in range(file_count)]
+
+    assert (await post_case(client, owner, mediaKeys=keys)).status_code == expected_status_code

@@ -5,6 +5,8 @@ import pytest
 from sutura.account.router import EXPORT_LIMIT
 from sutura.auth.dependencies import WRITE_LIMIT
 from sutura.auth.throttling import IP_ADDRESS_LIMIT, LOGIN_LIMIT
+from sutura.logbooks.imports.router import UPLOAD_LIMIT as LOGBOOK_UPLOAD_LIMIT
+from sutura.logbooks.router import EXPORT_LIMIT as LOGBOOK_EXPORT_LIMIT
 from sutura.media.router import UPLOAD_LIMIT
 from sutura.moderation.router import REPORT_LIMIT
 from sutura.support.router import MESSAGE_LIMIT
@@ -36,10 +38,13 @@ async def test_write_limit_is_keyed_by_user(client, context, factory, user):
     assert [response.status_code for response in responses] == [429, 200]
 
 
-async def test_upload_past_its_limit_returns_429(client, context, user):
-    await exhaust_limit(context, UPLOAD_LIMIT, user.id)
+@pytest.mark.parametrize(
+    ("limit", "path"), [(UPLOAD_LIMIT, "/media"), (LOGBOOK_UPLOAD_LIMIT, "/logbook/imports")]
+)
+async def test_upload_past_its_limit_returns_429(client, context, user, limit, path):
+    await exhaust_limit(context, limit, user.id)
 
-    response = await client.post("/media", files={"file": create_jpeg()}, headers=build_auth_headers(user))
+    response = await client.post(path, files={"file": create_jpeg()}, headers=build_auth_headers(user))
 
     assert get_error(response) == RATE_LIMITED
 
@@ -48,6 +53,7 @@ async def test_upload_past_its_limit_returns_429(client, context, user):
     ("limit", "route", "body"),
     [
         (EXPORT_LIMIT, "GET /me/export", None),
+        (LOGBOOK_EXPORT_LIMIT, "GET /logbook/export?format=csv", None),
         (REPORT_LIMIT, "POST /reports", {"targetType": "post", "targetId": RECORD_ID, "reason": "spam"}),
         (
             MESSAGE_LIMIT,

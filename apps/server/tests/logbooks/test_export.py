@@ -94,3 +94,12 @@ async def test_export_is_audited(client, factory, owner):
 
     [event] = await factory.list_rows(AuditEvent)
     assert (event.action, event.actor_id) == ("cases_exported", owner.id)
+
+
+async def test_export_hides_the_name_of_a_blocked_reviewer(client, factory, owner, reviewer):
+    await insert_review(factory, await create_case(client, owner), reviewer)
+    await factory.create_block(reviewer, owner)
+
+    [row] = await export_csv_rows(client, owner)
+
+    assert row["Signed off by"] == "Former member"

@@ -163,3 +163,9 @@ async def test_import_life_cycle_is_audited(client, factory, owner, import_id):
 
     events = await factory.list_rows(AuditEvent, AuditEvent.target_id == import_id)
     assert {event.action for event in events} == {"cases_imported", "case_import_undone"}
+
+
+async def test_cases_of_another_provider_are_not_duplicates(client, reviewer, import_id):
+    response = await post_logbook(client, reviewer, LOGBOOK)
+
+    assert response.json()["newCount"] == 3

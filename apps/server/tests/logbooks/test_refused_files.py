@@ -84,3 +84,13 @@ def test_wrong_stored_dimension_drops_no_row():
     content = create_modified_workbook(b"<sheetViews>", b'<dimension ref="A1:A1"/><sheetViews>')
 
     assert preview_logbook(content).counts.new_count == 1
+
+
+def test_workbook_with_too_many_parts_is_refused():
+    workbook = io.BytesIO(create_workbook_with_rows(b""))
+    with ZipFile(workbook, "a") as archive:
+        for index in range(500):
+            archive.writestr(f"part{index}.xml", b"")
+
+    with pytest.raises(SizeLimitError):
+        read_workbook(workbook.getvalue())

@@ -84,3 +84,17 @@ async def test_purge_keeps_an_attached_file(client, context, factory, uploader, 
         await purge_media_files(context)
 
     assert len(await factory.list_rows(MediaFile)) == 1
+
+
+async def test_expired_upload_cannot_be_attached(client, uploader, key):
+    with advance_clock(hours=25):
+        response = await attach_to_post(client, uploader, key)
+
+    assert get_error(response) == (422, "media_not_attachable")
+
+
+async def test_file_of_a_deleted_post_cannot_be_attached_again(client, factory, uploader, key):
+    post = await factory.create_post(uploader, mediaKeys=[key])
+    await client.delete(f"/posts/{post['id']}", headers=build_auth_headers(uploader))
+
+    assert get_error(await attach_to_post(client, uploader, key)) == (422, "media_not_attachable")

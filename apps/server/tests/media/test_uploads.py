@@ -95,3 +95,9 @@ async def test_truncated_jpeg_returns_422(client, user):
     response = await upload_file(client, user, create_jpeg(size=(800, 800))[:2000])
 
     assert get_error(response) == (422, "unreadable_image")
+
+
+async def test_photo_name_is_discarded(client, user):
+    response = await upload_file(client, user, create_jpeg(), "Chikondi Banda.jpg")
+
+    assert response.json()["fileName"] == "Photo.jpg"
