@@ -12,7 +12,7 @@ from sutura.auth.passwords import replace_password
 from sutura.auth.schemas import CredentialsRequest
 from sutura.auth.service import verify_credentials
 from sutura.auth.throttling import LOGIN_LIMIT, limit_ip_address_rate
-from sutura.context import Context, DatabaseSession
+from sutura.context import Context, DatabaseSession, TransactionSession
 from sutura.downloads import build_download_headers
 from sutura.pagination import Page, PageQuery
 from sutura.rate_limits import RateLimit
@@ -75,7 +75,7 @@ async def list_inaccessible_content(
     responses={status.HTTP_200_OK: {"content": {"application/zip": {}}}},
 )
 async def export_account_data(
-    current_user: CurrentUser, context: Context, db_session: DatabaseSession
+    current_user: CurrentUser, context: Context, db_session: TransactionSession
 ) -> StreamingResponse:
     await context.rate_limiter.enforce_limit(EXPORT_LIMIT, current_user.id)
     return StreamingResponse(

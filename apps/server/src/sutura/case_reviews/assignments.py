@@ -15,7 +15,7 @@ from sutura.cases.visibility import build_reviewer_access
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
 from sutura.users.schemas import UserSummary
-from sutura.users.summaries import LOAD_USER_SUMMARY
+from sutura.users.summaries import USER_SUMMARY
 
 IS_PENDING = CaseReview.status == CaseReviewStatus.REQUESTED
 # The condition of the partial index that orders decided reviews.
@@ -30,10 +30,12 @@ def select_assigned_cases(reviewer_id: UUID) -> Select[CaseReview, CaseLog]:
     )
 
 
-def build_assigned_case_response(review: CaseReview, case_log: CaseLog, owner: User) -> AssignedCaseResponse:
+def build_assigned_case_response(
+    review: CaseReview, case_log: CaseLog, owner: UserSummary
+) -> AssignedCaseResponse:
     return AssignedCaseResponse(
         id=case_log.id,
-        owner=UserSummary.model_validate(owner),
+        owner=owner,
         date=case_log.date,
         procedure=case_log.procedure,
         role=case_log.role,
@@ -50,10 +52,10 @@ async def list_assigned_cases(
     return await fetch_page(
         db_session,
         select_assigned_cases(reviewer_id)
-        .add_columns(User)
+        .add_columns(USER_SUMMARY)
         .join(User, User.id == CaseLog.owner_id)
         .where(IS_DECIDED if is_decided else IS_PENDING)
-        .options(LOAD_USER_SUMMARY, load_only(CaseLog.date, CaseLog.procedure, CaseLog.role, raiseload=True)),
+        .options(load_only(CaseLog.date, CaseLog.procedure, CaseLog.role, raiseload=True)),
         page_request,
         sort_columns=(CaseReview.requested_at, CaseReview.case_id),
         build_item=build_assigned_case_response,

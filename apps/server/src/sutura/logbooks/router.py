@@ -6,7 +6,7 @@ from sutura.audit.models import AuditAction
 from sutura.audit.service import record_audit_event
 from sutura.auth.dependencies import VerifiedProvider
 from sutura.cases.filters import OwnCaseConditions
-from sutura.context import Context, DatabaseSession, TransactionSession
+from sutura.context import Context, TransactionSession
 from sutura.downloads import build_download_headers
 from sutura.logbooks import export, statistics
 from sutura.logbooks.imports import router as imports
@@ -21,14 +21,14 @@ router.include_router(imports.router)
 
 @router.get("/overview")
 async def get_logbook_overview(
-    conditions: OwnCaseConditions, db_session: DatabaseSession
+    conditions: OwnCaseConditions, db_session: TransactionSession
 ) -> LogbookOverviewResponse:
     return await statistics.get_overview(db_session, conditions)
 
 
 @router.get("/report")
 async def get_logbook_report(
-    conditions: OwnCaseConditions, current_user: VerifiedProvider, db_session: DatabaseSession
+    conditions: OwnCaseConditions, current_user: VerifiedProvider, db_session: TransactionSession
 ) -> LogbookReportResponse:
     record_audit_event(db_session, AuditAction.CASES_LISTED, actor_id=current_user.id)
     return await statistics.get_report(db_session, conditions, current_user.id)

@@ -2,7 +2,7 @@ from collections.abc import Callable, Sequence
 from typing import Any
 
 from sqlalchemy import Row, Select
-from sqlalchemy.orm import Bundle, load_only
+from sqlalchemy.orm import Bundle
 
 from sutura.media.urls import build_media_url
 from sutura.users.models import User
@@ -37,12 +37,3 @@ class UserSummaryBundle(Bundle[UserSummary | None]):
 USER_SUMMARY = UserSummaryBundle(
     "user_summary", User.id, User.display_name, User.headline, User.photo_key, IS_VERIFIED_USER, User.timezone
 )
-
-# A loader option that reads only the columns of a UserSummary.
-LOAD_USER_SUMMARY = load_only(
-    User.display_name, User.headline, User.photo_key, User.verification, User.timezone, raiseload=True
-)
-
-
-def build_user_summary(user: User | None) -> UserSummary | None:
-    return UserSummary.model_validate(user) if user else None
