@@ -15,7 +15,7 @@ export interface TimeSpan {
   startAt: Instant;
 }
 
-type SessionTiming = TimeSpan & { status: Schemas["SessionStatus"] };
+type TimeSpanWithStatus = TimeSpan & { status: Schemas["SessionStatus"] };
 
 type JoinState = "early" | "open" | "closed";
 
@@ -42,7 +42,7 @@ function getJoinOpenTime({ startAt }: TimeSpan): Date {
 
 /** A cached session ends on time, without a refetch. */
 export function getCurrentStatus(
-  session: SessionTiming,
+  session: TimeSpanWithStatus,
   now: Date
 ): Schemas["SessionStatus"] {
   return session.status !== "cancelled" && now >= getEndTime(session)
@@ -50,7 +50,10 @@ export function getCurrentStatus(
     : session.status;
 }
 
-export function getJoinState(session: SessionTiming, now: Date): JoinState {
+export function getJoinState(
+  session: TimeSpanWithStatus,
+  now: Date
+): JoinState {
   if (["ended", "cancelled"].includes(getCurrentStatus(session, now))) {
     return "closed";
   }
@@ -58,7 +61,7 @@ export function getJoinState(session: SessionTiming, now: Date): JoinState {
 }
 
 export function getSessionTag(
-  session: SessionTiming & Pick<Schemas["SessionSummary"], "ownResponse">,
+  session: TimeSpanWithStatus & Pick<Schemas["SessionSummary"], "ownResponse">,
   now: Date
 ) {
   const status = getCurrentStatus(session, now);

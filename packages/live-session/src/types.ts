@@ -29,7 +29,7 @@ export interface VideoViewProps {
 
 export type DeviceFailure = "denied" | "unavailable";
 
-export interface LocalDevice<DeviceTrack = unknown> {
+interface LocalDevice<DeviceTrack = unknown> {
   failure: DeviceFailure | null;
   isOn: boolean;
   /** After a failure, turning the device on asks for it again. */

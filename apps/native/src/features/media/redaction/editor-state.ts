@@ -16,7 +16,7 @@ const ADJUSTMENT_STEP = 0.03;
 const MAX_TAP_DISTANCE = 0.015;
 
 /** A change to the selected box, in steps. */
-export type Adjustment = Partial<Point & { growth: number }>;
+type Adjustment = Partial<Point & { growth: number }>;
 
 export interface EditorState {
   boxes: Box[];
