@@ -21,7 +21,7 @@ interface Packet {
 
 const ignoreError = () => undefined;
 
-/** The app's realtime client, outbox and thread, on a network whose packets move only when the test says so. */
+/** The app's realtime client, outbox and thread, on a network whose packets the test delivers or drops one by one. */
 export function startChatSimulation(historyLength: number) {
   const server = createFakeChatServer(PAGE_SIZE);
   const packets: Packet[] = [];
@@ -31,7 +31,7 @@ export function startChatSimulation(historyLength: number) {
   const sockets = mockWebSocket((socket) => {
     packets.push({ deliver: () => socket.onopen?.() });
     socket.send = (data) =>
-      packets.push({ deliver: () => answerFrame(socket, JSON.parse(data)) });
+      packets.push({ deliver: () => respondToFrame(socket, JSON.parse(data)) });
   });
 
   function publishEvent(type, message) {
@@ -43,14 +43,14 @@ export function startChatSimulation(historyLength: number) {
     }
   }
 
-  function answerFrame(socket, { type, clientId, text }) {
-    let answer = { type: "pong" };
+  function respondToFrame(socket, { type, clientId, text }) {
+    let response = { type: "pong" };
     if (type === "message.send") {
       const message = server.storeMessage({ clientId, text, senderId: "user" });
       publishEvent("message.new", message);
-      answer = { type: "message.status", status: "sent", clientId, message };
+      response = { type: "message.status", status: "sent", clientId, message };
     }
-    packets.push({ deliver: () => socket.receiveEvent(answer) });
+    packets.push({ deliver: () => socket.receiveEvent(response) });
   }
 
   function sendRequest(buildResponse) {

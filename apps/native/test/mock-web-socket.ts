@@ -1,4 +1,4 @@
-export class MockWebSocket {
+class MockWebSocket {
   isClosed = false;
   onclose = null;
   onmessage = null;
@@ -6,7 +6,7 @@ export class MockWebSocket {
   protocols: string[] = [];
   readonly sentEvents: unknown[] = [];
 
-  /** Plays the server: the handshake succeeds and the first ping is answered. */
+  /** Simulates a successful handshake and the response to the first ping. */
   accept() {
     this.onopen?.();
     this.receiveEvent({ type: "pong" });

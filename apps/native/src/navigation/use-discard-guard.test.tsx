@@ -1,6 +1,6 @@
 import { StackActions } from "@react-navigation/native";
 import { renderScreen } from "@test/render-screen";
-import { act } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useDiscardGuard } from "./use-discard-guard";
 
 function renderGuard({ hasChanges }) {
@@ -12,6 +12,16 @@ function renderGuard({ hasChanges }) {
   const { navigationRef } = renderScreen(GuardedScreen);
   return { navigationRef, leaveScreen: guard.leaveScreen };
 }
+
+describe("useDiscardGuard", () => {
+  it("asks before Back leaves a changed form", () => {
+    const { navigationRef } = renderGuard({ hasChanges: true });
+
+    act(() => navigationRef.goBack());
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
 
 describe("leaveScreen", () => {
   it("leaves a changed form without asking", async () => {

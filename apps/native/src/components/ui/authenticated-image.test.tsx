@@ -14,4 +14,10 @@ describe("AuthenticatedImage", () => {
 
     expect(screen.getByText("This photo didn’t load")).toBeOnTheScreen();
   });
+
+  it("does not use the unencrypted disk cache by default", () => {
+    renderScreen(() => <AuthenticatedImage url="/api/v1/media/photo" />);
+
+    expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe("memory");
+  });
 });

@@ -37,7 +37,7 @@ function renderLock(authenticateOwner) {
   });
 }
 
-async function leaveApp(durationMs: number) {
+async function backgroundApp(durationMs: number) {
   const [, changeAppState] = AppState.addEventListener.mock.lastCall;
   act(() => changeAppState("background"));
   const returnTime = Date.now() + durationMs;
@@ -110,7 +110,7 @@ describe("AppLock", () => {
     renderLock(jest.fn().mockResolvedValueOnce(true).mockResolvedValue(false));
     await screen.findByText("Case notes");
 
-    await leaveApp(durationMs);
+    await backgroundApp(durationMs);
 
     expect(screen.queryByText("Sutura is locked") !== null).toBe(isLocked);
   });

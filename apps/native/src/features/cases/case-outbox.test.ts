@@ -96,6 +96,27 @@ describe("the case outbox", () => {
     expect(requests).toEqual([]);
   });
 
+  it("does not send a refused case again", async () => {
+    const requests = mockApi({
+      "POST /cases": () => createErrorResponse(422, "case_date_in_future"),
+    });
+    queueCase();
+    await flushOutbox();
+
+    await flushOutbox();
+
+    expect(requests).toHaveLength(1);
+  });
+
+  it("sends an edit with the version that it is based on", async () => {
+    const requests = mockApi({});
+    enqueueCase({ ...queueCase(), baseVersion: 3 });
+
+    await flushOutbox();
+
+    expect(requests).toMatchObject([{ body: { version: 3 } }]);
+  });
+
   it("applies an edit that followed a lost response", async () => {
     const requests = mockApi({
       "POST /cases": (body) => buildSavedCase({ ...body, notes: "Before" }),

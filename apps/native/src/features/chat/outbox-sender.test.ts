@@ -23,7 +23,7 @@ async function writeMessage(text: string, fields = {}) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-async function answerLastMessage(errorCode?: string) {
+async function respondToLastMessage(errorCode?: string) {
   sockets.at(-1).receiveEvent({
     type: "message.status",
     clientId: listSentEvents().at(-1).clientId,
@@ -68,7 +68,17 @@ describe("the outbox sender", () => {
     await writeMessage("Second");
     expect(listSentTexts()).toEqual(["First"]);
 
-    await answerLastMessage();
+    await respondToLastMessage();
+
+    expect(listSentTexts()).toEqual(["First", "Second"]);
+  });
+
+  it("sends waiting messages oldest first", async () => {
+    await writeMessage("First");
+    await writeMessage("Second");
+    await writeMessage("Third");
+
+    await respondToLastMessage();
 
     expect(listSentTexts()).toEqual(["First", "Second"]);
   });
@@ -77,7 +87,7 @@ describe("the outbox sender", () => {
     await writeMessage("First");
 
     for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
-      await answerLastMessage("service_unavailable");
+      await respondToLastMessage("service_unavailable");
     }
 
     expect(listSentEvents()).toHaveLength(3);
@@ -120,8 +130,8 @@ describe("the outbox sender", () => {
     await writeMessage("First");
     await writeMessage("Second");
 
-    await answerLastMessage("patient_identifier_detected");
-    await answerLastMessage();
+    await respondToLastMessage("patient_identifier_detected");
+    await respondToLastMessage();
 
     expect(getItems()).toMatchObject([
       { text: "First", failure: { code: "patient_identifier_detected" } },
@@ -130,12 +140,21 @@ describe("the outbox sender", () => {
 
   it("keeps the clientId on Retry", async () => {
     await writeMessage("First");
-    await answerLastMessage("user_unavailable");
+    await respondToLastMessage("user_unavailable");
 
     retryOutboxItem(getItems()[0].clientId);
 
     const [firstEvent, secondEvent] = listSentEvents();
     expect(secondEvent.clientId).toBe(firstEvent.clientId);
+  });
+
+  it("uploads an attachment again on Retry once the server has purged it", async () => {
+    await writeMessage("", { attachment: ATTACHMENT });
+    await respondToLastMessage("media_not_attachable");
+
+    retryOutboxItem(getItems()[0].clientId);
+
+    expect(options.uploadAttachment).toHaveBeenCalledTimes(2);
   });
 
   it("uploads an attachment once across attempts", async () => {
@@ -154,7 +173,7 @@ describe("the outbox sender", () => {
     await writeMessage("", { attachment: ATTACHMENT });
     expect(options.deleteAttachment).not.toHaveBeenCalled();
 
-    await answerLastMessage();
+    await respondToLastMessage();
 
     expect(options.deleteAttachment).toHaveBeenCalledWith(ATTACHMENT);
   });

@@ -1,5 +1,4 @@
 import { act, renderHook } from "@testing-library/react-native";
-import { closeUserStores } from "@/lib/storage/user-stores";
 import { type ComposerParams, usePostDraft } from "./use-post-draft";
 
 const mockFiles = { deleteDirectory: jest.fn() };
@@ -20,8 +19,6 @@ function saveGroupDraftFromFeed() {
 }
 
 describe("usePostDraft", () => {
-  beforeEach(() => closeUserStores({ keepsUnsentItems: false }));
-
   it("keeps a group's draft out of the feed's Composer", () => {
     const groupComposer = renderDraft({ groupId: GROUP_TARGET.targetId });
 

@@ -1,17 +1,35 @@
 import { getPendingResultAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 import { confirmAction } from "@/components/ui/dialog";
+import { convertImage } from "./convert-image";
 import { pickImages } from "./pick-images";
 
 jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: async () => ({ assets: [{ uri: "new.jpg" }] }),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: "saved.jpg" }] }),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
 jest.mock("@/components/ui/dialog", () => ({ confirmAction: jest.fn() }));
 jest.mock("./convert-image", () => ({
-  convertImage: async (uri) => ({ uri }),
+  convertImage: jest.fn(async (uri) => ({ uri })),
 }));
+
+describe("pickImages", () => {
+  it.each([
+    [{ width: 4000, height: 3000 }, [[{ width: 2048 }]]],
+    [{ width: 1000, height: 2049 }, [[{ height: 2048 }]]],
+    [{ width: 2048, height: 1536 }, []],
+  ])("limits the longer side of %j to 2,048 px", async (imageSize, expectedCalls) => {
+    const resize = jest.fn();
+    await pickImages("gallery", {});
+    const [, , transformImage] = convertImage.mock.lastCall;
+
+    transformImage({ resize }, imageSize);
+
+    expect(resize.mock.calls).toEqual(expectedCalls);
+  });
+});
 
 describe("pickImages after Android ended the app with the camera open", () => {
   beforeAll(() => {

@@ -1,12 +1,13 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { mockApi } from "@test/mock-api";
+import { createMockPushService } from "@test/mock-push-service";
+import { createMockServices } from "@test/mock-services";
+import { pressButton } from "@test/press-button";
+import { renderScreen } from "@test/render-screen";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { Button } from "@/components/ui/button";
 import { useAuthStore } from "@/lib/auth/auth-store";
-import { mockApi } from "../../../test/mock-api";
-import { createMockPushService } from "../../../test/mock-push-service";
-import { createMockServices } from "../../../test/mock-services";
-import { renderScreen } from "../../../test/render-screen";
 import { PushPermissionCard } from "./push-permission-card";
 import { PushUnregistration } from "./push-unregistration";
 import { usePushPermissionPrompt } from "./use-push-permission-prompt";
@@ -31,10 +32,6 @@ function renderWithPush(Component, permission = "granted") {
     push,
     listRegisteredTokens: () => requests.map(({ body }) => body.token),
   };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("token registration", () => {

@@ -1,6 +1,7 @@
 import { buildUser } from "@test/records";
 import { renderScreen } from "@test/render-screen";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { addMinutes } from "date-fns";
 import { SessionFooter } from "./session-footer";
 
 const ENDED_SESSION = {
@@ -18,6 +19,19 @@ function renderFooter(session, userFields = {}) {
     currentUser: buildUser(userFields),
   });
 }
+
+describe("SessionFooter of a scheduled session", () => {
+  it.each([
+    [11, true],
+    [9, false],
+  ])("%i minutes before the start sets disabled to %s", (leadTimeMin, disabled) => {
+    const startAt = addMinutes(new Date(), leadTimeMin);
+
+    renderFooter({ ...ENDED_SESSION, status: "scheduled", startAt });
+
+    expect(screen.getByRole("button", { disabled })).toBeOnTheScreen();
+  });
+});
 
 describe("SessionFooter of an ended session", () => {
   it("prefills the case with the date in the profile's time zone", async () => {

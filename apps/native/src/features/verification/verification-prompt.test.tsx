@@ -1,9 +1,12 @@
 import { createErrorResponse, mockApi } from "@test/mock-api";
+import { buildUser } from "@test/records";
 import { renderScreen } from "@test/render-screen";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Text } from "react-native";
 import { Button } from "@/components/ui/button";
 import { api } from "@/lib/api/client";
 import { usePromptOnRefusal } from "./use-prompt-on-refusal";
+import { VerificationGuard } from "./verification-prompt";
 
 const refuseRequest = () => createErrorResponse(403, "verification_required");
 
@@ -24,6 +27,31 @@ function MutationScreen() {
     />
   );
 }
+
+function GuardedScreen() {
+  return (
+    <VerificationGuard>
+      <Text>New case</Text>
+    </VerificationGuard>
+  );
+}
+
+describe("VerificationGuard", () => {
+  it.each([
+    ["none", "Finish verification first"],
+    ["pending", "Finish verification first"],
+    ["rejected", "Finish verification first"],
+    ["verified", "New case"],
+  ])("with verification %s shows '%s'", (verification, expectedText) => {
+    const isVerified = verification === "verified";
+
+    renderScreen(GuardedScreen, {
+      currentUser: buildUser({ role: "provider", verification, isVerified }),
+    });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
 
 describe("a 403 of a provider route", () => {
   beforeEach(() => {

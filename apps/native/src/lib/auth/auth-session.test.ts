@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { mockApi } from "@test/mock-api";
+import { createErrorResponse, mockApi } from "@test/mock-api";
 import { createMockServices } from "@test/mock-services";
 import { buildUser } from "@test/records";
+import { Image } from "expo-image";
+import { apiClient } from "@/lib/api/client";
+import { queryClient } from "@/lib/api/query-client";
 import { createUserStore } from "@/lib/storage/user-stores";
 import {
   endSession,
@@ -101,5 +104,69 @@ describe("the auth session", () => {
     await signIn(services);
 
     expect(outboxStore.getState().texts).toEqual(["An unsent message"]);
+  });
+});
+
+describe.each([true, false])("a sign-out with isForced %s", (isForced) => {
+  it("clears the query cache", async () => {
+    await signOutWithUnsentItem({ isForced });
+
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+
+  it.each([
+    "clearMemoryCache",
+    "clearDiskCache",
+  ])("calls Image.%s", async (methodName) => {
+    const clearCache = jest.spyOn(Image, methodName);
+
+    await signOutWithUnsentItem({ isForced });
+
+    expect(clearCache).toHaveBeenCalled();
+  });
+
+  it.each([
+    "deleteTransferCache",
+    "deletePickerCache",
+  ])("calls files.%s", async (methodName) => {
+    const { files } = await signOutWithUnsentItem({ isForced });
+
+    expect(files[methodName]).toHaveBeenCalled();
+  });
+
+  it("deletes the user's attachments unless it is forced", async () => {
+    const { files } = await signOutWithUnsentItem({ isForced });
+
+    expect(files.deleteDirectory.mock.calls).toEqual(
+      isForced ? [] : [[USER.id]]
+    );
+  });
+});
+
+describe("after a sign-out", () => {
+  it("a restart restores no session", async () => {
+    const services = createMockServices();
+    const stopPersisting = persistSessionChanges(services.secureStorage);
+    await signIn(services);
+    await endSession(services, { isForced: false });
+    stopPersisting();
+
+    await restoreSession(services.secureStorage);
+
+    expect(useAuthStore.getState().session).toBeNull();
+  });
+
+  it("a late token refresh restores no session", async () => {
+    const services = createMockServices();
+    await signIn(services);
+    mockApi({
+      "GET /me": () => createErrorResponse(401, "invalid_token"),
+      "POST /auth/refresh": () =>
+        endSession(services, { isForced: false }).then(() => TOKENS),
+    });
+
+    await Promise.allSettled([apiClient.GET("/me")]);
+
+    expect(useAuthStore.getState().session).toBeNull();
   });
 });

@@ -97,4 +97,14 @@ describe("the realtime client", () => {
     expect(sockets[0].isClosed).toBe(true);
     expect(realtime.isConnected()).toBe(false);
   });
+
+  it("delivers no event of a socket that opens after sign-out", () => {
+    const listener = jest.fn();
+    realtime.addListener("notification.new", listener);
+    realtime.stop();
+
+    sockets[0].receiveEvent({ type: "notification.new" });
+
+    expect(listener).not.toHaveBeenCalled();
+  });
 });

@@ -128,6 +128,31 @@ describe("the saved cache", () => {
     expect(queryClient.getQueryData(CASES_KEY)).toBeUndefined();
   });
 
+  it("omits a query that is not marked isPersisted", async () => {
+    const ticketsKey = ["get", "/support-tickets"];
+    queryClient.setQueryData(ticketsKey, buildPage([]));
+    await cacheQuery(CASES_KEY, () => CASE_LOG);
+
+    await restartApp();
+
+    expect(queryClient.getQueryData(ticketsKey)).toBeUndefined();
+  });
+
+  it("is ignored by another version of the app", async () => {
+    await cacheQuery(CASES_KEY, () => CASE_LOG);
+    await restartApp();
+    const storage = await openEncryptedStorage(secureStorage, "user");
+    const savedCache = JSON.parse(await storage.getItem("query-cache"));
+    await storage.setItem(
+      "query-cache",
+      JSON.stringify({ ...savedCache, appVersion: "0.0.1" })
+    );
+
+    await restartApp();
+
+    expect(queryClient.getQueryData(CASES_KEY)).toBeUndefined();
+  });
+
   it("starts empty when its stored value is damaged", async () => {
     await AsyncStorage.setItem("encrypted/user/query-cache", "A".repeat(64));
 

@@ -3,6 +3,7 @@ import {
   close,
   flush,
   getClient,
+  init,
   setExtra,
 } from "@sentry/react-native";
 import { createMockServices } from "@test/mock-services";
@@ -17,7 +18,8 @@ import {
 // Sentry starts an interval when it is imported. A real one would outlive this file and keep its worker alive.
 jest.mock("@sentry/react-native", () => {
   jest.useFakeTimers({ advanceTimers: true });
-  return jest.requireActual("@sentry/react-native");
+  const actualModule = jest.requireActual("@sentry/react-native");
+  return { ...actualModule, init: jest.fn(actualModule.init) };
 });
 
 const DSN = "https://key@sentry.example/1";
@@ -59,6 +61,12 @@ async function sendCrash(text: string): Promise<string> {
   return JSON.stringify(onSend.mock.calls);
 }
 
+function getInitOptions() {
+  init.mockImplementationOnce(jest.fn());
+  startCrashReporting(DSN);
+  return init.mock.lastCall[0];
+}
+
 describe("crash reporting", () => {
   it("is off without a DSN", () => {
     startCrashReporting(undefined);
@@ -79,11 +87,17 @@ describe("crash reporting", () => {
     expect(sentJson).not.toContain(PRIVATE_WORD);
   });
 
-  it("disables the native SDKs, whose events are not filtered", async () => {
-    startCrashReporting(DSN);
-    const { enableNative } = getClient().getOptions();
-    await close();
+  it("disables the native SDKs, whose events are not filtered", () => {
+    expect(getInitOptions().enableNative).toBe(false);
+  });
 
-    expect(enableNative).toBe(false);
+  it("drops a stack frame that is outside the bundle", () => {
+    const stacktrace = { frames: [{ filename: PRIVATE_WORD }] };
+
+    const event = getInitOptions().beforeSend({
+      exception: { values: [{ stacktrace }] },
+    });
+
+    expect(event.exception.values[0].stacktrace.frames).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
+import { pressButton } from "@test/press-button";
 import { renderScreen } from "@test/render-screen";
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { captureRef } from "react-native-view-shot";
 import { RedactionScreen } from "./redaction-screen";
@@ -33,10 +34,6 @@ jest.mock("expo-image-manipulator", () => {
 function EditorWithForm() {
   const handlerId = useReplacementHandler(onReplace);
   return <RedactionScreen route={{ params: { ...PHOTO, handlerId } }} />;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function saveOneBox() {
