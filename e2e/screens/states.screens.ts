@@ -4,7 +4,12 @@ import { getButton } from "../helpers/actions";
 import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { test } from "../helpers/fixtures";
 import { searchByName } from "../helpers/groups";
-import { abortRequests, failRequests, stallRequests } from "../helpers/network";
+import {
+  abortRequests,
+  failRequests,
+  openIntercepted,
+  stallRequests,
+} from "../helpers/network";
 
 // No row has this id.
 const ID = "00000000-0000-4000-8000-000000000000";
@@ -36,6 +41,7 @@ const PHONE_PATHS = {
   "support-ticket": `/support/${ID}`,
   "blocked-users": "/blocked-users",
   devices: "/account/devices",
+  "inaccessible-content": "/account/inaccessible-content",
 };
 
 const EDITOR_PATHS = {
@@ -49,19 +55,6 @@ const PROVIDER = {
   displayName: "Ruth Mwale",
   verification: "verified",
 } as const;
-
-/** Opens path with every request intercepted, except those that sign the user in. */
-async function openIntercepted(
-  page: Page,
-  path: string,
-  interceptRequests: typeof stallRequests
-): Promise<void> {
-  await interceptRequests(page, "/**");
-  await page.route("**/api/v1/{me,health,auth/**}", (route) =>
-    route.continue()
-  );
-  await page.goto(path);
-}
 
 async function captureLoadingAndError(
   page: Page,

@@ -8,7 +8,6 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "@/lib/theme/theme-scope";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
-import { FontScaleLimit } from "./font-scale";
 import { Screen } from "./screen";
 import { TopBar } from "./top-bar";
 
@@ -67,7 +66,7 @@ export function ScrollScreen({
                 : undefined,
             }}
           >
-            <FontScaleLimit>{footer}</FontScaleLimit>
+            {footer}
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -13,7 +13,7 @@ interface TopBarProps {
 export function TopBar({ title, action }: TopBarProps) {
   return (
     <FontScaleLimit>
-      <View className="min-h-[60px] flex-row items-center gap-3 px-4 py-2">
+      <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
         <View className="w-11">
           <BackButton />
         </View>

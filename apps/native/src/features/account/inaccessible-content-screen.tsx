@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { PaginatedList } from "@/components/ui/paginated-list";
 import { Screen } from "@/components/ui/screen";
-import { RowSkeletons } from "@/components/ui/skeleton";
+import { CardRowSkeletons } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { api, apiClient } from "@/lib/api/client";
 import { PAGINATION_OPTIONS } from "@/lib/api/pagination";
@@ -100,8 +100,10 @@ export function InaccessibleContentScreen() {
           />
         }
         query={contentQuery}
-        renderItem={(content) => <ContentCard content={content} />}
-        skeleton={<RowSkeletons />}
+        renderItem={(content) => (
+          <ContentCard content={content} key={content.id} />
+        )}
+        skeleton={<CardRowSkeletons />}
       />
     </Screen>
   );

@@ -50,7 +50,9 @@ export function ScheduleCard({
   return (
     <PressableScale onPress={onPress}>
       <Card className="flex-row items-center gap-3 px-4 py-3">
-        <View className="min-w-12 gap-0.5">
+        <View
+          className={clsx("gap-0.5", isLargeText ? "min-w-16" : "min-w-12")}
+        >
           <FontScaleLimit>
             <Text variant="bodyStrong">
               {formatTime(entry.startAt, timezone)}
