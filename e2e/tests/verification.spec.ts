@@ -94,7 +94,7 @@ test("a Provider submits during onboarding after correcting a mistyped NPI", asy
   await getButton(page, "Continue").click();
 
   await expect(getVisibleText(page, "Step 3 of 3")).toBeVisible();
-  await expect(getButton(page, "Specialty: Urology")).toBeVisible();
+  await expect(getButton(page, "Specialty (optional): Urology")).toBeVisible();
 });
 
 test("a rejected Provider resubmits after reading the reason", async ({
