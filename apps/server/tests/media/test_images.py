@@ -39,12 +39,14 @@ async def test_sideways_jpeg_becomes_upright(round_trip_image, variant):
     assert image.getpixel((70, 10)) == pytest.approx(RED, abs=8)
 
 
+# Applying a profile creates a new image, so only the image without one depends on flatten_image.
+@pytest.mark.parametrize("icc_profile", [None, SRGB_PROFILE], ids=["no-profile", "profile"])
 @pytest.mark.parametrize("variant", ["original", "thumbnail"])
-async def test_download_has_no_metadata(round_trip_image, variant):
+async def test_download_has_no_metadata(round_trip_image, variant, icc_profile):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "S"}
     content = encode_image(
-        Image.new("RGB", (8, 8)), exif=exif, xmp=b"<x/>", comment="Ward 4", icc_profile=SRGB_PROFILE
+        Image.new("RGB", (8, 8)), exif=exif, xmp=b"<x/>", comment="Ward 4", icc_profile=icc_profile
     )
 
     image = await round_trip_image(content, variant)
