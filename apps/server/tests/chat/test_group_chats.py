@@ -128,3 +128,11 @@ async def test_added_member_is_notified(client, api_url, factory, sender, group_
         event = await receive_event(socket, "conversation.updated")
 
     assert event["conversationId"] == group_chat["id"]
+
+
+async def test_removed_member_is_notified(client, api_url, sender, recipient, group_chat):
+    async with open_socket(api_url, recipient) as socket:
+        await remove_member(client, sender, group_chat, recipient)
+        event = await receive_event(socket, "conversation.updated")
+
+    assert event["conversationId"] == group_chat["id"]
