@@ -17,7 +17,8 @@ COPY --from=build /app /app
 COPY alembic.ini ./
 COPY migrations migrations
 ENV PATH=/app/.venv/bin:$PATH PYTHONUNBUFFERED=1
-# Returns the buffers of password hashing and image decoding to the system. Huge pages make them cheap to map again.
-ENV GLIBC_TUNABLES=glibc.malloc.mmap_threshold=1048576:glibc.malloc.trim_threshold=1048576:glibc.malloc.hugetlb=1
+# Returns the buffers of password hashing and image decoding to the system. Huge pages make them cheap to map
+# again, and a single arena lets all threads reuse the memory that stays.
+ENV GLIBC_TUNABLES=glibc.malloc.mmap_threshold=1048576:glibc.malloc.trim_threshold=1048576:glibc.malloc.hugetlb=1:glibc.malloc.arena_max=1
 USER sutura
 CMD ["python", "-m", "sutura.main"]
