@@ -39,6 +39,7 @@ export const REVIEW_COLUMNS = columnHelper.columns([
   }),
   columnHelper.accessor("role", {
     header: "Role",
+    meta: { className: "max-lg:hidden" },
     cell: ({ getValue }) => <RoleTag role={getValue()} />,
   }),
   columnHelper.accessor("status", {

@@ -58,7 +58,7 @@ const COLUMNS = columnHelper.columns([
   columnHelper.display({
     header: "Account",
     cell: ({ row }) => row.original.email ?? <Tag>Erased, cases kept</Tag>,
-    meta: { className: "wrap-anywhere w-1/3" },
+    meta: { className: "wrap-anywhere w-2/5" },
   }),
   columnHelper.accessor("reason", {
     header: "Reason",

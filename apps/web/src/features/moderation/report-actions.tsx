@@ -6,7 +6,10 @@ import { Button } from "@/components/ui/button";
 import { confirmAction } from "@/components/ui/confirm";
 import { showToast } from "@/components/ui/toast";
 import { SUSPENSION_CONSEQUENCE } from "@/features/members/suspension-button";
-import { ShortcutHints } from "@/features/review-queue/queue-layout";
+import {
+  DECISION_BAR_CLASSES,
+  ShortcutHints,
+} from "@/features/review-queue/queue-layout";
 import { apiClient } from "@/lib/api/client";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import type { Report } from "./report-queries";
@@ -81,7 +84,7 @@ export function ReportActions({ report, onDecided }: ReportActionsProps) {
   return (
     <fieldset
       aria-label="Decision"
-      className="flex flex-wrap items-center justify-end gap-3"
+      className={DECISION_BAR_CLASSES}
       disabled={decisionMutation.isPending}
     >
       <ShortcutHints actionsByKey={{}} />

@@ -58,7 +58,10 @@ export function OverviewPage() {
         <EmptyLogbook />
       ) : (
         <>
-          <StatisticsSection range={dateSelection.range} />
+          {/* One error message is enough when both requests fail. */}
+          {recentCasesQuery.isLoadingError ? null : (
+            <StatisticsSection range={dateSelection.range} />
+          )}
           <DataTable
             columns={CASE_COLUMNS}
             emptyState={null}

@@ -2,7 +2,12 @@ import { formatNumber } from "@sutura/domain/text";
 import { formatDistanceToNowStrict } from "date-fns";
 import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
+import { cn } from "@/lib/class-names";
 import { QueueList, type QueueListProps } from "./queue-list";
+
+/** In a narrow window the page scrolls, and the decision buttons stay in view. */
+export const DECISION_BAR_CLASSES =
+  "sticky bottom-0 flex flex-wrap items-center justify-end gap-3 bg-card max-lg:py-2";
 
 /** Returns a page's overline, such as "37 pending · oldest 3 days". */
 export function formatQueueSummary(
@@ -55,23 +60,32 @@ export function QueueLayout<Item extends { id: string }>({
 }: QueueLayoutProps<Item>) {
   const { query, items, selectedId } = listProps.queue;
   const isEmpty = query.isSuccess && items.length === 0;
+  // The list's error then takes the whole width, instead of sitting beside a blank card.
+  const hasDetails = Boolean(selectedId) || !query.isLoadingError;
   return (
     <div className="flex flex-col gap-4 lg:h-[calc(100dvh-3rem)]">
       {header}
       <div className="grid min-h-0 flex-1 gap-4 lg:grid-cols-[minmax(19rem,35%)_minmax(0,1fr)]">
-        <Card className="flex min-h-0 flex-col gap-2.5 p-2.5 max-lg:max-h-72">
+        <Card
+          className={cn(
+            "flex min-h-0 flex-col gap-2.5 p-2.5",
+            hasDetails ? "max-lg:max-h-72" : "col-span-full"
+          )}
+        >
           {filters}
           <div className="min-h-0 flex-1 overflow-y-auto">
             <QueueList {...listProps} />
           </div>
         </Card>
-        <Card
-          aria-label="Details"
-          className="flex min-h-0 flex-col gap-3"
-          key={selectedId}
-        >
-          {selectedId ? renderDetails(selectedId) : isEmpty && emptyState}
-        </Card>
+        {hasDetails ? (
+          <Card
+            aria-label="Details"
+            className="flex min-h-0 flex-col gap-3"
+            key={selectedId}
+          >
+            {selectedId ? renderDetails(selectedId) : isEmpty && emptyState}
+          </Card>
+        ) : null}
       </div>
     </div>
   );

@@ -4,7 +4,10 @@ import { Check } from "lucide-react";
 import { useState } from "react";
 import { Button } from "@/components/ui/button";
 import { showToast } from "@/components/ui/toast";
-import { ShortcutHints } from "@/features/review-queue/queue-layout";
+import {
+  DECISION_BAR_CLASSES,
+  ShortcutHints,
+} from "@/features/review-queue/queue-layout";
 import { useShortcut } from "@/features/review-queue/use-shortcut";
 import { apiClient } from "@/lib/api/client";
 import {
@@ -70,7 +73,7 @@ export function DecisionBar({ review, onDecided }: DecisionBarProps) {
   };
 
   return (
-    <footer className="flex flex-wrap items-center justify-end gap-3">
+    <footer className={DECISION_BAR_CLASSES}>
       <ShortcutHints
         actionsByKey={status === "pending" ? { A: "approve", R: "reject" } : {}}
       />
