@@ -1,7 +1,7 @@
-import { getVisibleText } from "./actions";
 import { fileURLToPath } from "node:url";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import { getVisibleText } from "./actions";
 import { PREVIEW_ORIGIN } from "./servers";
 
 const OUTPUT_DIRECTORY = fileURLToPath(
@@ -64,12 +64,12 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 
   if (appName === "phone") {
-await setFontScale(page, LARGE_FONT_SCALE);
-await saveScreenshot(page, `${filePrefix}-large-text`);
-await setFontScale(page, 1);
-}
+    await setFontScale(page, LARGE_FONT_SCALE);
+    await saveScreenshot(page, `${filePrefix}-large-text`);
+    await setFontScale(page, 1);
+  }
 
-const viewport = page.viewportSize();
+  const viewport = page.viewportSize();
   if (viewport) {
     await page.setViewportSize(NARROW_VIEWPORTS[appName]);
     await saveScreenshot(page, `${filePrefix}-narrow`);
@@ -78,7 +78,11 @@ const viewport = page.viewportSize();
 }
 
 /** Captures the screen once it shows expectedText. */
-export async function captureLoadedScreen(page: Page, name: string, expectedText: string): Promise<void> {
+export async function captureLoadedScreen(
+  page: Page,
+  name: string,
+  expectedText: string
+): Promise<void> {
   await expect(getVisibleText(page, expectedText).first()).toBeVisible();
   await captureScreen(page, name);
 }
