@@ -4,6 +4,7 @@ import {
   formatLocalTime,
   formatTime,
   formatZone,
+  getCurrentZoneName,
   getInstant,
   getWallClock,
   isInDstGap,
@@ -11,6 +12,15 @@ import {
 
 afterEach(() => {
   vi.unstubAllEnvs();
+});
+
+describe("getCurrentZoneName", () => {
+  it.each([
+    ["Asia/Calcutta", "Asia/Kolkata"],
+    ["Africa/Blantyre", "Africa/Blantyre"],
+  ])("maps %s to %s", (timeZone, expectedName) => {
+    expect(getCurrentZoneName(timeZone)).toBe(expectedName);
+  });
 });
 
 describe("getWallClock", () => {

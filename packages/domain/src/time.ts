@@ -16,6 +16,8 @@ const MAX_RELATIVE_DAY_COUNT = 7;
 
 // Older runtimes know a renamed zone only by its earlier name.
 const EARLIER_ZONE_NAMES: Record<string, string> = {
+  "Africa/Asmara": "Africa/Asmera",
+  "America/Argentina/Buenos_Aires": "America/Buenos_Aires",
   "America/Nuuk": "America/Godthab",
   "Asia/Ho_Chi_Minh": "Asia/Saigon",
   "Asia/Kathmandu": "Asia/Katmandu",
@@ -23,6 +25,14 @@ const EARLIER_ZONE_NAMES: Record<string, string> = {
   "Asia/Yangon": "Asia/Rangoon",
   "Europe/Kyiv": "Europe/Kiev",
 };
+
+/** Phones still report some zones by their earlier names, which the zone picker does not list. */
+export function getCurrentZoneName(timeZone: string): string {
+  const renamedZone = Object.keys(EARLIER_ZONE_NAMES).find(
+    (name) => EARLIER_ZONE_NAMES[name] === timeZone
+  );
+  return renamedZone ?? timeZone;
+}
 
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import { buildTextSchema } from "@sutura/domain/text";
+import { getCurrentZoneName } from "@sutura/domain/time";
 import { useMutation } from "@tanstack/react-query";
 import { getCalendars, getLocales } from "expo-localization";
 import { useState } from "react";
@@ -55,7 +56,9 @@ function getDefaultValues({
     specialty,
     bio,
     country: country ?? getLocales()[0].regionCode ?? "",
-    timezone: (isNewProfile && getCalendars()[0].timeZone) || timezone,
+    timezone: getCurrentZoneName(
+      (isNewProfile && getCalendars()[0].timeZone) || timezone
+    ),
     languages,
     isOpenToMentoring: isVerified && isOpenToMentoring,
   };
