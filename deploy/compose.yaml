@@ -47,6 +47,8 @@ services:
 
   postgres:
     image: postgres:15
+    # The default of 128 MB is smaller than the feed's index from about a million posts on.
+    command: [postgres, -c, "shared_buffers=${POSTGRES_SHARED_BUFFERS:-1GB}"]
     restart: unless-stopped
     environment:
       POSTGRES_USER: sutura
