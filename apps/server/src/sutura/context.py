@@ -118,5 +118,5 @@ async def get_transaction_session(context: Context) -> AsyncIterator[AsyncSessio
 
 # The function scope commits before the response is sent; the default scope answers 200 for a failed commit.
 DatabaseSession = Annotated[AsyncSession, Depends(get_database_session, scope="function")]
-# For a GET that streams rows, since a server-side cursor needs a transaction.
+# For a GET that streams rows or calls force_custom_plans, which both need a transaction.
 TransactionSession = Annotated[AsyncSession, Depends(get_transaction_session, scope="function")]

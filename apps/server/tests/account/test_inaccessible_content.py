@@ -73,11 +73,11 @@ async def test_list_omits_content_of_other_users(client, factory):
 
 
 @pytest.mark.usefixtures("inaccessible_content")
-async def test_list_runs_2_queries(client, author):
+async def test_list_runs_3_queries(client, author):
     with record_queries() as statements:
         await list_content(client, author)
 
-    assert len(statements) == 2
+    assert len(statements) == 3
 
 
 @pytest.mark.parametrize("kind", KINDS)

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sutura.account.schemas import ContentKind, InaccessibleContentResponse
 from sutura.chat.models import Message
 from sutura.chat.visibility import build_message_visibility
+from sutura.database import force_custom_plans
 from sutura.encryption import Cipher
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.posts.models import Comment, Post
@@ -47,6 +48,7 @@ async def list_inaccessible_content(
             created_at=created_at,
         )
 
+    await force_custom_plans(db_session)
     return await fetch_page(
         db_session,
         select(CONTENT).params(viewer_id=author_id),

@@ -61,7 +61,7 @@ async def revoke_auth_session(
 
 @router.get("/inaccessible-content")
 async def list_inaccessible_content(
-    page_request: PageQuery, current_user: CurrentUser, context: Context, db_session: DatabaseSession
+    page_request: PageQuery, current_user: CurrentUser, context: Context, db_session: TransactionSession
 ) -> Page[InaccessibleContentResponse]:
     """The user's own posts, comments and messages that they can no longer open, newest first."""
     return await inaccessible_content.list_inaccessible_content(
