@@ -9,7 +9,7 @@ import {
   SCRIPT_EVENT_TYPE,
   type ScriptChange,
 } from "../../packages/live-session/dev/script-event";
-import { createVerifiedProvider } from "./accounts";
+import { type Account, createVerifiedProvider } from "./accounts";
 import { getButton, getVisibleText } from "./actions";
 import { BROWSER_OPTIONS } from "./browser";
 import { createSession } from "./sessions";
@@ -65,6 +65,17 @@ export async function createOpenSession(otherInviteeIds: string[] = []) {
       (await readData(host.api.GET("/sessions/{session_id}", { params })))
         .status,
   };
+}
+
+/** The shortest session lasts 15 minutes, so a changed response stands in for an overrun. */
+export async function simulateOverrun(
+  page: Page,
+  account: Account
+): Promise<void> {
+  const { items } = await readData(account.api.GET("/sessions/upcoming"));
+  await page.route("**/sessions/upcoming*", (route) =>
+    route.fulfill({ json: { items: [{ ...items[0], status: "ended" }] } })
+  );
 }
 
 export async function joinCall(page: Page): Promise<Page> {

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
+import { createVerifiedProvider } from "../helpers/accounts";
 import { getButton } from "../helpers/actions";
-import { captureScreen } from "../helpers/capture";
+import { captureLoadedScreen, captureScreen } from "../helpers/capture";
 import { PHONE_VIEWPORT, test } from "../helpers/fixtures";
 import {
   changeScript,
@@ -68,4 +69,23 @@ test("live session without a microphone", async ({ openPhone }) => {
   await expect(getButton(page, "Leave")).toBeVisible();
   await changeScript(page, { remoteParticipantCount: 0 });
   await captureScreen(page, "live-alone");
+});
+
+test("pre-join check with a blocked invitee", async ({
+  openPhone,
+  openWeb,
+}) => {
+  const blockedUser = await createVerifiedProvider("Noah Jensen");
+  const { invitee, livePath } = await createOpenSession([blockedUser.userId]);
+  await invitee.api.PUT("/users/{user_id}/block", {
+    params: { path: { user_id: blockedUser.userId } },
+  });
+
+  for (const openApp of [openPhone, openWeb]) {
+    await captureLoadedScreen(
+      await openApp(invitee, livePath),
+      "live-pre-join-blocked",
+      "Someone you’ve blocked"
+    );
+  }
 });

@@ -14,6 +14,7 @@ import {
   refuseNextJoin,
   reloadWithDeniedMicrophone,
   SCRIPTED_STROKE_COUNT,
+  simulateOverrun,
 } from "../helpers/live-session";
 
 test.use({ launchOptions: FAKE_DEVICE_OPTIONS });
@@ -109,4 +110,14 @@ test("a participant draws on the stage video", async ({ openPhone }) => {
     await getButton(page, "Clear drawings").click();
     await expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT);
   });
+});
+
+test("the feed offers to join a call that runs over", async ({ openPhone }) => {
+  const { invitee } = await createOpenSession();
+  const page = await openPhone(invitee, "about:blank");
+  await simulateOverrun(page, invitee);
+
+  await page.goto("/");
+
+  await expect(getButton(page, "Join Cleft lip repair")).toBeVisible();
 });
