@@ -12,6 +12,7 @@ from sutura.case_reviews.models import CaseReview, CaseReviewStatus
 from sutura.case_reviews.schemas import AssignedCaseResponse
 from sutura.cases.models import CaseLog
 from sutura.cases.visibility import build_reviewer_access
+from sutura.database import force_custom_plans
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
 from sutura.users.schemas import UserSummary
@@ -49,6 +50,7 @@ async def list_assigned_cases(
 ) -> Page[AssignedCaseResponse]:
     """List pending requests from the oldest, or decided ones from the newest."""
     record_audit_event(db_session, AuditAction.CASES_LISTED, actor_id=reviewer_id)
+    await force_custom_plans(db_session)
     return await fetch_page(
         db_session,
         select_assigned_cases(reviewer_id)
