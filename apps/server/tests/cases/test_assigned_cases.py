@@ -59,11 +59,11 @@ async def test_own_cases_are_filtered_by_review_status(client, owner, review_sta
     assert get_item_values(response, "procedure") == [expected]
 
 
-async def test_assigned_list_runs_4_queries(client, reviewer):
+async def test_assigned_list_runs_3_queries(client, reviewer):
     with record_queries() as statements:
         await list_assigned_cases(client, reviewer)
 
-    assert len(statements) == 4
+    assert len(statements) == 3
 
 
 async def test_block_removes_case_from_assigned_list(client, factory, owner, reviewer):

@@ -11,8 +11,7 @@ from sutura.audit.service import record_audit_event
 from sutura.case_reviews.models import CaseReview, CaseReviewStatus
 from sutura.case_reviews.schemas import AssignedCaseResponse
 from sutura.cases.models import CaseLog
-from sutura.cases.visibility import build_reviewer_access
-from sutura.database import force_custom_plans
+from sutura.cases.visibility import build_review_access
 from sutura.pagination import Page, PageRequest, fetch_page
 from sutura.users.models import User
 from sutura.users.schemas import UserSummary
@@ -24,11 +23,7 @@ IS_DECIDED = CaseReview.decided_at.is_not(None)
 
 
 def select_assigned_cases(reviewer_id: UUID) -> Select[CaseReview, CaseLog]:
-    return (
-        select(CaseReview, CaseLog)
-        .join_from(CaseReview, CaseLog)
-        .where(CaseReview.reviewer_id == reviewer_id, build_reviewer_access(reviewer_id))
-    )
+    return select(CaseReview, CaseLog).join_from(CaseReview, CaseLog).where(build_review_access(reviewer_id))
 
 
 def build_assigned_case_response(
@@ -50,7 +45,6 @@ async def list_assigned_cases(
 ) -> Page[AssignedCaseResponse]:
     """List pending requests from the oldest, or decided ones from the newest."""
     record_audit_event(db_session, AuditAction.CASES_LISTED, actor_id=reviewer_id)
-    await force_custom_plans(db_session)
     return await fetch_page(
         db_session,
         select_assigned_cases(reviewer_id)

@@ -15,7 +15,7 @@ from sutura.case_reviews.schemas import (
 )
 from sutura.cases.queries import get_visible_case
 from sutura.cases.schemas import CaseResponse
-from sutura.context import Context, DatabaseSession, TransactionSession
+from sutura.context import Context, DatabaseSession
 from sutura.pagination import Page, PageQuery
 from sutura.users.schemas import UserSummary
 
@@ -26,7 +26,7 @@ router = APIRouter(tags=["case_reviews"])
 async def list_assigned_cases(
     page_request: PageQuery,
     current_user: VerifiedProvider,
-    db_session: TransactionSession,
+    db_session: DatabaseSession,
     is_decided: Annotated[bool, Query(alias="isDecided")] = False,
 ) -> Page[AssignedCaseResponse]:
     return await assignments.list_assigned_cases(

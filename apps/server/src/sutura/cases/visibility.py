@@ -12,15 +12,19 @@ from sutura.users.permissions import require_verification
 from sutura.users.visibility import IS_VERIFIED_USER, build_user_visibility
 
 
-def build_reviewer_access(viewer_id: IdExpression) -> ColumnElement[bool]:
-    """The viewer is the case's reviewer. Its owner must be verified, or could not withdraw that access."""
-    is_reviewer = exists().where(
-        CaseReview.case_id == CaseLog.id, CaseReview.reviewer_id == viewer_id, CaseReview.has_access
-    )
+def build_review_access(viewer_id: IdExpression) -> ColumnElement[bool]:
+    """The review is the viewer's, in a statement that joins CaseReview to its CaseLog.
+
+    The case's owner must be verified, or could not withdraw that access.
+    """
     is_owner_visible = exists().where(
         User.id == CaseLog.owner_id, IS_VERIFIED_USER, build_user_visibility(viewer_id)
     )
-    return is_reviewer.correlate(CaseLog) & is_owner_visible.correlate(CaseLog)
+    return (CaseReview.reviewer_id == viewer_id) & CaseReview.has_access & is_owner_visible.correlate(CaseLog)
+
+
+def build_reviewer_access(viewer_id: IdExpression) -> ColumnElement[bool]:
+    return exists().where(CaseReview.case_id == CaseLog.id, build_review_access(viewer_id)).correlate(CaseLog)
 
 
 def build_case_visibility(viewer_id: IdExpression) -> ColumnElement[bool]:
