@@ -9,7 +9,14 @@ from sutura.chat.models import Message
 from sutura.clock import get_current_time
 from sutura.context import open_transaction
 from sutura.users.models import User
-from tests.helpers.chat import build_send_frame, send_message, submit_message
+from tests.helpers.chat import (
+    add_member,
+    build_send_frame,
+    create_conversation,
+    delete_message,
+    send_message,
+    submit_message,
+)
 from tests.helpers.clock import advance_clock
 from tests.helpers.locks import run_during_transaction
 from tests.helpers.queries import record_queries
@@ -55,6 +62,29 @@ async def test_repeated_client_id_returns_the_stored_message(client, factory, se
 
     [row] = await factory.list_rows(Message)
     assert {message["id"] for message in messages} == {str(row.id)}
+
+
+async def test_repeat_reaches_a_recipient_who_missed_the_message(client, sender, recipient, direct_chat):
+    message = await send_message(client, sender, direct_chat)
+
+    async with open_socket(client.base_url, recipient) as socket:
+        await send_message(client, sender, direct_chat, clientId=message["clientId"])
+
+        assert (await receive_event(socket, "message.updated"))["message"] == message
+
+
+async def test_repeat_does_not_reach_a_later_member(client, factory, sender, recipient):
+    group_chat = await create_conversation(client, sender, recipient, await factory.create_user())
+    message = await send_message(client, sender, group_chat)
+    later_member = await factory.create_user()
+    (await add_member(client, sender, group_chat, later_member)).raise_for_status()
+
+    async with open_socket(client.base_url, later_member) as socket:
+        await send_message(client, sender, group_chat, clientId=message["clientId"])
+        later_message = await send_message(client, sender, group_chat)
+        await delete_message(client, sender, later_message)
+
+        assert (await receive_event(socket, "message.updated"))["message"]["id"] == later_message["id"]
 
 
 async def test_repeated_message_with_attachment_is_acknowledged(client, factory, sender, direct_chat):

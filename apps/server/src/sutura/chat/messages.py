@@ -2,16 +2,15 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, literal, or_, select
+from sqlalchemy import and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sutura.chat.delivery import build_audience_columns, publish_message_event, select_audience
-from sutura.chat.events import MessageSendEvent, MessageUpdatedEvent
+from sutura.chat.delivery import queue_message_update
+from sutura.chat.events import MessageSendEvent
 from sutura.chat.models import Message
 from sutura.chat.schemas import MessageResponse
 from sutura.chat.timestamps import allocate_timestamp
 from sutura.chat.visibility import build_message_visibility, require_member
-from sutura.context import run_after_commit
 from sutura.encryption import Cipher
 from sutura.errors import ErrorCode, ForbiddenError, NotFoundError
 from sutura.media.attachments import discard_media
@@ -106,16 +105,7 @@ async def remove_message(db_session: AsyncSession, message_id: UUID) -> None:
     await discard_media(db_session, MediaRecordType.MESSAGE, [message_id])
 
     sender = await db_session.scalar(select(USER_SUMMARY).where(User.id == message.sender_id, IS_ACTIVE_USER))
-    audience = select_audience(message.conversation_id, literal(message.sender_id, Uuid()))
-    result = await db_session.execute(select(*build_audience_columns(audience)))
-    reachable_ids, unreachable_ids = result.one()
-    event = MessageUpdatedEvent(message=build_message_response(message, sender, text=None))
-    run_after_commit(
-        db_session,
-        partial(
-            publish_message_event, event=event, reachable_ids=reachable_ids, unreachable_ids=unreachable_ids
-        ),
-    )
+    await queue_message_update(db_session, build_message_response(message, sender, text=None))
 
 
 async def remove_own_message(db_session: AsyncSession, *, message_id: UUID, user_id: UUID) -> None:

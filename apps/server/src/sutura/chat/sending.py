@@ -8,7 +8,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sutura.auth.sessions import get_session_user
-from sutura.chat.delivery import publish_message_event
+from sutura.chat.delivery import publish_message_event, queue_message_update
 from sutura.chat.events import MessageNewEvent, MessageSendEvent
 from sutura.chat.messages import find_sent_message
 from sutura.chat.schemas import MessageResponse
@@ -37,7 +37,7 @@ class Sender:
 @dataclass(frozen=True)
 class StoredMessage:
     message: MessageResponse
-    # Empty for a duplicate, which the members have already received.
+    # Empty for a duplicate, which must not be announced as new again.
     reachable_ids: Sequence[UUID] = ()
     unreachable_ids: Sequence[UUID] = ()
 
@@ -109,6 +109,8 @@ async def store_under_lock(context: AppContext, sender: Sender, event: MessageSe
             db_session, conversation_id=event.conversation_id, viewer_id=sender.user.id
         )
         if message := await find_sent_message(db_session, context.cipher, event, sender_id=sender.user.id):
+            # The earlier attempt can have failed between its commit and its publish.
+            await queue_message_update(db_session, message)
             return StoredMessage(message)
 
         message_id = uuid4()
