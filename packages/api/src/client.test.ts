@@ -7,6 +7,7 @@ const JSON_HEADERS = { "Content-Type": "application/json" };
 
 afterEach(() => {
   vi.unstubAllGlobals();
+  vi.restoreAllMocks();
 });
 
 describe("createApiClient", () => {
@@ -51,6 +52,9 @@ describe("createApiClient", () => {
   });
 
   it("rejects with network_error after timeoutMs", async () => {
+    // Node 20 can garbage-collect these signals before they abort. The spies keep references to them.
+    vi.spyOn(AbortSignal, "timeout");
+    vi.spyOn(AbortSignal, "any");
     vi.stubGlobal(
       "fetch",
       (_request: Request, { signal }: RequestInit) =>
