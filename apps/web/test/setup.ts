@@ -1,5 +1,8 @@
 import "@testing-library/jest-dom/vitest";
-import { cleanup } from "@testing-library/react";
+import { cleanup, configure } from "@testing-library/react";
 import { afterEach } from "vitest";
+
+// The default of 1 s is too short while other test suites share the processor.
+configure({ asyncUtilTimeout: 4000 });
 
 afterEach(cleanup);

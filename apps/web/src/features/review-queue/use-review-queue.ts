@@ -8,6 +8,8 @@ import { useUpdateFilters } from "@/lib/search-params";
 import { useShortcut } from "./use-shortcut";
 
 const PREFETCH_ITEM_COUNT = 10;
+// The URL can name an item that has left the queue, so the search for it must end.
+const MAX_SEARCHED_ITEM_COUNT = 200;
 
 export type ReviewQueue<Item extends { id: string }> = ReturnType<
   typeof useReviewQueue<Item>
@@ -21,6 +23,7 @@ export function useReviewQueue<Item extends { id: string }>(
   const updateFilters = useUpdateFilters();
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   const selectedIndex = items.findIndex(({ id }) => id === selectedId);
+  const selectedItem = items[selectedIndex];
   const nextItem = items[selectedIndex + 1];
   const previousItem = items[selectedIndex - 1];
   const selectItem = (item: Item | undefined) =>
@@ -37,10 +40,11 @@ export function useReviewQueue<Item extends { id: string }>(
   }, [needsSelection]);
 
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const needsMoreItems = selectedItem
+    ? items.length - selectedIndex <= PREFETCH_ITEM_COUNT
+    : Boolean(selectedId) && items.length < MAX_SEARCHED_ITEM_COUNT;
   const needsNextPage =
-    hasNextPage &&
-    !(isFetching || isError) &&
-    items.length - selectedIndex <= PREFETCH_ITEM_COUNT;
+    needsMoreItems && hasNextPage && !(isFetching || isError);
   useEffect(() => {
     if (needsNextPage) {
       fetchNextPage();
@@ -54,7 +58,7 @@ export function useReviewQueue<Item extends { id: string }>(
     query,
     items,
     selectedId,
-    selectedItem: items[selectedIndex],
+    selectedItem,
     selectItem,
     selectAdjacentItem: () => selectItem(nextItem ?? previousItem),
   };
