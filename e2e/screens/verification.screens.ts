@@ -14,6 +14,7 @@ const LOGINS_BY_STATUS = {
   pending: "pending",
   verified: "provider",
   rejected: "viktor",
+  revoked: "zoltan",
 };
 
 for (const [status, login] of Object.entries(LOGINS_BY_STATUS)) {

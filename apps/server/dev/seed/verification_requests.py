@@ -24,6 +24,7 @@ class RequestSeed(BaseModel):
     licence_number: str | None = None
     photo_angle_degrees: int | None = None
     reason: str | None = None
+    is_revoked: bool = False
 
 
 async def create_applicant(seeder: Seeder, login: str, profile: dict[str, str]) -> User:
@@ -64,6 +65,7 @@ async def seed_request(seeder: Seeder, user: User, seed: RequestSeed) -> None:
     if seed.status != VerificationRequestStatus.PENDING:
         request.status = seed.status
         request.reason = seed.reason
+        request.is_revoked = seed.is_revoked
         request.reviewed_at = request.created_at + timedelta(hours=19, minutes=25)
         user.verification = VerificationStatus(seed.status)
 
