@@ -3,7 +3,6 @@ import { createAccount } from "../helpers/accounts";
 import { getButton } from "../helpers/actions";
 import {
   createOpenSession,
-  getDrawingSurface,
   getStage,
   HOST_NAME,
   INVITEE_NAME,
@@ -42,12 +41,11 @@ test("acceptance 9: two invitees hear and see each other, and muting works", asy
 
 test("joining shows the first remote frame", async ({ openPhone }) => {
   const { host, invitee, livePath } = await createOpenSession();
-  await joinCall(await openPhone(host, livePath));
+  const hostPage = await joinCall(await openPhone(host, livePath));
   const page = await openPhone(invitee, livePath);
   const delaysMs: number[] = [];
 
   while (delaysMs.length < JOIN_SAMPLE_COUNT) {
-    await page.reload();
     await expect(page.locator("video")).toBeVisible();
     delaysMs.push(
       await measureDelay({
@@ -58,7 +56,12 @@ test("joining shows the first remote frame", async ({ openPhone }) => {
         outputSelector: `[aria-label="Stage: ${HOST_NAME}"] [aria-label="Drawings"]`,
       })
     );
-    await expect(getDrawingSurface(page)).toBeVisible();
+    // LiveKit logs an error on the host's page if the invitee leaves while the host subscribes to their tracks.
+    await expect(
+      getStage(hostPage, INVITEE_NAME).getByRole("img", { name: "Drawings" })
+    ).toBeVisible();
+    await page.reload();
+    await expect(getStage(hostPage, "You")).toBeVisible();
   }
 
   reportDelays("Time to the first remote frame", delaysMs);
