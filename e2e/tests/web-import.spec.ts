@@ -63,6 +63,6 @@ test("a downloaded export is recognized as already in the logbook", async ({
   await chooseFiles(page, "Choose a file", exportPath);
 
   await expect(
-    page.getByRole("region", { name: "Already in your logbook" })
+    page.getByRole("region", { name: "Already logged" })
   ).toContainText("1");
 });

@@ -25,7 +25,7 @@ export function EmptyState({
         <IconTile className="size-16 rounded-full" icon={icon} tone={tone} />
       </div>
       <h2 className="mt-5 font-medium font-serif text-section">{title}</h2>
-      <p className="mt-2 text-pretty text-muted-foreground">{message}</p>
+      <p className="mt-2 text-balance text-muted-foreground">{message}</p>
       {children ? (
         <div className="mt-6 flex flex-wrap justify-center gap-3">
           {children}

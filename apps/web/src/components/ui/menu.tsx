@@ -13,7 +13,7 @@ export function Menu({ trigger, ...props }: MenuProps) {
       <DropdownMenu.Portal>
         <DropdownMenu.Content
           align="end"
-          className="z-50 min-w-52 rounded-tile border bg-card p-1.5 shadow-overlay outline-none motion-safe:animate-fade-in"
+          className="z-50 min-w-52 rounded-tile border border-input/60 bg-card p-1.5 shadow-overlay outline-none motion-safe:animate-fade-in"
           collisionPadding={12}
           sideOffset={6}
           {...props}

@@ -52,8 +52,14 @@ export function SuggestionField<Values extends FieldValues, Output>({
     }
   }
 
+  // Words that search for a suggestion are not yet an invalid value.
+  const isSearching = isExpanded && Boolean(field.value);
+
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field
+      {...fieldProps}
+      error={isSearching ? undefined : fieldState.error?.message}
+    >
       {(attributes) => (
         <div className="relative">
           <Input
@@ -76,7 +82,7 @@ export function SuggestionField<Values extends FieldValues, Output>({
           />
           <div
             aria-label="Suggestions"
-            className="absolute inset-x-0 top-12 z-10 rounded-tile border bg-card p-1.5 shadow-overlay"
+            className="absolute inset-x-0 top-12 z-10 rounded-tile border border-input/60 bg-card p-1.5 shadow-overlay"
             hidden={!isExpanded}
             id={listId}
             role="listbox"

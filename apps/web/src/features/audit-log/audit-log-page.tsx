@@ -30,7 +30,7 @@ export function AuditLogPage() {
   return (
     <>
       <PageHeader
-        overline={`Append-only · ${getZoneCity(timezone)} time`}
+        overline={`Times in ${getZoneCity(timezone)}`}
         title="Audit log"
       >
         {actorId ? (

@@ -69,8 +69,8 @@ function CredentialsForm({ onCodeRequired }: CredentialsFormProps) {
         Sign in
       </Button>
       <p className="text-caption text-muted-foreground">
-        New here, or forgot your password? Create an account or reset it in the
-        Sutura phone app. Staff ask whoever runs the server.
+        Create an account or reset your password in the Sutura phone app. Staff,
+        contact your administrator.
       </p>
       <Link
         className="self-start rounded-md text-accent-text text-caption hover:underline"

@@ -85,7 +85,7 @@ export function DateRangePicker({ period, range }: DateSelection) {
       <Popover.Content
         align="end"
         aria-label="Date range"
-        className="z-30 w-88 rounded-card border bg-card p-4 shadow-overlay motion-safe:animate-fade-in"
+        className="z-30 w-88 rounded-card border border-input/60 bg-card p-4 shadow-overlay motion-safe:animate-fade-in"
         collisionPadding={12}
         sideOffset={6}
       >

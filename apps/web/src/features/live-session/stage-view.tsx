@@ -25,7 +25,7 @@ function PenControls({ pen }: { pen: Pen }) {
           onClick={() => pen.setKeepsStrokes(!keepsStrokes)}
           variant="secondary"
         >
-          Keep
+          Keep lines
         </Button>
       ) : null}
       {pen.canClear ? (

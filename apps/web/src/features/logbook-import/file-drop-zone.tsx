@@ -44,7 +44,11 @@ export function FileDropZone({ onFileSelect }: FileDropZoneProps) {
         Drop an export from eLogbook, ACGME or Sutura here, or your own
         spreadsheet. You’ll see a preview before anything is saved.
       </p>
-      <FileButton accept=".csv,.tsv,.txt,.xlsx" onFilesSelect={selectFirstFile}>
+      <FileButton
+        accept=".csv,.tsv,.txt,.xlsx"
+        isLoading={false}
+        onFilesSelect={selectFirstFile}
+      >
         Choose a file
       </FileButton>
       <p className="mt-4 text-caption text-muted-foreground">

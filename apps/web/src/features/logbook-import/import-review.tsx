@@ -44,7 +44,7 @@ function PreviewSections(props: PreviewSectionProps) {
             />
             <StatisticCard
               icon={Copy}
-              label="Already in your logbook"
+              label="Already logged"
               tone="info"
               value={formatNumber(counts.duplicateCount)}
             />

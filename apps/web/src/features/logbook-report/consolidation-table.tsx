@@ -54,7 +54,7 @@ function CountRow({ label, counts, className }: CountRowProps) {
   return (
     <tr className={cn("break-inside-avoid", className)}>
       <th
-        className="wrap-anywhere min-w-32 border-t px-1 py-2 [font-weight:inherit] xl:px-3 print:px-1 print:py-1"
+        className="wrap-anywhere min-w-28 border-t px-1 py-2 [font-weight:inherit] xl:px-3 print:px-1 print:py-1"
         scope="row"
       >
         {label}

@@ -41,7 +41,7 @@ export const MEMBER_COLUMNS = columnHelper.columns([
         user={{ ...member, displayName: member.displayName || "No name yet" }}
       />
     ),
-    meta: { className: "w-2/5 min-w-44 max-w-0" },
+    meta: { className: "w-2/5 min-w-44 max-w-0 max-lg:w-full" },
   }),
   columnHelper.accessor(getRoleLabel, {
     header: "Role",

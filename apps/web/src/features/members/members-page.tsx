@@ -43,7 +43,7 @@ export function MembersPage() {
           q ? (
             <EmptyState
               icon={Search}
-              message="Type at least two letters of a name, or a whole email address."
+              message="Search by the start of a name (two letters or more), or by a whole email address."
               title="No results"
             />
           ) : (

@@ -101,7 +101,7 @@ export function ReportQueuePage() {
       header={
         <PageHeader
           overline={
-            openCount
+            openCount && status === "open"
               ? `${formatNumber(openCount)} open · patient identifiers first`
               : "Staff console"
           }

@@ -43,6 +43,7 @@ const COLUMNS = columnHelper.columns([
   }),
   columnHelper.accessor("type", {
     header: "Type",
+    meta: { className: "max-lg:hidden" },
     cell: ({ getValue }) => (
       <Tag tone="info">{ORGANIZATION_TYPE_LABELS[getValue()]}</Tag>
     ),

@@ -1,5 +1,5 @@
 import { getRouteApi, Link } from "@tanstack/react-router";
-import { CardHeader } from "@/components/ui/card";
+import { Card, CardHeader } from "@/components/ui/card";
 import { DataTable } from "@/components/ui/data-table";
 import { PageHeader } from "@/components/ui/page-header";
 import { QueryFallback } from "@/components/ui/query-fallback";
@@ -55,7 +55,9 @@ export function OverviewPage() {
         <NewCaseButton />
       </PageHeader>
       {isLogbookEmpty ? (
-        <EmptyLogbook />
+        <Card>
+          <EmptyLogbook />
+        </Card>
       ) : (
         <>
           {/* One error message is enough when both requests fail. */}

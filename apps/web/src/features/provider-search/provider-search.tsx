@@ -28,7 +28,7 @@ export function ProviderSearch({
         onChange={setSearchText}
         value={searchText}
       />
-      <div className="h-52 overflow-y-auto px-1">
+      <div className="-mx-1 mt-1 h-52 overflow-y-auto px-1">
         {searchQuery && !usersQuery.data ? (
           <QueryFallback
             query={usersQuery}

@@ -2,12 +2,13 @@ import { formatNumber } from "@sutura/domain/text";
 import { formatDistanceToNowStrict } from "date-fns";
 import type { ReactNode } from "react";
 import { Card } from "@/components/ui/card";
+import { Skeleton } from "@/components/ui/skeleton";
 import { cn } from "@/lib/class-names";
 import { QueueList, type QueueListProps } from "./queue-list";
 
 /** In a narrow window the page scrolls, and the decision buttons stay in view. */
 export const DECISION_BAR_CLASSES =
-  "sticky bottom-0 flex flex-wrap items-center justify-end gap-3 bg-card max-lg:py-2";
+  "sticky bottom-0 flex flex-wrap items-center justify-end gap-3 bg-card max-lg:border-t max-lg:py-3";
 
 /** Returns a page's overline, such as "37 pending · oldest 3 days". */
 export function formatQueueSummary(
@@ -42,6 +43,16 @@ export function ShortcutHints({
   );
 }
 
+function DetailsSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-7 w-48" />
+      <Skeleton className="h-4 w-72" />
+      <Skeleton className="min-h-72 flex-1 rounded-tile" />
+    </>
+  );
+}
+
 interface QueueLayoutProps<Item extends { id: string }>
   extends QueueListProps<Item> {
   emptyState: ReactNode;
@@ -60,6 +71,7 @@ export function QueueLayout<Item extends { id: string }>({
 }: QueueLayoutProps<Item>) {
   const { query, items, selectedId } = listProps.queue;
   const isEmpty = query.isSuccess && items.length === 0;
+  const placeholder = isEmpty ? emptyState : <DetailsSkeleton />;
   // The list's error then takes the whole width, instead of sitting beside a blank card.
   const hasDetails = Boolean(selectedId) || !query.isLoadingError;
   return (
@@ -83,7 +95,7 @@ export function QueueLayout<Item extends { id: string }>({
             className="flex min-h-0 flex-col gap-3"
             key={selectedId}
           >
-            {selectedId ? renderDetails(selectedId) : isEmpty && emptyState}
+            {selectedId ? renderDetails(selectedId) : placeholder}
           </Card>
         ) : null}
       </div>

@@ -85,7 +85,9 @@ export function SessionRow({ session, now }: SessionRowProps) {
         <p className="truncate text-caption">{session.procedure}</p>
         <p className="text-caption text-muted-foreground">
           {formatTimeRange(session, timezone)} · Hosted by <bdi>{hostName}</bdi>{" "}
-          · {formatCount(session.participantCount, "person", "people")}
+          <span className="whitespace-nowrap">
+            · {formatCount(session.participantCount, "person", "people")}
+          </span>
         </p>
       </div>
       <SessionAction now={now} session={session} />

@@ -89,7 +89,7 @@ export function DocumentViewer({ media }: DocumentViewerProps) {
   useShortcut("t", rotatePage);
 
   return (
-    <div className="flex min-h-72 min-w-0 flex-1 flex-col overflow-hidden rounded-tile bg-muted max-lg:min-h-104">
+    <div className="flex min-h-72 min-w-0 flex-1 flex-col overflow-hidden rounded-tile border bg-muted max-lg:min-h-104">
       <section
         aria-label="Licence document"
         className="relative flex-1 overflow-auto -outline-offset-2"

@@ -64,9 +64,8 @@ export function CaseFields({ control }: CaseFieldsProps) {
   const diagnosisSuggestions = useDiagnosisSuggestions(diagnosisCode);
 
   return (
-    <div className="grid gap-x-3 gap-y-4 sm:grid-cols-6">
+    <div className="grid gap-x-3 gap-y-4 sm:grid-cols-2">
       <SuggestionField
-        className="sm:col-span-4"
         control={control}
         label="Procedure"
         name="procedure"
@@ -75,7 +74,6 @@ export function CaseFields({ control }: CaseFieldsProps) {
         )}
       />
       <TextField
-        className="sm:col-span-2"
         control={control}
         label="Date"
         max={today}
@@ -84,7 +82,6 @@ export function CaseFields({ control }: CaseFieldsProps) {
         type="date"
       />
       <SuggestionField
-        className="sm:col-span-4"
         control={control}
         label="Diagnosis code (optional)"
         name="diagnosisCode"
@@ -92,22 +89,19 @@ export function CaseFields({ control }: CaseFieldsProps) {
         suggestions={diagnosisSuggestions}
       />
       <SelectField
-        className="sm:col-span-2"
         control={control}
         emptyLabel={NOT_RECORDED_LABEL}
-        label="Outcome"
+        label="Outcome (optional)"
         name="outcome"
         options={buildOptions(CASE_OUTCOME_LABELS)}
       />
       <SelectField
-        className="sm:col-span-3"
         control={control}
         label="Role"
         name="role"
         options={buildOptions(CASE_ROLE_LABELS)}
       />
       <SelectField
-        className="sm:col-span-3"
         control={control}
         emptyLabel={NOT_RECORDED_LABEL}
         label="Supervision (optional)"
@@ -115,7 +109,6 @@ export function CaseFields({ control }: CaseFieldsProps) {
         options={buildOptions(SUPERVISION_LEVEL_LABELS)}
       />
       <SuggestionField
-        className="sm:col-span-3"
         control={control}
         label="Supervisor (optional)"
         name="supervisor"
@@ -124,7 +117,6 @@ export function CaseFields({ control }: CaseFieldsProps) {
         )}
       />
       <SuggestionField
-        className="sm:col-span-3"
         control={control}
         label="Hospital (optional)"
         name="hospital"
