@@ -56,7 +56,7 @@ test("new chat", async ({ openPhone }) => {
   await page.getByRole("checkbox").nth(2).click();
   await captureScreen(page, "chat-new");
 
-  await getButton(page, "Start a group chat of 3").click();
+  await getButton(page, "Start group chat").click();
   await getButton(page, "Create chat").click();
   await captureScreen(page, "chat-new-title");
 });

@@ -54,7 +54,7 @@ test("a reviewer on the phone loses the case when access is withdrawn on the web
   const phone = await openPhone(reviewer, "/cases");
   await getButton(phone, "1 to review").click();
   await getCaseCard(phone).click();
-  await getButton(phone, "Return").click();
+  await getButton(phone, "Return case").click();
 
   await getButton(web, "Withdraw access").click();
   await getButton(
@@ -62,7 +62,10 @@ test("a reviewer on the phone loses the case when access is withdrawn on the web
     "Withdraw access"
   ).click();
   await expect(getButton(web, "Ask for a review")).toBeVisible();
-  await getButton(phone, "Return case").click();
+  await getButton(
+    phone.getByRole("dialog", { name: "Return this case?" }),
+    "Return case"
+  ).click();
 
   await expect(getVisibleText(phone, "This isn’t available")).toBeVisible();
 });

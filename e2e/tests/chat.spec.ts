@@ -115,7 +115,7 @@ test("choosing two people makes a titled group chat", async ({ openPhone }) => {
 
   await page.getByRole("checkbox", { name: "Ruth Mwale" }).click();
   await page.getByRole("checkbox", { name: "Peter Gondwe" }).click();
-  await getButton(page, "Start a group chat of 3").click();
+  await getButton(page, "Start group chat").click();
   await fillField(page, "Chat name", "Night list");
   await getButton(page, "Create chat").click();
   await sendMessage(page, "Welcome");

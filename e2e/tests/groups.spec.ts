@@ -123,8 +123,11 @@ test("a deleted group leaves the owner's list", async ({ openPhone }) => {
   await page.getByRole("button", { name: GROUP_NAME }).click();
 
   await getButton(page, "Group options").click();
-  await getButton(page, "Delete").click();
   await getButton(page, "Delete group").click();
+  await getButton(
+    page.getByRole("dialog", { name: "Delete this group?" }),
+    "Delete group"
+  ).click();
 
   await expect(getVisibleText(page, "No groups yet")).toBeVisible();
 });

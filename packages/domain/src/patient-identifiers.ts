@@ -7,7 +7,7 @@ const FIRST_WORD_PATTERN = /^\S*\s+(?=\S)/;
 const LAST_WORD_PATTERN = /(\S)\s+\S*$/;
 
 export const IDENTIFIER_REMINDER =
-  "Leave out names, birth dates and record numbers.";
+  "Leave out patient names, birth dates and record numbers.";
 
 const IDENTIFIER_KIND_LABELS: Record<Schemas["IdentifierKind"], string> = {
   birth_date: "a date of birth",

@@ -6,6 +6,7 @@ describe("getInitials", () => {
     ["Amara Phiri", "AP"],
     ["María de los Ángeles Ruiz", "MR"],
     ["王小明", "王"],
+    ["أحمد الحسن", "أح"],
     ["🩺 team", "🩺T"],
   ])("abbreviates %s as %s", (displayName, expectedInitials) => {
     expect(getInitials(displayName)).toBe(expectedInitials);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 const WHITESPACE_PATTERN = /\s+/;
+const ARABIC_ARTICLE_PATTERN = /^ال(?=..)/;
 const NUMBER_FORMAT = new Intl.NumberFormat("en");
 
 export const FORMER_MEMBER_NAME = "Former member";
@@ -30,7 +31,7 @@ export function getInitials(displayName: string): string {
   const [firstWord, ...otherWords] = displayName
     .trim()
     .split(WHITESPACE_PATTERN);
-  return [firstWord, otherWords.at(-1)]
+  return [firstWord, otherWords.at(-1)?.replace(ARABIC_ARTICLE_PATTERN, "")]
     .map((word) => Array.from(word ?? "")[0] ?? "")
     .join("")
     .toUpperCase();

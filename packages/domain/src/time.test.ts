@@ -115,4 +115,10 @@ describe("formatLocalTime", () => {
       expectedText
     );
   });
+
+  it("does not treat UTC as a city", () => {
+    expect(formatLocalTime("2027-01-12T13:30:00Z", "UTC", "UTC")).toBe(
+      "13:30 UTC"
+    );
+  });
 });

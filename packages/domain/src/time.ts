@@ -165,7 +165,8 @@ export function formatLocalTime(
   viewerTimeZone: string
 ): string {
   const { date, time } = getWallClock(instant, timeZone);
-  const localTime = `${time} in ${getZoneCity(timeZone)}`;
+  const city = getZoneCity(timeZone);
+  const localTime = city === "UTC" ? `${time} UTC` : `${time} in ${city}`;
   return date === getWallClock(instant, viewerTimeZone).date
     ? localTime
     : `${formatCalendarDate(date, "EEE")} ${localTime}`;

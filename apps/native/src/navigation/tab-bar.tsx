@@ -1,11 +1,13 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { DrawerActions } from "@react-navigation/native";
+import { clsx } from "clsx";
 import { selectionAsync } from "expo-haptics";
 import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { FLOATING_SHADOW } from "@/components/ui/shadows";
 import { Text } from "@/components/ui/text";
+import { useIsNarrowWindow } from "@/components/ui/use-is-narrow-window";
 import { formatBadgeCount } from "@/features/chat/chat-labels";
 import { useUnreadMessageCount } from "@/features/chat/conversation-queries";
 import { TAB_BAR_HEIGHT, useBottomClearance } from "./use-bottom-clearance";
@@ -80,6 +82,7 @@ function TabButton({
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const unreadMessageCount = useUnreadMessageCount();
   const bottomClearance = useBottomClearance();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function openTab(route: BottomTabBarProps["state"]["routes"][number]) {
     // The event scrolls the list of an already selected tab to its top.
@@ -93,7 +96,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View
-      className="absolute inset-x-4 flex-row rounded-card border border-border bg-card p-1"
+      className={clsx(
+        "absolute flex-row rounded-card border border-border bg-card p-1",
+        isNarrowWindow ? "inset-x-2" : "inset-x-4"
+      )}
       role="tablist"
       style={[
         FLOATING_SHADOW,

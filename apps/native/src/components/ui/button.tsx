@@ -2,6 +2,7 @@ import type { ColorToken } from "@sutura/theme/colors";
 import { clsx } from "clsx";
 import { ActivityIndicator } from "react-native";
 import { usePalette } from "@/lib/theme/theme-scope";
+import { useIsLargeText } from "./font-scale";
 import { Icon, type IconName } from "./icon";
 import { PressableScale } from "./pressable-scale";
 import { Text } from "./text";
@@ -48,6 +49,8 @@ export function Button({
   className,
 }: ButtonProps) {
   const palette = usePalette();
+  // A label that wraps takes the full width, which would push the icon to the edge.
+  const hasRoomForIcon = !(useIsLargeText() || isLoading);
   const appearance = BUTTON_APPEARANCES[isDisabled ? "disabled" : variant];
 
   return (
@@ -66,7 +69,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={palette[appearance.color]} />
       ) : null}
-      {icon && !isLoading ? (
+      {icon && hasRoomForIcon ? (
         <Icon color={appearance.color} name={icon} size={18} />
       ) : null}
       <Text

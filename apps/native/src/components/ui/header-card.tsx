@@ -20,7 +20,7 @@ export function HeaderCard({
 }: HeaderCardProps) {
   return (
     <View className="gap-1.5 overflow-hidden rounded-header bg-primary p-5">
-      <View className="absolute -top-16 -right-12 items-center justify-center">
+      <View className="absolute -top-[72px] -right-14 items-center justify-center">
         <StitchedRing isOnPrimary size={126} />
         <View className="absolute h-[98px] w-[98px] rounded-full bg-accent" />
       </View>
@@ -31,7 +31,7 @@ export function HeaderCard({
         </Text>
       ) : null}
       <Text
-        className="pr-12"
+        className={tag ? undefined : "pr-12"}
         color="primary-foreground"
         variant={getTitleVariant(title)}
       >

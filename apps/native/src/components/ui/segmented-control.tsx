@@ -24,7 +24,11 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const isStacked = useIsLargeText() && options.length > 2;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && options.length > 2;
+  // Equal widths would break a long label at large text or among three segments.
+  const widthClass =
+    options.length === 2 && !isLargeText ? "flex-1" : "shrink grow";
   // The shadow is invisible in the dark theme, so the outline marks the selection.
   const outlineClass =
     useScheme() === "dark" ? "border-input" : "border-border";
@@ -44,7 +48,7 @@ export function SegmentedControl<Value extends string>({
           <PressableScale
             aria-checked={isSelected}
             className="min-h-11 items-center justify-center px-2.5 py-2"
-            containerClassName={isStacked ? "grow-0" : "shrink grow"}
+            containerClassName={isStacked ? "grow-0" : widthClass}
             key={option.value}
             onPress={() => onChange(option.value)}
             role="radio"

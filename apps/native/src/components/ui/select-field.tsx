@@ -30,7 +30,7 @@ export function SelectField({
         accessibilityHint={error ?? hint}
         aria-label={`${label}: ${valueLabel || placeholder}`}
         className={clsx(
-          "min-h-[50px] flex-row items-center gap-2 rounded-field border bg-card px-4 py-2",
+          "min-h-[50px] flex-row items-center gap-2 rounded-field border bg-card px-4 py-3",
           error ? "border-destructive" : "border-input"
         )}
         onPress={onPress}

@@ -100,7 +100,7 @@ function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
             paddingBottom: insets.bottom + 16,
           }}
         >
-          <View className="flex-row items-center gap-3">
+          <View className="-mr-3 flex-row items-center gap-3">
             <View className="flex-1">{emblem ?? heading}</View>
             <IconButton
               icon="x"

@@ -2,6 +2,8 @@ import { PALETTES } from "@sutura/theme/colors";
 import Svg, { Circle, Path } from "react-native-svg";
 import { usePalette } from "@/lib/theme/theme-scope";
 
+const RING_DASH_PERIOD = 10;
+
 /** The dark theme's accent is as bright as its primary colour, so a primary surface always takes the light one. */
 function useStitchColor(isOnPrimary: boolean): string {
   const palette = usePalette();
@@ -44,6 +46,10 @@ interface StitchedRingProps {
 
 export function StitchedRing({ size, isOnPrimary = false }: StitchedRingProps) {
   const radius = size / 2;
+  // A whole number of dashes closes the ring without a seam.
+  const circumference = 2 * Math.PI * (radius - 1);
+  const dashPeriod =
+    circumference / Math.round(circumference / RING_DASH_PERIOD);
   return (
     <Svg aria-hidden height={size} width={size}>
       <Circle
@@ -52,7 +58,7 @@ export function StitchedRing({ size, isOnPrimary = false }: StitchedRingProps) {
         fill="none"
         r={radius - 1}
         stroke={useStitchColor(isOnPrimary)}
-        strokeDasharray="6 4"
+        strokeDasharray={[0.6 * dashPeriod, 0.4 * dashPeriod]}
         strokeWidth={2}
       />
     </Svg>

@@ -1,4 +1,6 @@
 import { TONES, type Tone } from "@sutura/theme/tones";
+import { clsx } from "clsx";
+import { useIsLargeText } from "./font-scale";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { ToneView } from "./tone-view";
@@ -10,9 +12,13 @@ interface TagProps {
 }
 
 export function Tag({ label, tone = "primary", icon }: TagProps) {
+  const isLargeText = useIsLargeText();
   return (
     <ToneView
-      className="max-w-full flex-row items-center gap-1.5 rounded-full px-2.5 py-[3px]"
+      className={clsx(
+        "max-w-full flex-row items-center gap-1.5 rounded-card py-[3px]",
+        isLargeText ? "px-4" : "px-2.5"
+      )}
       tone={tone}
     >
       {icon ? <Icon color={TONES[tone].content} name={icon} size={13} /> : null}

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { FadeInView } from "./fade-in-view";
+import { useIsLargeText } from "./font-scale";
 import { Notice } from "./notice";
 import { FLOATING_SHADOW } from "./shadows";
 
@@ -35,6 +36,7 @@ export function showErrorToast(error: unknown): void {
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const headerHeight = useIsLargeText() ? 88 : 72;
 
   useEffect(() => hideToast, []);
 
@@ -52,7 +54,7 @@ export function ToastHost() {
     <View
       className="absolute inset-x-4"
       pointerEvents="none"
-      style={{ top: insets.top + 8 }}
+      style={{ top: insets.top + headerHeight }}
     >
       <FadeInView style={[FLOATING_SHADOW, { borderRadius: 16 }]}>
         <Notice

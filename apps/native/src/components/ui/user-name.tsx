@@ -1,5 +1,6 @@
 import type { Schemas } from "@sutura/api/types";
 import { FORMER_MEMBER_NAME } from "@sutura/domain/text";
+import { clsx } from "clsx";
 import { View } from "react-native";
 import { useIsLargeText } from "./font-scale";
 import { Icon } from "./icon";
@@ -13,12 +14,19 @@ interface UserNameProps {
 
 /** A name with its verified badge. Use it wherever a name shows. */
 export function UserName({ user, variant = "bodyStrong" }: UserNameProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="shrink flex-row items-center gap-1">
+    <View
+      className={clsx(
+        "shrink items-center",
+        // A wrapped name takes the full width, which would push a trailing badge away from it.
+        isLargeText ? "flex-row-reverse justify-end gap-2" : "flex-row gap-1"
+      )}
+    >
       <Text
         className="shrink"
         color={user ? "foreground" : "muted-foreground"}
-        numberOfLines={useIsLargeText() ? 2 : 1}
+        numberOfLines={isLargeText ? 2 : 1}
         variant={variant}
       >
         {user?.displayName ?? FORMER_MEMBER_NAME}

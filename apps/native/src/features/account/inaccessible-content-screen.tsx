@@ -96,7 +96,7 @@ export function InaccessibleContentScreen() {
         header={
           <Notice
             icon="shield"
-            message="Posts, comments and messages stay when you lose access to them, such as by leaving a group. You can delete yours here."
+            message="When you leave a group or lose access, your posts, comments and messages stay there. You can delete them here."
           />
         }
         query={contentQuery}

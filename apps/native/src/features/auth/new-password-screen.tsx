@@ -52,17 +52,17 @@ export function NewPasswordScreen({
         name="code"
         onSubmitEditing={() => form.setFocus("password")}
       />
+      <ResendCodeButton
+        sendCode={() =>
+          publicClient.POST("/auth/password-reset", { body: { email } })
+        }
+      />
       <PasswordField
         control={form.control}
         isNew
         label="New password"
         name="password"
         onSubmitEditing={submitForm}
-      />
-      <ResendCodeButton
-        sendCode={() =>
-          publicClient.POST("/auth/password-reset", { body: { email } })
-        }
       />
     </StepScreen>
   );

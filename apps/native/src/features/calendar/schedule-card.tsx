@@ -49,7 +49,7 @@ export function ScheduleCard({
   const { timezone } = useCurrentUser();
   return (
     <PressableScale onPress={onPress}>
-      <Card className="flex-row items-center gap-3 px-4 py-3">
+      <Card className="flex-row items-start gap-3 px-4 py-3">
         <View
           className={clsx("gap-0.5", isLargeText ? "min-w-16" : "min-w-12")}
         >
@@ -58,7 +58,7 @@ export function ScheduleCard({
               {formatTime(entry.startAt, timezone)}
             </Text>
             <Text color="muted-foreground" variant="caption">
-              {formatDuration(entry.durationMin)}{" "}
+              {formatDuration(entry.durationMin)}
             </Text>
           </FontScaleLimit>
         </View>
@@ -95,7 +95,7 @@ export function ScheduleSkeletons({ count }: { count: number }) {
   return (
     <SkeletonGroup repeatCount={count}>
       <Card className="flex-row items-center gap-6 p-4">
-        <Skeleton className="h-10 w-12" />
+        <View className="h-10 w-12 rounded-lg bg-muted" />
         <View className="flex-1 gap-2">
           <Skeleton className="h-3.5 w-3/4" />
           <Skeleton className="h-3 w-1/2" />

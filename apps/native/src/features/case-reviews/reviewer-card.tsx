@@ -70,16 +70,16 @@ export function ReviewerCard({ caseLog }: { caseLog: CaseLog }) {
         <View className="flex-row flex-wrap gap-2">
           {review.status === "requested" ? (
             <Button
-              className="grow"
+              className="grow basis-32"
               isDisabled={!isOnline}
               isLoading={pendingStatus === "returned"}
-              label="Return"
+              label="Return case"
               onPress={() => confirmDecision("returned")}
               variant="secondary"
             />
           ) : null}
           <Button
-            className="grow"
+            className="grow basis-32"
             icon="check"
             isDisabled={!isOnline}
             isLoading={pendingStatus === "signed_off"}

@@ -34,7 +34,7 @@ export function DiagnosisField({
         }
         label="Diagnosis (optional)"
         name="diagnosisCode"
-        placeholder={isOnline ? "ICD-10 code or words" : "ICD-10 code"}
+        placeholder={isOnline ? "Search ICD-10" : "ICD-10 code"}
       />
       <SuggestionChips
         onSelect={field.onChange}

@@ -1,4 +1,5 @@
 import { ScrollView } from "react-native";
+import { LARGE_FONT_SCALE } from "@/components/ui/font-scale";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import type { Option } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
@@ -29,7 +30,12 @@ export function SuggestionChips({ options, onSelect }: SuggestionChipsProps) {
           key={value}
           onPress={() => onSelect(value)}
         >
-          <Text color="primary" numberOfLines={3} variant="label">
+          <Text
+            color="primary"
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            numberOfLines={3}
+            variant="label"
+          >
             {label}
           </Text>
         </PressableScale>

@@ -12,7 +12,7 @@ import { CASE_SUGGESTIONS_QUERY } from "./case-queries";
 const RETRY_INTERVAL_MS = 15_000;
 
 function warnAboutRefusal(): void {
-  showToast("A case couldn’t sync. Open Cases to check it.", "destructive");
+  showToast("A case couldn’t sync. It’s marked in Cases.", "destructive");
 }
 
 /** Sends the outbox while online, and keeps the editor's suggestions and the state of reviews current. */

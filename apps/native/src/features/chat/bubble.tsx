@@ -84,7 +84,10 @@ export function Bubble({
       <View className="px-2.5 py-1">
         {file?.kind === "pdf" ? (
           <View className="flex-row items-center gap-3 py-1">
-            <IconTile icon="file-text" tone="accent" />
+            <IconTile
+              icon="file-text"
+              tone={appearance === "failed" ? "destructive" : "accent"}
+            />
             <View className="shrink">
               <Text
                 className="text-left"

@@ -88,7 +88,7 @@ export function ChatComposer({ conversation, onSent }: ChatComposerProps) {
           />
         </ScrollView>
       ) : null}
-      <View className="flex-row items-center justify-center gap-1 px-2 pt-1">
+      <View className="flex-row items-center justify-center gap-1 px-4 pt-1">
         <Icon
           color="muted-foreground"
           name={isPreparing ? "loader" : "shield"}

@@ -56,11 +56,7 @@ export function NewChatScreen() {
         <Button
           isDisabled={!isOnline || memberIds.length === 0}
           isLoading={createDirectChat.isPending}
-          label={
-            isGroup
-              ? `Start a group chat of ${memberIds.length + 1}`
-              : "Start chat"
-          }
+          label={isGroup ? "Start group chat" : "Start chat"}
           onPress={
             isGroup
               ? createGroupChat

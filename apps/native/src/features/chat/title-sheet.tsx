@@ -49,7 +49,7 @@ function TitleForm({
         label="Chat name"
         name="title"
         onSubmitEditing={() => submitTitle()}
-        placeholder="Such as Cleft team"
+        placeholder="e.g. Cleft team"
         returnKeyType="done"
       />
       <ErrorNotice error={save.error} />

@@ -2,6 +2,7 @@ import { FIELD_LIMITS } from "@sutura/api/limits.gen";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
+import { useIsNarrowWindow } from "@/components/ui/use-is-narrow-window";
 import type { Attachment } from "@/features/media/attachment";
 import {
   ATTACHMENT_SOURCES,
@@ -23,6 +24,7 @@ export function AttachButtons({
   isDisabled,
   picker: { pickAttachments, isPreparing },
 }: AttachButtonsProps) {
+  const isNarrowWindow = useIsNarrowWindow();
   const hasPdf = attachments.some(({ kind }) => kind === "pdf");
   const maxImageCount = hasPdf ? 0 : MAX_IMAGE_COUNT - attachments.length;
 
@@ -38,7 +40,7 @@ export function AttachButtons({
         {ATTACHMENT_SOURCES.map(({ source, icon, label }) => (
           <Button
             className="grow"
-            icon={icon}
+            icon={isNarrowWindow ? undefined : icon}
             isCompact
             isDisabled={
               isDisabled ||

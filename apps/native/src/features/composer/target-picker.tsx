@@ -28,7 +28,7 @@ function TargetOptions({
       <ListRow
         leading={<Avatar size={48} user={currentUser} />}
         onPress={() => onSelect({ targetType: "profile" })}
-        subtitle="Shown to your followers"
+        subtitle="Not limited to your followers"
         title="Your profile"
       />
       {organizationsQuery.data?.pages[0]?.items.map(({ id, name, logoUrl }) => (

@@ -60,6 +60,7 @@ export function GroupMenuButton({ group }: { group: Group }) {
       group.membership?.status === "active" && {
         icon: "log-out",
         label: "Leave group",
+        isDestructive: true,
         onPress: leaveGroup,
       },
       !isOwner && {
@@ -72,7 +73,7 @@ export function GroupMenuButton({ group }: { group: Group }) {
       isOwner &&
         group.canManage && {
           icon: "trash-2",
-          label: "Delete",
+          label: "Delete group",
           isDestructive: true,
           onPress: confirmDeletion,
         },

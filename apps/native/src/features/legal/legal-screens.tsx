@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 
 function LegalDocumentScreen({ title, summary, sections }: LegalDocument) {
   return (
-    <ScrollScreen>
+    <ScrollScreen title="Legal">
       <HeaderCard description={summary} title={title} />
       {sections.map(({ heading, text }) => (
         <View className="gap-1 px-1 pt-2" key={heading}>

@@ -22,7 +22,7 @@ export function CallHeader({ title, liveSession }: CallHeaderProps) {
 
   return (
     <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+      <View className="flex-1 gap-1">
         <Text numberOfLines={1} variant="section">
           {title}
         </Text>

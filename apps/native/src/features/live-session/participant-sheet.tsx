@@ -36,9 +36,11 @@ function ParticipantList({ onCallEnd }: { onCallEnd: () => void }) {
           trailing={
             <>
               <View
-                className="h-1 w-5 rounded-full"
+                className="h-6 w-6 items-center justify-center rounded-full"
                 style={{ backgroundColor: getStrokeColor(participant) }}
-              />
+              >
+                <Icon color="background" name="edit-2" size={12} />
+              </View>
               <Icon
                 color={participant.isMuted ? "muted-foreground" : "primary"}
                 name={participant.isMuted ? "mic-off" : "mic"}

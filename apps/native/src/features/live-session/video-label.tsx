@@ -21,7 +21,7 @@ interface VideoLabelProps {
 /** A caption that stays legible on any video. */
 export function VideoLabel({ icon, label }: VideoLabelProps) {
   return (
-    <View className="max-w-full flex-row items-center gap-1 rounded-full bg-card px-2 py-[3px]">
+    <View className="max-w-full flex-row items-center gap-1 rounded-full bg-background px-2 py-[3px]">
       <Icon name={icon} size={12} />
       <Text className="shrink" numberOfLines={1} variant="tag">
         {label}

@@ -18,6 +18,7 @@ export function PdfRow({ file, action, onPress }: PdfRowProps) {
     <View className="rounded-tile border border-border bg-card px-2.5">
       <ListRow
         action={action}
+        hasChevron={Boolean(onPress) && !action}
         leading={<IconTile icon="file-text" tone="accent" />}
         onPress={onPress}
         subtitle={`PDF · ${formatFileSize(file.sizeBytes)}`}

@@ -66,7 +66,7 @@ export function NotificationSettingsScreen() {
       </Card>
       <Notice
         icon="lock"
-        message="Pushes and emails never show what a message says, or a session’s title or procedure."
+        message="Push notifications and emails never include message text, session titles or procedures."
       />
     </ScrollScreen>
   );

@@ -50,7 +50,7 @@ export function NotificationsScreen() {
       <TopBar
         action={
           <IconButton
-            icon="sliders"
+            icon="settings"
             label="Notification settings"
             onPress={() => navigation.navigate("NotificationSettings")}
           />

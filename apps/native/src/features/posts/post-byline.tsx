@@ -18,7 +18,7 @@ function GroupLink({ post }: { post: Post }) {
   return (
     <PressableScale
       accessibilityHint="Opens the group"
-      className="min-h-11 flex-row items-center gap-2 border-border border-b"
+      className="min-h-11 flex-row items-center gap-2 border-border border-b py-2"
       containerClassName="-mt-2 mr-2.5 mb-1"
       onPress={() => navigation.navigate("Group", { groupId: post.targetId })}
     >

@@ -40,7 +40,7 @@ function FollowCount({
 }) {
   return (
     <PressableScale
-      className="min-h-11 flex-row items-center gap-1 py-1.5"
+      className="min-h-11 flex-row items-center gap-1.5 py-1.5"
       onPress={onPress}
     >
       <Text variant="bodyStrong">{formatNumber(count)}</Text>

@@ -72,7 +72,7 @@ export function UserProfileScreen({
         emptyState={
           <EmptyState
             icon="edit-3"
-            message="Posts to this profile will appear here."
+            message="New posts will appear here."
             title="No posts yet"
           />
         }

@@ -40,7 +40,9 @@ export function SupportCenterScreen() {
                 variant="soft"
               />
             </HeaderCard>
-            {hasTickets ? <Text variant="section">Your tickets</Text> : null}
+            {hasTickets || ticketsQuery.isLoading ? (
+              <Text variant="section">Your tickets</Text>
+            ) : null}
           </>
         }
         query={ticketsQuery}

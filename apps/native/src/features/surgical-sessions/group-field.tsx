@@ -36,7 +36,7 @@ export function GroupField() {
   return (
     <Field
       error={fieldState.error?.message}
-      hint="Its verified members can add themselves."
+      hint="Verified members of the group can add themselves."
       label="Group (optional)"
     >
       {field.value ? (

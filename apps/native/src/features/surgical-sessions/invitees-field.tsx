@@ -50,7 +50,7 @@ export function InviteesField() {
       hint="Invite anyone on Sutura."
       label="Invitees (optional)"
     >
-      <View>
+      <View className={invites.length === 0 ? "hidden" : undefined}>
         {invites.map(({ userId, user, response }) => (
           <ListRow
             action={

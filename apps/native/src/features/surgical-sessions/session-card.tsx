@@ -24,7 +24,7 @@ export function SessionCard({
       }
       subtitle={
         isHost
-          ? `You host · ${session.participantCount - 1} invited`
+          ? `You host · ${session.participantCount - 1}\u00a0invited`
           : (session.host?.displayName ?? FORMER_MEMBER_NAME)
       }
       tag={<Tag {...getSessionTag(session, now)} />}

@@ -29,7 +29,7 @@ function SessionSkeleton() {
         <Skeleton className="h-8 w-3/4" />
         <Card className="gap-3 p-4">
           <RowSkeleton />
-          <Skeleton className="h-3.5 w-1/2 self-center" />
+          <RowSkeleton />
         </Card>
         <Skeleton className="mt-2 h-6 w-28" />
         <RowSkeleton />

@@ -64,7 +64,7 @@ function SessionForm(options: SessionFormOptions) {
         {session?.invites.length && (dirtyFields.date || dirtyFields.time) ? (
           <Notice
             icon="refresh-cw"
-            message="With a new start, everyone is asked to reply again."
+            message="The start time changed, so everyone will be asked to reply again."
             tone="info"
           />
         ) : null}

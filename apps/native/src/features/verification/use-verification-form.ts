@@ -3,7 +3,7 @@ import { hasErrorCode } from "@sutura/api/api-error";
 import { useMutation } from "@tanstack/react-query";
 import { getLocales } from "expo-localization";
 import { useEffect } from "react";
-import { useForm } from "react-hook-form";
+import { type FieldErrors, useForm } from "react-hook-form";
 import { showToast } from "@/components/ui/toast";
 import { useDraft } from "@/features/drafts/use-draft";
 import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
@@ -65,6 +65,14 @@ async function submitRequest(
     if (!hasErrorCode(error, "verification_already_submitted")) {
       throw error;
     }
+  }
+}
+
+/** A picker cannot take focus, and may be scrolled out of view. */
+function showPickerError(errors: FieldErrors<VerificationValues>): void {
+  const error = errors.profession ?? errors.specialty ?? errors.country;
+  if (error?.message) {
+    showToast(error.message, "destructive");
   }
 }
 
@@ -136,6 +144,6 @@ export function useVerificationForm(
         // The field cannot take focus, and may be scrolled out of view.
         showToast(MISSING_DOCUMENT_MESSAGE, "destructive");
       }
-    }),
+    }, showPickerError),
   };
 }

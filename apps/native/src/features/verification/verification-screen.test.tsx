@@ -7,13 +7,28 @@ jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: () => new Promise(() => undefined),
 }));
 
+beforeEach(() => {
+  mockApi({
+    "GET /me/verification": () => ({ status: "none", latestRequest: null }),
+    "GET /reference/countries": () => [],
+    "GET /reference/specialties": () => [],
+  });
+});
+
 describe("VerificationScreen", () => {
+  it("repeats a picker's error in a toast", async () => {
+    renderScreen(VerificationScreen);
+
+    await userEvent.press(
+      await screen.findByRole("button", { name: "Submit for review" })
+    );
+
+    expect(await screen.findAllByText("Choose your profession.")).toHaveLength(
+      2
+    );
+  });
+
   it("disables submission while the licence is being prepared", async () => {
-    mockApi({
-      "GET /me/verification": () => ({ status: "none", latestRequest: null }),
-      "GET /reference/countries": () => [],
-      "GET /reference/specialties": () => [],
-    });
     renderScreen(VerificationScreen);
 
     await userEvent.press(
