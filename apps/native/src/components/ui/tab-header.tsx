@@ -20,7 +20,7 @@ export function TabHeader({ overline, title, action }: TabHeaderProps) {
           </Text>
           <Text variant="title">{title}</Text>
         </View>
-        {action}{" "}
+        {action}
       </View>
     </FontScaleLimit>
   );

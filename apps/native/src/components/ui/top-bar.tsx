@@ -25,7 +25,7 @@ export function TopBar({ title, action }: TopBarProps) {
         >
           {title}
         </Text>
-        <View className="min-w-11 items-end">{action}</View>{" "}
+        <View className="min-w-11 items-end">{action}</View>
       </View>
     </FontScaleLimit>
   );

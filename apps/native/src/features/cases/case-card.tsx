@@ -73,7 +73,7 @@ export function CaseCard({
               color="muted-foreground"
               variant="micro"
             >
-              {formatCalendarDate(date, "MMM")}{" "}
+              {formatCalendarDate(date, "MMM")}
             </Text>
           </FontScaleLimit>
           {review ? <ReviewBadge status={review.status} /> : null}
@@ -86,7 +86,6 @@ export function CaseCard({
                 : "flex-row items-baseline justify-between gap-2"
             }
           >
-            {" "}
             <Text
               className="shrink text-left"
               numberOfLines={isLargeText ? 4 : 2}

@@ -74,7 +74,7 @@ export function ThreadHeader({ conversation }: ConversationProps) {
             />
           </View>
         </View>
-        <ConnectionNotice />{" "}
+        <ConnectionNotice />
       </View>
     </FontScaleLimit>
   );
