@@ -6,6 +6,8 @@ import {
   mockUnreachableApi,
 } from "@test/mock-api";
 import { createMockServices } from "@test/mock-services";
+import { findListedRecord } from "@/lib/api/list-cache";
+import { queryClient } from "@/lib/api/query-client";
 import {
   enqueueCase,
   flushCaseOutbox,
@@ -49,6 +51,21 @@ describe("the case outbox", () => {
     await Promise.all([flushOutbox(), flushOutbox()]);
 
     expect(requests.map(({ body }) => body.clientId)).toEqual(clientIds);
+  });
+
+  it("lists a synced case without waiting for a refetch", async () => {
+    const queryKey = [
+      "get",
+      "/cases",
+      { params: { query: { q: "", limit: 40 } } },
+    ];
+    queryClient.setQueryData(queryKey, { pages: [{ items: [] }] });
+    mockApi({ "POST /cases": buildSavedCase });
+    queueCase();
+
+    await flushOutbox();
+
+    expect(findListedRecord({ queryKey }, "saved")).toBeDefined();
   });
 
   it("keeps a case while the server is unreachable", async () => {

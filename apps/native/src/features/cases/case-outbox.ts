@@ -4,15 +4,15 @@ import { create } from "zustand";
 import { type Attachment, deleteAttachment } from "@/features/media/attachment";
 import { createUploadSubmitter } from "@/features/media/upload-submitter";
 import { isTransientError } from "@/lib/api/transient-error";
-import { measureJsonBytes } from "@/lib/storage/encrypted-storage";
+import {
+  MAX_ITEM_SIZE_BYTES,
+  measureJsonBytes,
+} from "@/lib/storage/encrypted-storage";
 import { createUserStore } from "@/lib/storage/user-stores";
 import type { FileService } from "@/services/file-service";
 import type { CaseDraft } from "./case-draft";
-import { setCachedCase } from "./case-queries";
+import { setCachedOwnCase } from "./case-queries";
 import { sendCase } from "./send-case";
-
-// Base64 adds a third, and Android cannot read an AsyncStorage value over 2 MB.
-const MAX_OUTBOX_SIZE_BYTES = 900_000;
 
 export interface QueuedCase extends CaseDraft {
   /** Set when the server refused the case, which then waits for the user. */
@@ -68,7 +68,7 @@ export function enqueueCase(draft: CaseDraft): boolean {
     ...getQueuedCases().filter(({ id }) => id !== draft.id),
     { ...draft, refusalCode: undefined },
   ];
-  if (measureJsonBytes(cases) > MAX_OUTBOX_SIZE_BYTES) {
+  if (measureJsonBytes(cases) > MAX_ITEM_SIZE_BYTES) {
     return false;
   }
   useCaseOutbox.setState({ cases });
@@ -101,8 +101,7 @@ async function sendQueuedCase(
     const caseLog = await sendCase(queuedCase, {
       submitWithUploads: createUploadSubmitter(files),
     });
-    // The row leaves the outbox only once the list has the case, so that it never disappears.
-    await setCachedCase(caseLog);
+    setCachedOwnCase(caseLog);
     dequeueCase(files, queuedCase.id);
   } catch (error) {
     if (!isTransientError(error)) {

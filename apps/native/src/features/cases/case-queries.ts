@@ -6,6 +6,9 @@ import { type PagedData, updatePageItems } from "@/lib/api/pagination";
 import { invalidateRoutes, queryClient } from "@/lib/api/query-client";
 
 const CASE_LIST_FILTER = { queryKey: ["get", "/cases"] };
+const UNFILTERED_LIST_FILTER = {
+  queryKey: ["get", "/cases", { params: { query: { q: "" } } }],
+};
 // The server describes codes of up to four characters, such as K35.8.
 const DESCRIBED_CODE_LENGTH = 5;
 
@@ -73,6 +76,24 @@ export function setCachedCase(caseLog: CaseLog): Promise<void> {
   queryClient.setQueryData(getCaseQueryOptions(caseLog.id).queryKey, caseLog);
   replaceListedRecord(["/cases"], caseLog);
   return refetchCaseLists();
+}
+
+/** Also lists a new case at once, since the connection can drop before the lists are refetched. */
+export function setCachedOwnCase(caseLog: CaseLog): void {
+  if (!findListedRecord(UNFILTERED_LIST_FILTER, caseLog.id)) {
+    queryClient.setQueriesData<PagedData<CaseLog>>(
+      UNFILTERED_LIST_FILTER,
+      (data) =>
+        updatePageItems(data, (cases, pageIndex) =>
+          pageIndex === 0
+            ? [caseLog, ...cases].sort((first, second) =>
+                second.date.localeCompare(first.date)
+              )
+            : cases
+        )
+    );
+  }
+  setCachedCase(caseLog);
 }
 
 export function removeCachedCase(caseId: string): Promise<void> {

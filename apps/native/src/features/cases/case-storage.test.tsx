@@ -5,11 +5,19 @@ import { mockApi } from "@test/mock-api";
 import { createMockServices } from "@test/mock-services";
 import { buildUser } from "@test/records";
 import { renderScreen } from "@test/render-screen";
-import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
+import {
+  act,
+  cleanup,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from "@testing-library/react-native";
 import { queryClient } from "@/lib/api/query-client";
 import { startSession } from "@/lib/auth/auth-session";
 import { useAuthStore } from "@/lib/auth/auth-store";
 import { stopQueryPersistence } from "@/lib/storage/query-persistence";
+import { countAllUnsentItems } from "@/lib/storage/user-stores";
 import { NewCaseScreen } from "./case-editor-screens";
 import { enqueueCase } from "./case-outbox";
 
@@ -43,6 +51,15 @@ function queueCase() {
   });
 }
 
+function renderEditorWithNotes() {
+  const result = renderScreen(NewCaseScreen);
+  fireEvent.changeText(
+    screen.getByLabelText("Notes (optional)"),
+    "Lanz incision."
+  );
+  return result;
+}
+
 async function getLargestStoredSizeMb() {
   const items = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   return Math.max(0, ...items.map(([, value]) => value.length)) / BYTES_PER_MB;
@@ -64,12 +81,28 @@ describe("a full case outbox", () => {
 });
 
 describe("the case editor", () => {
-  it("restores its draft after the system kills the app", async () => {
+  it("keeps its draft when a crash unmounts the navigator", async () => {
+    renderEditorWithNotes();
+
+    screen.unmount();
     renderScreen(NewCaseScreen);
-    fireEvent.changeText(
-      screen.getByLabelText("Notes (optional)"),
-      "Lanz incision."
+
+    expect(await screen.findByDisplayValue("Lanz incision.")).toBeVisible();
+  });
+
+  it("deletes its draft when the user discards it", async () => {
+    const { navigationRef } = renderEditorWithNotes();
+
+    act(() => navigationRef.goBack());
+    await userEvent.press(
+      await screen.findByRole("button", { name: "Discard" })
     );
+
+    await waitFor(() => expect(countAllUnsentItems()).toBe(0));
+  });
+
+  it("restores its draft after the system kills the app", async () => {
+    renderEditorWithNotes();
 
     await restartApp();
     renderScreen(NewCaseScreen);

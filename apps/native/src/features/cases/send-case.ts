@@ -24,6 +24,7 @@ interface SendOptions {
 async function updateCase(
   caseId: string,
   body: Schemas["CaseUpdateRequest"],
+  uploadedKeys: string[],
   options: SendOptions
 ): Promise<CaseLog> {
   const params = { path: { case_id: caseId } };
@@ -41,9 +42,23 @@ async function updateCase(
     if (!choice) {
       throw error;
     }
-    return choice === "server"
-      ? serverCase
-      : updateCase(caseId, { ...body, version: serverCase.version }, options);
+    if (choice === "server") {
+      return serverCase;
+    }
+    // An attachment that the other device removed is deleted, and cannot be attached again.
+    const availableKeys = [
+      ...serverCase.media.map(({ key }) => key),
+      ...uploadedKeys,
+    ];
+    const mediaKeys = body.mediaKeys?.filter((key) =>
+      availableKeys.includes(key)
+    );
+    return updateCase(
+      caseId,
+      { ...body, mediaKeys, version: serverCase.version },
+      uploadedKeys,
+      options
+    );
   }
 }
 
@@ -59,7 +74,7 @@ async function writeCase(
   };
   if (draft.baseVersion !== null) {
     const version = draft.baseVersion;
-    return updateCase(draft.id, { ...body, version }, options);
+    return updateCase(draft.id, { ...body, version }, uploadedKeys, options);
   }
 
   const caseLog = await readData(
@@ -71,7 +86,12 @@ async function writeCase(
     caseLog.media.map(({ key }) => key).join() === body.mediaKeys.join();
   return isCurrent
     ? caseLog
-    : updateCase(caseLog.id, { ...body, version: INITIAL_VERSION }, options);
+    : updateCase(
+        caseLog.id,
+        { ...body, version: INITIAL_VERSION },
+        uploadedKeys,
+        options
+      );
 }
 
 /** Uploads the draft's files, then creates or updates its case. Repeating it is safe. */

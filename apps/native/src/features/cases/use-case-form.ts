@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { buildCaseFormSchema, listChangedFields } from "@sutura/domain/cases";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -36,6 +37,8 @@ export function useCaseForm({
   today,
 }: CaseFormOptions) {
   const { files } = useServices();
+  const navigation = useNavigation();
+  const routeKey = useRoute().key;
   // A refetch must not move the version that the edit is based on.
   const [baseDraft] = useState(initialDraft);
   const storedDraft = useEditorDrafts((drafts) => drafts[draftKey]);
@@ -72,8 +75,12 @@ export function useCaseForm({
     updateDraft({ values: form.getValues() })
   );
   const deleteDraft = useEffectEvent(() => {
-    // A forced sign-out closes the editor too, and keeps the draft for the next sign-in.
-    if (useAuthStore.getState().session) {
+    // A crash or a revoked verification unmounts the editor without removing its route, and a forced sign-out
+    // removes it without the user. The draft outlives all three.
+    const hasRoute = navigation
+      .getState()
+      ?.routes.some(({ key }) => key === routeKey);
+    if (!hasRoute && useAuthStore.getState().session) {
       useEditorDrafts.setState({ [draftKey]: undefined });
       deleteUnqueuedFiles(files, [
         ...baseDraft.attachments,

@@ -10,7 +10,7 @@ import { isTransientError } from "@/lib/api/transient-error";
 import { useServices } from "@/services/app-services";
 import type { CaseDraft } from "./case-draft";
 import { dequeueCase, enqueueCase } from "./case-outbox";
-import { setCachedCase } from "./case-queries";
+import { setCachedOwnCase } from "./case-queries";
 import { sendCase } from "./send-case";
 import { chooseCaseVersion } from "./version-conflict-sheet";
 
@@ -82,7 +82,7 @@ export function useSaveCase() {
       const caseLog = await sendWithPrompts(draft);
       if (caseLog) {
         dequeueCase(files, draft.id);
-        setCachedCase(caseLog);
+        setCachedOwnCase(caseLog);
         showToast("Case saved.");
       }
       return caseLog !== null;

@@ -8,8 +8,11 @@ import {
 } from "expo-crypto";
 import type { SecureStorage } from "@/services/secure-storage";
 
-const ENCRYPTION_KEY_NAME = "storage_encryption_key";
+export const ENCRYPTION_KEY_NAME = "storage_encryption_key";
 const ITEM_KEY_PREFIX = "encrypted/";
+
+// Base64 adds a third, and Android cannot read an AsyncStorage value over 2 MB.
+export const MAX_ITEM_SIZE_BYTES = 900_000;
 
 function getUserPrefix(userId: string): string {
   return `${ITEM_KEY_PREFIX}${userId}/`;

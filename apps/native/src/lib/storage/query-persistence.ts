@@ -10,13 +10,11 @@ import {
 } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { queryClient } from "@/lib/api/query-client";
-import { measureJsonBytes } from "./encrypted-storage";
+import { MAX_ITEM_SIZE_BYTES, measureJsonBytes } from "./encrypted-storage";
 import { createUserStore } from "./user-stores";
 
 type PersistedQuery = DehydratedState["queries"][number];
 
-// Base64 adds a third, and Android cannot read an AsyncStorage value over 2 MB.
-const MAX_CACHE_SIZE_BYTES = 900_000;
 const SAVE_DELAY_MS = 500;
 
 const useQueryCacheStore = createUserStore<{
@@ -69,7 +67,7 @@ function prepareQuery(query: PersistedQuery): PersistedQuery {
   };
 }
 
-/** A route with a path parameter, such as one chat's messages, has a query per record and yields to the lists. */
+/** A route with a path parameter, such as one chat's messages, has a query per record and a lower priority than the lists. */
 function isRecordQuery(query: PersistedQuery): boolean {
   return String(query.queryKey[1]).includes("{");
 }
@@ -106,7 +104,7 @@ function saveQueryCache(): void {
   }).queries.map(prepareQuery);
 
   const queries: PersistedQuery[] = [];
-  let remainingBytes = MAX_CACHE_SIZE_BYTES;
+  let remainingBytes = MAX_ITEM_SIZE_BYTES;
   for (const query of candidates.sort(compareByPriority)) {
     const sizeBytes = measureJsonBytes(query);
     if (sizeBytes <= remainingBytes) {
