@@ -61,7 +61,7 @@ afterEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
   useAuthStore.setState(useAuthStore.getInitialState());
-  await closeUserStores({ keepsUnsentItems: false });
+  await closeUserStores({ isForced: false });
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });

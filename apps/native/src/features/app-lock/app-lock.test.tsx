@@ -11,7 +11,7 @@ import {
 } from "@testing-library/react-native";
 import { usePreventScreenCapture } from "expo-screen-capture";
 import { AppState, Platform, Text } from "react-native";
-import { startSession } from "@/lib/auth/auth-session";
+import { endSession, startSession } from "@/lib/auth/auth-session";
 import { useAuthStore } from "@/lib/auth/auth-store";
 import { CurrentUserProvider } from "@/lib/auth/current-user-provider";
 import { AppLock } from "./app-lock";
@@ -20,6 +20,8 @@ import { useAppLockStore } from "./app-lock-store";
 jest.mock("expo-screen-capture", () => ({
   usePreventScreenCapture: jest.fn(),
 }));
+
+const TOKENS = { accessToken: "access", refreshToken: "refresh" };
 
 function LockedContent() {
   return (
@@ -30,11 +32,21 @@ function LockedContent() {
 }
 
 function renderLock(authenticateOwner) {
-  useAuthStore.setState({ session: { userId: "user" } });
+  useAuthStore.setState({ isFreshSignIn: false, session: { userId: "user" } });
   useAppLockStore.setState({ isEnabled: true });
   renderScreen(LockedContent, {
     services: createMockServices({ biometrics: { authenticateOwner } }),
   });
+}
+
+async function signInWithLock() {
+  mockApi({ "GET /me": buildUser() });
+  const services = createMockServices({
+    biometrics: { authenticateOwner: async () => false },
+  });
+  await startSession(services.secureStorage, TOKENS);
+  useAppLockStore.setState({ isEnabled: true });
+  return services;
 }
 
 async function backgroundApp(durationMs: number) {
@@ -76,15 +88,8 @@ describe("AppLock", () => {
   });
 
   it("closes when the user signs out to use their password", async () => {
-    mockApi({ "GET /me": buildUser() });
-    const services = createMockServices({
-      biometrics: { authenticateOwner: async () => false },
-    });
-    await startSession(services.secureStorage, {
-      accessToken: "access",
-      refreshToken: "refresh",
-    });
-    useAppLockStore.setState({ isEnabled: true });
+    const services = await signInWithLock();
+    useAuthStore.setState({ isFreshSignIn: false });
     renderScreen(
       () => (
         <CurrentUserProvider>
@@ -101,6 +106,23 @@ describe("AppLock", () => {
     await waitFor(() =>
       expect(screen.queryByText("Sutura is locked")).not.toBeOnTheScreen()
     );
+  });
+
+  it("stays enabled after a forced sign-out", async () => {
+    const services = await signInWithLock();
+
+    await endSession(services, { isForced: true });
+    await startSession(services.secureStorage, TOKENS);
+
+    expect(useAppLockStore.getState().isEnabled).toBe(true);
+  });
+
+  it("starts unlocked after a sign-in", async () => {
+    const services = await signInWithLock();
+
+    renderScreen(LockedContent, { services });
+
+    expect(await screen.findByText("Case notes")).toBeOnTheScreen();
   });
 
   it.each([

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { AppState, Keyboard, Platform, View } from "react-native";
 import { useAuthStore } from "@/lib/auth/auth-store";
 import { useAppLockStore } from "./app-lock-store";
+import { IsAppLockedContext } from "./is-app-locked-context";
 import { LockScreen } from "./lock-screen";
 
 // Long enough to take a photo or answer a system prompt without unlocking again.
@@ -19,7 +20,9 @@ export function AppLock({ children }: { children: ReactNode }) {
   // A sign-out remounts this component before it resets the store.
   const isSignedIn = useAuthStore((state) => state.session !== null);
   const isEnabled = useAppLockStore((state) => state.isEnabled) && isSignedIn;
-  const [isLocked, setIsLocked] = useState(isEnabled);
+  const [isLocked, setIsLocked] = useState(
+    () => isEnabled && !useAuthStore.getState().isFreshSignIn
+  );
   const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {
@@ -33,6 +36,7 @@ export function AppLock({ children }: { children: ReactNode }) {
           Math.abs(Date.now() - inactiveSinceMs) >= LOCK_DELAY_MS
         ) {
           Keyboard.dismiss();
+          useAuthStore.setState({ isFreshSignIn: false });
           setIsLocked(true);
         }
         inactiveSinceMs = undefined;
@@ -44,7 +48,7 @@ export function AppLock({ children }: { children: ReactNode }) {
   return (
     <>
       <View aria-hidden={isLocked} className="flex-1" collapsable={false}>
-        {children}
+        <IsAppLockedContext value={isLocked}>{children}</IsAppLockedContext>
       </View>
       {isEnabled && Platform.OS === "android" ? <ScreenCaptureBlock /> : null}
       {/* Keeps the content out of the app switcher's snapshot. */}

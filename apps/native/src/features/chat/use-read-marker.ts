@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { focusManager, useMutation } from "@tanstack/react-query";
-import { useEffect, useSyncExternalStore } from "react";
+import { use, useEffect, useSyncExternalStore } from "react";
+import { IsAppLockedContext } from "@/features/app-lock/is-app-locked-context";
 import { apiClient } from "@/lib/api/client";
 import { useCurrentUser } from "@/lib/auth/current-user";
 import {
@@ -10,12 +11,13 @@ import {
 } from "./conversation-cache";
 import type { Message } from "./thread";
 
-/** Marks shownMessages (newest first) as read while the screen is in front. A failure is repeated after the next catch-up. */
+/** Marks shownMessages (newest first) as read while the screen is visible. A failure is repeated after the next catch-up. */
 export function useReadMarker(
   { id, lastReadAt }: Conversation,
   shownMessages: Message[]
 ): void {
   const currentUserId = useCurrentUser().id;
+  const isAppLocked = use(IsAppLockedContext);
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused()
@@ -33,7 +35,7 @@ export function useReadMarker(
     ({ senderId, sentAt }) => senderId !== currentUserId && sentAt > lastReadAt
   );
   const newestSentAt =
-    hasUnread && isScreenFocused && isAppActive
+    hasUnread && isScreenFocused && isAppActive && !isAppLocked
       ? shownMessages[0]?.sentAt
       : undefined;
 

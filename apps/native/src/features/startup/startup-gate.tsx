@@ -6,12 +6,16 @@ import { Poppins_500Medium } from "@expo-google-fonts/poppins/500Medium";
 import { useMutation } from "@tanstack/react-query";
 import { loadAsync as loadFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useConnectivityMonitor } from "@/lib/api/connectivity";
-import { persistSessionChanges, restoreSession } from "@/lib/auth/auth-session";
+import {
+  deleteUnreadableSecrets,
+  persistSessionChanges,
+  restoreSession,
+} from "@/lib/auth/auth-session";
 import { loadEncryptionKey } from "@/lib/storage/encrypted-storage";
 import { useThemeStore } from "@/lib/theme/theme-store";
 import { useServices } from "@/services/app-services";
@@ -34,8 +38,10 @@ async function loadDeviceState(secureStorage: SecureStorage): Promise<void> {
 /** Keeps the splash screen until the fonts, the theme and the stored sign-in are loaded. It needs no network. */
 export function StartupGate({ children }: { children: ReactNode }) {
   const { secureStorage } = useServices();
+  const [failureCount, setFailureCount] = useState(0);
   const { mutate: startUp, status } = useMutation({
     mutationFn: loadDeviceState,
+    onError: () => setFailureCount((count) => count + 1),
     onSettled: () => hideSplashScreen(),
     meta: { hasInlineError: true },
   });
@@ -44,16 +50,34 @@ export function StartupGate({ children }: { children: ReactNode }) {
   useEffect(() => persistSessionChanges(secureStorage), [secureStorage]);
   useEffect(() => startUp(secureStorage), [startUp, secureStorage]);
 
+  async function resetStorage() {
+    await deleteUnreadableSecrets(secureStorage);
+    startUp(secureStorage);
+  }
+
   if (status === "error") {
+    // A reset can lose unsent items, so it is offered only after a retry has failed too.
+    const offersReset = failureCount > 1;
     return (
       <View className="flex-1 justify-center p-4">
         <EmptyState
           icon="lock"
-          message="Sutura couldn’t open this phone’s secure storage. Nothing has been lost."
+          message={
+            offersReset
+              ? "Sutura still can’t open this phone’s secure storage. If you reset it, you may have to sign in again, and unsent messages and cases may be lost."
+              : "Sutura couldn’t open this phone’s secure storage. Nothing has been lost."
+          }
           title="Unlock and try again"
           tone="warning"
         >
           <Button label="Try again" onPress={() => startUp(secureStorage)} />
+          {offersReset ? (
+            <Button
+              label="Reset secure storage"
+              onPress={resetStorage}
+              variant="destructive"
+            />
+          ) : null}
         </EmptyState>
       </View>
     );

@@ -81,6 +81,7 @@ describe("the auth session", () => {
       `encrypted/${USER.id}/test-outbox`
     );
 
+    expect(storedValue).not.toContain("unsent");
     expect(Buffer.from(storedValue, "base64").toString()).not.toContain(
       "unsent"
     );

@@ -4,7 +4,10 @@ import type { Schemas } from "@sutura/api/types";
 import { Image } from "expo-image";
 import { publicClient } from "@/lib/api/public-client";
 import { queryClient } from "@/lib/api/query-client";
-import { openEncryptedStorage } from "@/lib/storage/encrypted-storage";
+import {
+  ENCRYPTION_KEY_NAME,
+  openEncryptedStorage,
+} from "@/lib/storage/encrypted-storage";
 import {
   restoreQueryCache,
   stopQueryPersistence,
@@ -38,6 +41,17 @@ export async function restoreSession(
   }
 }
 
+/** Deletes the secrets that cannot be read. Android keeps a damaged keystore entry, and throws on each read of it. */
+export async function deleteUnreadableSecrets(
+  secureStorage: SecureStorage
+): Promise<void> {
+  for (const name of [SESSION_STORAGE_KEY, ENCRYPTION_KEY_NAME]) {
+    await secureStorage
+      .getItem(name)
+      .catch(() => secureStorage.deleteItem(name));
+  }
+}
+
 /** Mirrors each sign-in, token refresh and sign-out to secure storage. Returns the function that stops it. */
 export function persistSessionChanges(
   secureStorage: SecureStorage
@@ -59,7 +73,10 @@ export async function startSession(
   await loadUserData(secureStorage, user.id);
   queryClient.setQueryData(CURRENT_USER_QUERY.queryKey, user);
   useThemeStore.setState({ preference: user.theme });
-  useAuthStore.setState({ session: { ...tokens, userId: user.id } });
+  useAuthStore.setState({
+    isFreshSignIn: true,
+    session: { ...tokens, userId: user.id },
+  });
 }
 
 /** Removes the user's data from the device. A forced sign-out keeps unsent items for their next sign-in. */
@@ -74,17 +91,17 @@ export async function endSession(
   useAuthStore.setState({ session: null, refusal: null });
   stopQueryPersistence();
   queryClient.clear();
-  await closeUserStores({ keepsUnsentItems: isForced });
+  await closeUserStores({ isForced });
   files.deleteTransferCache();
   files.deletePickerCache();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   if (!isForced) {
     files.deleteDirectory(session.userId);
-    // Signing out also works offline; the unused refresh token then expires on the server.
-    await Promise.allSettled([
-      publicClient.POST("/auth/logout", {
-        body: { refreshToken: session.refreshToken },
-      }),
-    ]);
   }
+  // Signing out also works offline; the unused refresh token then expires on the server.
+  await Promise.allSettled([
+    publicClient.POST("/auth/logout", {
+      body: { refreshToken: session.refreshToken },
+    }),
+  ]);
 }

@@ -5,12 +5,15 @@ import { create } from "zustand";
 export type AuthSession = Schemas["TokenPairResponse"] & { userId: string };
 
 interface AuthState {
+  /** True from a sign-in until the app next locks, since a password or a code has just identified the user. */
+  isFreshSignIn: boolean;
   /** Set when the server refuses the session for good, until the forced sign-out has run. */
   refusal: ApiError | null;
   session: AuthSession | null;
 }
 
 export const useAuthStore = create<AuthState>(() => ({
+  isFreshSignIn: false,
   session: null,
   refusal: null,
 }));

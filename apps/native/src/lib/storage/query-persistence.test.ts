@@ -165,7 +165,7 @@ describe("the saved cache", () => {
     await cacheQuery(CASES_KEY, () => CASE_LOG);
     await restartApp();
 
-    await closeUserStores({ keepsUnsentItems: false });
+    await closeUserStores({ isForced: false });
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });

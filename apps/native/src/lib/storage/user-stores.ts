@@ -3,14 +3,16 @@ import { showToast } from "@/components/ui/toast";
 import type { SecureStorage } from "@/services/secure-storage";
 
 interface UserStoreOptions<State> {
-  /** Marks a store of work that the server does not have yet. It survives a forced sign-out. */
+  /** Marks a store of work that the server does not have yet. */
   countUnsentItems?: (state: State) => number;
   initialState: State;
   name: string;
+  /** Defaults to true for a store with countUnsentItems. */
+  survivesForcedSignOut?: boolean;
 }
 
 interface CloseOptions {
-  keepsUnsentItems: boolean;
+  isForced: boolean;
 }
 
 interface UserStoreHandle {
@@ -55,6 +57,7 @@ export function createUserStore<State extends object>({
   name,
   initialState,
   countUnsentItems,
+  survivesForcedSignOut = countUnsentItems !== undefined,
 }: UserStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   const store = create<State>(() => initialState);
   let connection: {
@@ -76,10 +79,10 @@ export function createUserStore<State extends object>({
         stopSaving: saveChanges(store, (json) => storage.setItem(name, json)),
       };
     },
-    async close({ keepsUnsentItems }) {
+    async close({ isForced }) {
       await connection?.stopSaving();
       store.setState(initialState, true);
-      if (!(keepsUnsentItems && countUnsentItems)) {
+      if (!(isForced && survivesForcedSignOut)) {
         await connection?.storage.deleteItem(name);
       }
       connection = null;
