@@ -11,6 +11,7 @@ import { showAudioSheet } from "./audio-sheet";
 import { CallHeader } from "./call-header";
 import { ConnectionNotice, DeviceNotice } from "./call-notices";
 import { ControlBar } from "./control-bar";
+import { ExtensionNotice } from "./extension-notice";
 import { useCallLifecycle } from "./use-call-lifecycle";
 import { useLeaveGuard } from "./use-leave-guard";
 import { VideoArea } from "./video-area";
@@ -31,7 +32,8 @@ export function CallView({ session, options }: CallViewProps) {
   useCallLifecycle(localMedia);
   const liveSession = useLiveSession(options);
   const audioOnlyMode = useAudioOnlyMode(localMedia);
-  useLeaveGuard(session.id, credentials.participant.isHost);
+  const { isHost } = credentials.participant;
+  useLeaveGuard(session.id, isHost);
 
   return (
     <Screen>
@@ -42,6 +44,7 @@ export function CallView({ session, options }: CallViewProps) {
           status={liveSession.status}
         />
         <DeviceNotice localMedia={localMedia} />
+        {isHost ? <ExtensionNotice session={session} /> : null}
         <View
           className={clsx(
             "flex-1 gap-3",

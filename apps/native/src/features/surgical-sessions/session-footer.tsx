@@ -43,7 +43,12 @@ export function SessionFooter({ session }: { session: SurgicalSession }) {
             : openLabel
         }
         onPress={() =>
-          navigation.navigate("LiveSession", { sessionId: session.id })
+          // pop returns to a running call, instead of stacking a second one on it.
+          navigation.navigate(
+            "LiveSession",
+            { sessionId: session.id },
+            { pop: true }
+          )
         }
       />
     );

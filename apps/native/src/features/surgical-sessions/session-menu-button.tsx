@@ -1,71 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
-import { readData } from "@sutura/api/client";
-import { getEndTime } from "@sutura/domain/surgical-sessions";
-import { formatTime } from "@sutura/domain/time";
-import { useMutation } from "@tanstack/react-query";
-import { addMinutes } from "date-fns";
 import { showActionSheet } from "@/components/ui/action-sheet";
 import { confirmAction } from "@/components/ui/dialog";
 import { IconButton } from "@/components/ui/icon-button";
-import { showToast } from "@/components/ui/toast";
-import { confirmOverlaps } from "@/features/calendar/confirm-overlaps";
-import { api, apiClient } from "@/lib/api/client";
+import { api } from "@/lib/api/client";
 import { useIsOnline } from "@/lib/api/connectivity";
-import { useCurrentUser } from "@/lib/auth/current-user";
-import { SESSION_LIMITS } from "./session-form-values";
 import {
   buildSessionParams,
   cacheSavedSession,
   type SurgicalSession,
 } from "./session-queries";
-
-const EXTENSION_STEPS_MIN = [15, 30, 60];
+import { useSessionExtension } from "./use-session-extension";
 
 export function SessionMenuButton({ session }: { session: SurgicalSession }) {
   const navigation = useNavigation();
-  const { timezone } = useCurrentUser();
   const isOnline = useIsOnline();
   const params = buildSessionParams(session.id);
-  const endTime = getEndTime(session);
-  const allowedStepsMin = EXTENSION_STEPS_MIN.filter(
-    (stepMin) =>
-      session.durationMin + stepMin <= SESSION_LIMITS.durationMin.maximum
-  );
+  const { canExtend, isExtending, chooseExtension } =
+    useSessionExtension(session);
 
   const cancellation = api.useMutation(
     "post",
     "/sessions/{session_id}/cancel",
     { onSuccess: cacheSavedSession }
   );
-  const extension = useMutation({
-    async mutationFn(stepMin: number) {
-      if (
-        await confirmOverlaps(
-          { id: session.id, startAt: endTime, durationMin: stepMin },
-          timezone
-        )
-      ) {
-        const body = { durationMin: session.durationMin + stepMin };
-        cacheSavedSession(
-          await readData(
-            apiClient.PATCH("/sessions/{session_id}", { params, body })
-          )
-        );
-        showToast("Session extended.");
-      }
-    },
-  });
-
-  function chooseExtension() {
-    showActionSheet(
-      "Extend the session",
-      allowedStepsMin.map((stepMin) => ({
-        icon: "clock",
-        label: `${stepMin} more minutes, until ${formatTime(addMinutes(endTime, stepMin), timezone)}`,
-        onPress: () => extension.mutate(stepMin),
-      }))
-    );
-  }
 
   async function confirmCancellation() {
     const isConfirmed = await confirmAction({
@@ -90,7 +47,7 @@ export function SessionMenuButton({ session }: { session: SurgicalSession }) {
         onPress: () =>
           navigation.navigate("EditSession", { sessionId: session.id }),
       },
-      allowedStepsMin.length > 0 && {
+      canExtend && {
         icon: "clock",
         label: "Extend",
         onPress: chooseExtension,
@@ -107,7 +64,7 @@ export function SessionMenuButton({ session }: { session: SurgicalSession }) {
   return (
     <IconButton
       icon="more-horizontal"
-      isDisabled={!isOnline || extension.isPending || cancellation.isPending}
+      isDisabled={!isOnline || isExtending || cancellation.isPending}
       label="Session options"
       onPress={openMenu}
     />
