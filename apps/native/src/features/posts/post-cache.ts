@@ -1,7 +1,7 @@
 import type { Schemas } from "@sutura/api/types";
 import type { QueryFilters } from "@tanstack/react-query";
 import { api } from "@/lib/api/client";
-import { findListedRecord } from "@/lib/api/list-cache";
+import { findListedRecord, updateListsWithRecord } from "@/lib/api/list-cache";
 import { type PagedData, updatePageItems } from "@/lib/api/pagination";
 import { queryClient } from "@/lib/api/query-client";
 
@@ -32,10 +32,8 @@ export function updateCachedPost(
     getPostQueryOptions(postId).queryKey,
     (post) => post && updatePost(post)
   );
-  queryClient.setQueriesData<PagedData<Post>>(POST_LIST_FILTER, (data) =>
-    updatePageItems(data, (posts) =>
-      posts.map((post) => (post.id === postId ? updatePost(post) : post))
-    )
+  updateListsWithRecord<Post>(POST_LIST_FILTER, postId, (posts) =>
+    posts.map((post) => (post.id === postId ? updatePost(post) : post))
   );
 }
 
@@ -53,8 +51,8 @@ export function addCachedPost(newPost: Post): void {
 }
 
 export function removeCachedPost(postId: string): void {
-  queryClient.setQueriesData<PagedData<Post>>(POST_LIST_FILTER, (data) =>
-    updatePageItems(data, (posts) => posts.filter((post) => post.id !== postId))
+  updateListsWithRecord<Post>(POST_LIST_FILTER, postId, (posts) =>
+    posts.filter((post) => post.id !== postId)
   );
   queryClient.invalidateQueries({
     queryKey: getPostQueryOptions(postId).queryKey,

@@ -14,18 +14,36 @@ export function findListedRecord<Item extends { id: string }>(
     .find(({ id }) => id === recordId);
 }
 
+/** Applies updateItems to the pages of each infinite query that matches listFilter and holds the record. */
+export function updateListsWithRecord<Item extends { id: string }>(
+  listFilter: QueryFilters,
+  recordId: string,
+  updateItems: (items: Item[]) => Item[]
+): void {
+  for (const [queryKey, data] of queryClient.getQueriesData<PagedData<Item>>(
+    listFilter
+  )) {
+    // setQueryData marks a query as fresh, so the other lists are not written.
+    if (listPageItems(data).some(({ id }) => id === recordId)) {
+      // A request for the next page would write back the pages from before this change.
+      if (queryClient.getQueryState(queryKey)?.fetchMeta?.fetchMore) {
+        queryClient.cancelQueries({ queryKey, exact: true });
+      }
+      queryClient.setQueryData(queryKey, updatePageItems(data, updateItems));
+    }
+  }
+}
+
 /** Replaces the record in every infinite query of these list routes that holds it. */
 export function replaceListedRecord<Item extends { id: string }>(
   routePaths: readonly (keyof paths)[],
   record: Item
 ): void {
   for (const path of routePaths) {
-    queryClient.setQueriesData<PagedData<Item>>(
+    updateListsWithRecord<Item>(
       { queryKey: ["get", path] },
-      (data) =>
-        updatePageItems(data, (items) =>
-          items.map((item) => (item.id === record.id ? record : item))
-        )
+      record.id,
+      (items) => items.map((item) => (item.id === record.id ? record : item))
     );
   }
 }
