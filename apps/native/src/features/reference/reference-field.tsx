@@ -19,19 +19,28 @@ export function useReferenceOptions(listName: ReferenceListName) {
   });
 }
 
+const EMPTY_OPTION = { value: "", label: "None" };
+
 interface ReferenceOptionListProps {
+  isOptional: boolean;
   listName: ReferenceListName;
   onSelect: (value: string) => void;
   selectedValue?: string;
 }
 
 function ReferenceOptionList({
+  isOptional,
   listName,
   ...listProps
 }: ReferenceOptionListProps) {
   const optionsQuery = useReferenceOptions(listName);
   return optionsQuery.data ? (
-    <OptionList options={optionsQuery.data} {...listProps} />
+    <OptionList
+      options={
+        isOptional ? [EMPTY_OPTION, ...optionsQuery.data] : optionsQuery.data
+      }
+      {...listProps}
+    />
   ) : (
     <QueryFallback query={optionsQuery} skeleton={<RowSkeletons />} />
   );
@@ -40,13 +49,15 @@ function ReferenceOptionList({
 export function chooseReferenceValue(
   title: string,
   listName: ReferenceListName,
-  selectedValue?: string
+  selectedValue?: string,
+  { isOptional = false } = {}
 ): Promise<string | undefined> {
   return presentSheet<string>({
     title,
     isTall: true,
     renderContent: (close) => (
       <ReferenceOptionList
+        isOptional={isOptional}
         listName={listName}
         onSelect={close}
         selectedValue={selectedValue}
@@ -79,7 +90,9 @@ export function ReferenceField<Values extends FieldValues>({
 
   async function chooseValue() {
     field.onChange(
-      (await chooseReferenceValue(label, listName, field.value)) ?? field.value
+      (await chooseReferenceValue(label, listName, field.value, {
+        isOptional,
+      })) ?? field.value
     );
   }
 
