@@ -24,7 +24,7 @@ export async function confirmAction({
 }: ConfirmationOptions): Promise<boolean> {
   const isConfirmed = await presentSheet<boolean>({
     title,
-    emblem: (
+    icon: (
       <IconTile icon={icon} tone={isDestructive ? "destructive" : "warning"} />
     ),
     renderContent: (close) => (

@@ -11,7 +11,7 @@ import {
 } from "react";
 import { RefreshControl, View } from "react-native";
 import { probeServer, useIsOnline } from "@/lib/api/connectivity";
-import type { PagedData } from "@/lib/api/pagination";
+import { listPageItems, type PagedData } from "@/lib/api/pagination";
 import { invalidateRoutes } from "@/lib/api/query-client";
 import { usePalette } from "@/lib/theme/theme-scope";
 import { useBottomClearance } from "@/navigation/use-bottom-clearance";
@@ -68,10 +68,7 @@ export function PaginatedList<Item extends { id: string }>({
     useBottomClearance() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const data = getAvailableData(query);
-  const items = useMemo(
-    () => data?.pages.flatMap((page) => page.items) ?? [],
-    [data]
-  );
+  const items = useMemo(() => listPageItems(data), [data]);
   const hasFailureNotice =
     hasTallHeader && !data && getQueryFailure(query) !== null;
   const ownListRef = useRef<FlashListRef<Item>>(null);

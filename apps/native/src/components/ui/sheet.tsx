@@ -18,7 +18,7 @@ import { Text } from "./text";
 
 interface SheetOptions<Result> {
   /** Shown before the title, usually an IconTile. */
-  emblem?: ReactNode;
+  icon?: ReactNode;
   /** Fills the screen's height, for content that scrolls by itself. */
   isTall?: boolean;
   renderContent: (close: (result?: Result) => void) => ReactNode;
@@ -64,7 +64,7 @@ function dismissAllSheets(): void {
   }
 }
 
-function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
+function Sheet({ title, icon, content, isTall, dismiss }: OpenSheet) {
   const insets = useSafeAreaInsets();
   const heading = <Text variant="section">{title}</Text>;
   useBackButton(dismiss);
@@ -101,7 +101,7 @@ function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
           }}
         >
           <View className="-mr-3 flex-row items-center gap-3">
-            <View className="flex-1">{emblem ?? heading}</View>
+            <View className="flex-1">{icon ?? heading}</View>
             <IconButton
               icon="x"
               label="Close"
@@ -109,7 +109,7 @@ function Sheet({ title, emblem, content, isTall, dismiss }: OpenSheet) {
               variant="plain"
             />
           </View>
-          {emblem ? heading : null}
+          {icon ? heading : null}
           {isTall ? (
             content
           ) : (

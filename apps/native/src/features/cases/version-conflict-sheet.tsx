@@ -63,7 +63,7 @@ export function chooseCaseVersion(
   const serverDraft = createEditDraft(serverCase);
   return presentSheet<ConflictChoice>({
     title: "Which version is right?",
-    emblem: <IconTile icon="copy" tone="warning" />,
+    icon: <IconTile icon="copy" tone="warning" />,
     renderContent: (close) => (
       <>
         <Text color="muted-foreground">

@@ -42,7 +42,7 @@ function updateList(
   queryClient.setQueryData<PagedData<Conversation>>(LIST_KEY, (data) =>
     updatePageItems(data, updateItems)
   );
-  // A response that is on its way would overwrite the change.
+  // A response that is in flight would overwrite the change.
   if (queryClient.isFetching({ queryKey: LIST_KEY })) {
     refetchRoute("/conversations");
   }

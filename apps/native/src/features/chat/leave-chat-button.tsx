@@ -31,14 +31,14 @@ export function LeaveChatButton({
   });
 
   async function confirmLeave() {
-    const handover =
+    const ownerTransferNote =
       ownerId === currentUserId
         ? " Its longest-standing member will manage it."
         : "";
     const isConfirmed = await confirmAction({
       icon: "log-out",
       title: "Leave this chat?",
-      message: `You’ll lose access to its messages and files.${handover}`,
+      message: `You’ll lose access to its messages and files.${ownerTransferNote}`,
       confirmLabel: "Leave",
       isDestructive: true,
     });

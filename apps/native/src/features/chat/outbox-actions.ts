@@ -70,7 +70,7 @@ export function showOutboxItemActions(
   ]);
 }
 
-/** Lets the user settle the server's warning about an unsent message. */
+/** Lets the user resolve the server's warning about an unsent message. */
 export async function reviewIdentifiers(item: OutboxItem): Promise<void> {
   const texts = { text: item.text };
   const matches = item.failure?.identifierMatches ?? [];

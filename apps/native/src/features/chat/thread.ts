@@ -47,7 +47,7 @@ export function mergeMessages(
   return { ...thread, messages };
 }
 
-/** Leaves out changes to messages in the unloaded history. They are held in case an outdated page is on its way. */
+/** Leaves out changes to messages in the unloaded history. They are held in case an outdated page is in flight. */
 export function listLoadedMessages({
   messages,
   olderBoundary,

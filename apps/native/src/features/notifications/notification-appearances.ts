@@ -1,4 +1,5 @@
 import type { Schemas } from "@sutura/api/types";
+import { SUPPORT_TEAM_NAME } from "@sutura/domain/support";
 import type { Tone } from "@sutura/theme/tones";
 import type { IconName } from "@/components/ui/icon";
 
@@ -55,7 +56,7 @@ export const NOTIFICATION_APPEARANCES: Record<
   ticket_answered: {
     icon: "life-buoy",
     tone: "info",
-    title: "Sutura Support",
+    title: SUPPORT_TEAM_NAME,
     message: "Replied to your ticket",
   },
   session_invited: {

@@ -49,7 +49,7 @@ export function warnAboutIdentifiers({
   const canConfirm = !(isCase && matches.some((match) => match.isDefinite));
   return presentSheet({
     title: "This may identify a patient",
-    emblem: <IconTile icon="alert-triangle" tone="warning" />,
+    icon: <IconTile icon="alert-triangle" tone="warning" />,
     renderContent: (close) => (
       <>
         <Text color="muted-foreground">

@@ -1,6 +1,6 @@
 import { hasErrorCode } from "@sutura/api/api-error";
 
-/** Whether the same request can succeed later. Any other error is a refusal that the user has to settle. */
+/** Whether the same request can succeed later. Any other error is a refusal that the user has to resolve. */
 export function isTransientError(error: unknown): boolean {
   return hasErrorCode(
     error,
