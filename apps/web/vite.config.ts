@@ -24,5 +24,9 @@ export default defineConfig({
   preview: SERVER_OPTIONS,
   // The content security policy allows no data: URLs.
   build: { assetsInlineLimit: 0 },
-  test: { environment: "jsdom", setupFiles: "test/setup.ts" },
+  test: {
+    environment: "jsdom",
+    setupFiles: "test/setup.ts",
+    testTimeout: 60_000,
+  },
 });

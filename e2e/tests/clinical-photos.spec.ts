@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { readData } from "@sutura/api/client";
 import sharp, { type Region } from "sharp";
 import {
@@ -78,6 +78,21 @@ function getMeanDifference(first: Buffer, second: Buffer): number {
   );
 }
 
+async function writeClinicalPost(page: Page): Promise<void> {
+  await writePhotoPost(page);
+  await page.getByRole("switch", { name: "Clinical post" }).click();
+}
+
+/** Returns the post's card. */
+async function publishClinicalPost(page: Page): Promise<Locator> {
+  await writeClinicalPost(page);
+  await page.getByRole("checkbox", { name: "has consented" }).click();
+  await getButton(page, "Post").click();
+  const card = page.getByRole("article");
+  await expect(card).toContainText("Verified Providers only");
+  return card;
+}
+
 test("a redacted upload differs from the photo only in its black box", async ({
   openPhone,
 }) => {
@@ -102,30 +117,37 @@ test("a redacted upload differs from the photo only in its black box", async ({
   ).toBeLessThan(MAX_COMPRESSION_ERROR);
 });
 
-test("a clinical draft is published for verified Providers, blurred until tapped", async ({
+test("a clinical draft stays clinical after a restart", async ({
   openPhone,
 }) => {
   const page = await openPhone(author, "/posts/new");
-  await writePhotoPost(page);
-  await page.getByRole("switch", { name: "Clinical post" }).click();
+  await writeClinicalPost(page);
   await waitUntilSaved(page, "drafts", '"isClinical":true');
+
   await page.reload();
 
-  await page.getByRole("checkbox", { name: "has consented" }).click();
-  await getButton(page, "Post").click();
+  await expect(
+    page.getByRole("switch", { name: "Clinical post" })
+  ).toBeChecked();
+});
 
-  const card = page.getByRole("article");
-  await expect(card).toContainText("Verified Providers only");
+test("a clinical photo is blurred until tapped", async ({ openPhone }) => {
+  const card = await publishClinicalPost(await openPhone(author, "/posts/new"));
   await expect(card.locator("img")).toHaveCSS("filter", "blur(60px)");
-  await getButton(card, "Reveal photo 1 of 1").click();
-  await expect(card.locator("img")).toHaveCSS("filter", "none");
 
+  await getButton(card, "Reveal photo 1 of 1").click();
+
+  await expect(card.locator("img")).toHaveCSS("filter", "none");
+});
+
+test("a Supporter cannot open a clinical post", async ({ openPhone }) => {
+  await publishClinicalPost(await openPhone(author, "/posts/new"));
   const { items } = await readData(author.api.GET("/feed"));
-  const supporterPage = await openPhone(
+
+  const page = await openPhone(
     await createAccount({ displayName: "Ruth Mwale" }),
     `/posts/${items[0]?.id}`
   );
-  await expect(
-    getVisibleText(supporterPage, "This isn’t available")
-  ).toBeVisible();
+
+  await expect(getVisibleText(page, "This isn’t available")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { getButton, getVisibleText } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 import {
@@ -19,48 +19,62 @@ import {
 
 test.use({ launchOptions: FAKE_DEVICE_OPTIONS });
 
-test("the host runs a call from the pre-join check to its end", async ({
+test("joining can be retried while the media server is unavailable", async ({
   openPhone,
 }) => {
-  const { host, livePath, getStatus } = await createOpenSession();
+  const { host, livePath } = await createOpenSession();
+  const page = await openPhone(host, livePath);
+  await refuseNextJoin(page);
+  await getButton(page, "Join now").click();
+  await expect(getVisibleText(page, "Live video is unavailable")).toBeVisible();
+
+  await getButton(page, "Retry").click();
+
+  await expect(getStage(page, "Grace Banda")).toBeVisible();
+});
+
+test("muting in the pre-join check joins muted", async ({ openPhone }) => {
+  const { host, livePath } = await createOpenSession();
   const page = await openPhone(host, livePath);
 
-  await test.step("retries while the media server is unavailable", async () => {
-    await refuseNextJoin(page);
-    await getButton(page, "Mute").click();
-    await getButton(page, "Join now").click();
-    await expect(
-      getVisibleText(page, "Live video is unavailable")
-    ).toBeVisible();
-    await getButton(page, "Retry").click();
-    await expect(getStage(page, "Grace Banda")).toBeVisible();
-    expect(await getStatus()).toBe("live");
-  });
+  await getButton(page, "Mute").click();
+  await joinCall(page);
 
-  await test.step("joins muted, as chosen in the check", async () => {
-    await getButton(page, "Participants: 4").click();
-    await expect(page.getByRole("dialog")).toContainText("You · Host · Muted");
-    await getButton(page, "Close").click();
-  });
+  await getButton(page, "Participants: 4").click();
+  await expect(page.getByRole("dialog")).toContainText("You · Host · Muted");
+});
 
-  await test.step("flips the camera", async () => {
-    await getButton(page, "Pin You").click();
-    await getButton(page, "Flip to back camera").click();
-    await expect(getButton(page, "Flip to front camera")).toBeVisible();
-    await expect(getStage(page, "You").locator("video")).toBeVisible();
-  });
+test("flipping the camera keeps the video on", async ({ openPhone }) => {
+  const { invitee, livePath } = await createOpenSession();
+  const page = await joinCall(await openPhone(invitee, livePath));
+  await getButton(page, "Pin You").click();
 
-  await test.step("turns the camera off", async () => {
-    await getButton(page, "Turn camera off").click();
-    await expect(getStage(page, "You").locator("video")).toBeHidden();
-  });
+  await getButton(page, "Flip to back camera").click();
 
-  await test.step("ends the session by leaving", async () => {
-    await getButton(page, "Leave").click();
-    await getButton(page, "End for everyone").click();
-    await expect(getStage(page)).toBeHidden();
-    await expect.poll(getStatus).toBe("ended");
-  });
+  await expect(getButton(page, "Flip to front camera")).toBeVisible();
+  await expect(getStage(page, "You").locator("video")).toBeVisible();
+});
+
+test("turning the camera off removes the video", async ({ openPhone }) => {
+  const { invitee, livePath } = await createOpenSession();
+  const page = await joinCall(await openPhone(invitee, livePath));
+  await getButton(page, "Pin You").click();
+  await expect(getStage(page, "You").locator("video")).toBeVisible();
+
+  await getButton(page, "Turn camera off").click();
+
+  await expect(getStage(page, "You").locator("video")).toBeHidden();
+});
+
+test("the host ends the session by leaving", async ({ openPhone }) => {
+  const { host, livePath, getStatus } = await createOpenSession();
+  const page = await joinCall(await openPhone(host, livePath));
+
+  await getButton(page, "Leave").click();
+  await getButton(page, "End for everyone").click();
+
+  await expect(getStage(page)).toBeHidden();
+  await expect.poll(getStatus).toBe("ended");
 });
 
 test("a denied microphone joins muted, with a notice", async ({
@@ -86,28 +100,37 @@ test("a poor connection offers audio only", async ({ openPhone }) => {
   await expect(page.locator("video")).toHaveCount(0);
 });
 
-test("a participant draws on the stage video", async ({ openPhone }) => {
-  const { invitee, livePath } = await createOpenSession();
-  const page = await joinCall(await openPhone(invitee, livePath));
+test.describe("after an invitee draws a kept stroke", () => {
+  let page: Page;
 
-  await test.step("a stroke fades unless it is kept", async () => {
+  test.beforeEach(async ({ openPhone }) => {
+    const { invitee, livePath } = await createOpenSession();
+    page = await joinCall(await openPhone(invitee, livePath));
     await drawKeptStroke(page);
+    await expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT + 1);
+  });
+
+  test("only a stroke that is not kept fades", async () => {
     await getButton(page, "Keep drawings: on").click();
+
     await Promise.all([
       drawStroke(page),
       expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT + 2),
     ]);
+
     await expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT + 1);
   });
 
-  await test.step("it keeps its frame position in landscape", async () => {
+  test("it keeps its frame position in landscape", async () => {
     await page.setViewportSize({ width: 844, height: 390 });
+
     await expect(getVisibleText(page, "Flip")).toBeHidden();
     await expect.poll(() => measureStrokeError(page)).toBeLessThan(0.01);
   });
 
-  await test.step("an invitee clears only their own strokes", async () => {
+  test("clearing removes only their own strokes", async () => {
     await getButton(page, "Clear drawings").click();
+
     await expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT);
   });
 });

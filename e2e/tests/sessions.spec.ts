@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { basename } from "node:path";
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { createVerifiedProvider } from "../helpers/accounts";
 import { getButton, getVisibleText, openTab } from "../helpers/actions";
 import { fillDateField } from "../helpers/date-picker";
@@ -66,40 +66,57 @@ test("acceptance 8: Join is disabled 11 minutes before the start and enabled at 
   await expect(joinButton).toBeEnabled();
 });
 
-test("an open session screen follows the other person's changes", async ({
-  openPhone,
-}) => {
-  const [host, invitee] = await Promise.all([createHost(), createInvitee()]);
-  const session = await createSession(host, {
-    startAt: "2099-01-12T00:00:00Z",
-    inviteeIds: [invitee.userId],
+test.describe("an open session screen", () => {
+  let hostPage: Page;
+  let inviteePage: Page;
+
+  test.beforeEach(async ({ openPhone }) => {
+    const [host, invitee] = await Promise.all([createHost(), createInvitee()]);
+    const session = await createSession(host, {
+      startAt: "2099-01-12T00:00:00Z",
+      inviteeIds: [invitee.userId],
+    });
+    hostPage = await openPhone(host, `/sessions/${session.id}`);
+    inviteePage = await openPhone(invitee, `/sessions/${session.id}`);
+    await expect(getButton(hostPage, "Session options")).toBeVisible();
+    await expect(getVisibleText(inviteePage, "01:00 – 02:00")).toBeVisible();
   });
-  const hostPage = await openPhone(host, `/sessions/${session.id}`);
-  const inviteePage = await openPhone(invitee, `/sessions/${session.id}`);
 
-  await getButton(inviteePage, "Accept").click();
-  await expect(getVisibleText(hostPage, "Accepted")).toBeVisible();
+  test("follows an invitee's reply", async () => {
+    await getButton(inviteePage, "Accept").click();
 
-  await getButton(hostPage, "Session options").click();
-  await getButton(hostPage, "Extend").click();
-  await getButton(hostPage, "30 more minutes, until 10:30").click();
-  await expect(getVisibleText(inviteePage, "01:00 – 02:30")).toBeVisible();
+    await expect(getVisibleText(hostPage, "Accepted")).toBeVisible();
+  });
 
-  await getButton(hostPage, "Session options").click();
-  await getButton(hostPage, "Edit or reschedule").click();
-  await fillDateField(hostPage, "Start", "10:00");
-  await getButton(hostPage, "Save changes").click();
-  await expect(getVisibleText(inviteePage, "02:00 – 03:30")).toBeVisible();
+  test("follows an extension", async () => {
+    await getButton(hostPage, "Session options").click();
+    await getButton(hostPage, "Extend").click();
+    await getButton(hostPage, "30 more minutes, until 10:30").click();
 
-  await getButton(hostPage, "Session options").click();
-  await getButton(hostPage, "Cancel session").click();
-  await getButton(
-    hostPage.getByRole("dialog", { name: "Cancel this session?" }),
-    "Cancel session"
-  ).click();
-  await expect(
-    getVisibleText(inviteePage, "This session was cancelled.")
-  ).toBeVisible();
+    await expect(getVisibleText(inviteePage, "01:00 – 02:30")).toBeVisible();
+  });
+
+  test("follows a new start", async () => {
+    await getButton(hostPage, "Session options").click();
+    await getButton(hostPage, "Edit or reschedule").click();
+    await fillDateField(hostPage, "Start", "10:00");
+    await getButton(hostPage, "Save changes").click();
+
+    await expect(getVisibleText(inviteePage, "02:00 – 03:00")).toBeVisible();
+  });
+
+  test("follows a cancellation", async () => {
+    await getButton(hostPage, "Session options").click();
+    await getButton(hostPage, "Cancel session").click();
+    await getButton(
+      hostPage.getByRole("dialog", { name: "Cancel this session?" }),
+      "Cancel session"
+    ).click();
+
+    await expect(
+      getVisibleText(inviteePage, "This session was cancelled.")
+    ).toBeVisible();
+  });
 });
 
 test("a group member adds themselves from the group's screen", async ({

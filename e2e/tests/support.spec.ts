@@ -29,7 +29,7 @@ test("acceptance 11: a submitted ticket is listed as open, and as answered after
   openWeb,
 }) => {
   const member = await createAccount({ displayName: "Chikondi Banda" });
-  const message = `Mail to ${member.email} arrives late.`;
+  const message = "Sign-in codes arrive late.";
   const phonePage = await openPhone(member, "/support");
 
   await getButton(phonePage, "New ticket").click();

@@ -16,31 +16,38 @@ import { getTimeAfter } from "../helpers/sessions";
 
 test.use({ launchOptions: FAKE_DEVICE_OPTIONS });
 
-test("the host joins from a laptop", async ({ openWeb }) => {
+test("the host clears everyone's strokes", async ({ openWeb }) => {
+  const { host, livePath } = await createOpenSession();
+  const page = await joinCall(await openWeb(host, livePath));
+  await expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT);
+
+  await getButton(page, "Clear drawings").click();
+
+  await expect(getStrokes(page)).toHaveCount(0);
+});
+
+test("a participant draws on a shared screen", async ({ openWeb }) => {
+  const { invitee, livePath } = await createOpenSession();
+  const page = await joinCall(await openWeb(invitee, livePath));
+  await getButton(page, "Share screen").click();
+  await expect(getStage(page, "Your screen")).toBeVisible();
+
+  await drawKeptStroke(page);
+
+  await expect.poll(() => measureStrokeError(page)).toBeLessThan(0.01);
+});
+
+test("the host ends the session from the web app", async ({ openWeb }) => {
   const { host, getStatus } = await createOpenSession();
   const page = await openWeb(host, "/sessions");
   await page.getByRole("link", { name: "Join Cleft lip repair" }).click();
   await joinCall(page);
 
-  await test.step("clears everyone's strokes", async () => {
-    await expect(getStrokes(page)).toHaveCount(SCRIPTED_STROKE_COUNT);
-    await getButton(page, "Clear drawings").click();
-    await expect(getStrokes(page)).toHaveCount(0);
-  });
+  await getButton(page, "Leave").click();
+  await getButton(page, "End for everyone").click();
 
-  await test.step("draws on a shared screen", async () => {
-    await getButton(page, "Share screen").click();
-    await expect(getStage(page, "Your screen")).toBeVisible();
-    await drawKeptStroke(page);
-    await expect.poll(() => measureStrokeError(page)).toBeLessThan(0.01);
-  });
-
-  await test.step("ends the session by leaving", async () => {
-    await getButton(page, "Leave").click();
-    await getButton(page, "End for everyone").click();
-    await expect(getVisibleText(page, "No upcoming sessions")).toBeVisible();
-    expect(await getStatus()).toBe("ended");
-  });
+  await expect(getVisibleText(page, "No upcoming sessions")).toBeVisible();
+  expect(await getStatus()).toBe("ended");
 });
 
 test("an invitee accepts a later session in the web app", async ({
