@@ -3,11 +3,14 @@ import { StepScreen } from "@/components/ui/step-screen";
 import { ProfileFields } from "@/features/profile/profile-fields";
 import { useProfileForm } from "@/features/profile/use-profile-form";
 import { useCurrentUser } from "@/lib/auth/current-user";
+import { useDiscardGuard } from "@/navigation/use-discard-guard";
 import { formatStepNumber } from "./onboarding-steps";
 
 export function ProfileSetupScreen() {
   const { role } = useCurrentUser();
   const profileForm = useProfileForm();
+  useDiscardGuard(profileForm.hasChanges);
+
   return (
     <StepScreen
       footer={
