@@ -1,5 +1,4 @@
 import type { Schemas } from "@sutura/api/types";
-import { formatAge } from "@sutura/domain/time";
 import { TONES } from "@sutura/theme/tones";
 import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
@@ -10,7 +9,7 @@ import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { ToneView } from "@/components/ui/tone-view";
 import { UserName } from "@/components/ui/user-name";
-import { useCurrentUser } from "@/lib/auth/current-user";
+import { useAge } from "@/lib/hooks/use-age";
 import { NOTIFICATION_APPEARANCES } from "./notification-appearances";
 import { useOpenNotification } from "./use-open-notification";
 
@@ -37,7 +36,7 @@ function NotificationEmblem({ notification }: NotificationRowProps) {
 }
 
 export function NotificationRow({ notification }: NotificationRowProps) {
-  const { timezone } = useCurrentUser();
+  const age = useAge(notification.createdAt);
   const openTarget = useOpenNotification(notification);
   const { title, message } = NOTIFICATION_APPEARANCES[notification.kind];
 
@@ -61,7 +60,7 @@ export function NotificationRow({ notification }: NotificationRowProps) {
             maxFontSizeMultiplier={LARGE_FONT_SCALE}
             variant="caption"
           >
-            {formatAge(notification.createdAt, timezone)}
+            {age}
           </Text>
           {notification.isRead ? null : (
             <View
