@@ -104,7 +104,7 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
           {isOnline ? (
             <ErrorNotice error={publication.error} />
           ) : (
-            <OfflineNotice consequence="Your draft is saved to post later." />
+            <OfflineNotice consequence="Your draft is saved. Reconnect to post." />
           )}
           <Button
             isDisabled={!isOnline || picker.isPreparing}

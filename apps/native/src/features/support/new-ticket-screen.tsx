@@ -72,7 +72,7 @@ export function NewTicketScreen() {
     <ScrollScreen
       footer={
         <>
-          <OfflineNotice consequence="Your draft is saved to send later." />
+          <OfflineNotice consequence="Your draft is saved. Reconnect to send." />
           <ErrorNotice error={isOnline && submission.error} />
           <Button
             isDisabled={!isOnline || picker.isPreparing}

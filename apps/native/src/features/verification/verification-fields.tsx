@@ -83,7 +83,7 @@ export function VerificationFormFooter({
   const isOnline = useIsOnline();
   return (
     <>
-      <OfflineNotice consequence="Your details are saved to send later." />
+      <OfflineNotice consequence="Your details are saved. Reconnect to submit." />
       <Button
         isDisabled={
           !isOnline || verificationForm.documentField.picker.isPreparing
