@@ -36,7 +36,7 @@ async function findSessionPath(
 
 test("calendar", async ({ openPhone }) => {
   const page = await openPhone(await getSeededAccount("provider"));
-  await captureLoadedScreen(page, "session-banner", "4 attending");
+  await captureLoadedScreen(page, "session-banner", "4 people");
 
   await openTab(page, "Calendar");
   await captureLoadedScreen(page, "calendar-month", "Ward round");

@@ -3,6 +3,7 @@ import {
   formatCountdown,
   getJoinState,
 } from "@sutura/domain/surgical-sessions";
+import { formatCount } from "@sutura/domain/text";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -39,7 +40,10 @@ export function UpcomingSessionBanner() {
   const attendance =
     session.ownResponse === "pending" && !isJoinOpen
       ? "Reply needed"
-      : `${session.participantCount}\u00a0attending`;
+      : formatCount(session.participantCount, "person", "people").replace(
+          " ",
+          "\u00a0"
+        );
   return (
     <View
       aria-label="Upcoming session"
