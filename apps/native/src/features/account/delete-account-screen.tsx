@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { ApiError, hasErrorCode } from "@sutura/api/api-error";
 import type { Schemas } from "@sutura/api/types";
 import {
   DELETION_CONFIRMATION,
@@ -26,6 +27,13 @@ import { deleteEncryptedItems } from "@/lib/storage/encrypted-storage";
 import { useServices } from "@/services/app-services";
 import { DataExportRow } from "./data-export-row";
 
+/** The email address is the signed-in user's and has no field, so only the password can be wrong. */
+function convertCredentialsError(error: Error): Error {
+  return hasErrorCode(error, "invalid_credentials")
+    ? new ApiError("incorrect_password", error.message)
+    : error;
+}
+
 export function DeleteAccountScreen() {
   const services = useServices();
   const { id: userId, email } = useCurrentUser();
@@ -45,7 +53,9 @@ export function DeleteAccountScreen() {
       showToast("Your account is closed. We’ll erase your data in 7 days.");
     },
     onError: (error) =>
-      showFormError(form, error, { invalid_credentials: "password" }),
+      showFormError(form, convertCredentialsError(error), {
+        incorrect_password: "password",
+      }),
     meta: { hasInlineError: true },
     gcTime: 0,
   });
