@@ -14,13 +14,14 @@ import {
   createThreadSource,
 } from "./thread-cache";
 import { buildThreadRows } from "./thread-rows";
+import { useDepartedSenders } from "./use-departed-senders";
 import { useReadMarker } from "./use-read-marker";
 import { useUnsentItems } from "./use-unsent-items";
 
 export function useThread(conversation: Conversation) {
   const currentUser = useCurrentUser();
   const today = useToday();
-  const members = useMembersQuery(conversation).data;
+  const currentMembers = useMembersQuery(conversation).data;
   const threadQuery = useQuery(buildThreadQuery(conversation.id));
   const source = createThreadSource(conversation.id);
   const olderPage = useMutation({
@@ -30,6 +31,11 @@ export function useThread(conversation: Conversation) {
   const thread = threadQuery.data ?? EMPTY_THREAD;
   const messages = useMemo(() => listLoadedMessages(thread), [thread]);
   const unsentItems = useUnsentItems(conversation.id, thread.messages);
+  const departedSenders = useDepartedSenders(messages, currentMembers);
+  const members = useMemo(
+    () => currentMembers?.concat(departedSenders),
+    [currentMembers, departedSenders]
+  );
 
   // The list follows live events, so its row is more current than a conversation that was opened earlier.
   const [{ lastMessage, lastReadAt, unreadCount }] = useState(
