@@ -78,6 +78,7 @@ function ReviewFilters() {
         onKeyDown={(event) =>
           event.key === "Enter" && event.currentTarget.blur()
         }
+        placeholder="Search"
         ref={searchRef}
         value={q}
       />
