@@ -40,7 +40,8 @@ SELECT_SUGGESTIONS = select(
     select_frequent_values(VALUE_COUNTS.c.hospital, MAX_NAME_COUNT).label("hospitals"),
     select(CaseLog.role)
     .where(IS_OWN_CASE)
-    .order_by(CaseLog.created_at.desc(), CaseLog.date.desc())
+    # An import creates old cases, so they count only when the owner has logged none.
+    .order_by(CaseLog.import_key.is_not(None), CaseLog.created_at.desc(), CaseLog.date.desc())
     .limit(1)
     .label("last_role"),
 )
