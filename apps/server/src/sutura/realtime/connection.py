@@ -36,7 +36,11 @@ def get_close_code(error: ApiError) -> CloseCode:
 
 async def accept_socket(websocket: WebSocket) -> None:
     is_offered = BEARER_SUBPROTOCOL in websocket.scope["subprotocols"]
-    await websocket.accept(BEARER_SUBPROTOCOL if is_offered else None)
+    try:
+        await websocket.accept(BEARER_SUBPROTOCOL if is_offered else None)
+    except OSError as error:
+        # The ASGI server raises this once the client has gone. Starlette converts it only after the accept.
+        raise WebSocketDisconnect from error
 
 
 @asynccontextmanager
