@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid5
 
-from sqlalchemy import func, select, update
+from sqlalchemy import exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,10 +13,10 @@ from sutura.chat.members import (
     require_reachable_users,
     validate_member_count,
 )
-from sutura.chat.models import Conversation, ConversationKind, ConversationMember
+from sutura.chat.models import Conversation, ConversationKind, ConversationMember, Message
 from sutura.chat.schemas import ConversationCreateRequest
 from sutura.chat.timestamps import get_millisecond_time
-from sutura.chat.visibility import lock_visible_conversation, require_member
+from sutura.chat.visibility import lock_visible_conversation, require_member, select_member_ids
 from sutura.errors import (
     InvalidFieldError,
     NotFoundError,
@@ -24,10 +24,25 @@ from sutura.errors import (
 from sutura.realtime.publisher import queue_event
 
 
+async def find_empty_group_chat(
+    db_session: AsyncSession, *, owner_id: UUID, title: str | None, member_ids: set[UUID]
+) -> UUID | None:
+    """Return the id of a chat without messages that the same request created, as before a lost response."""
+    conversation_ids = await db_session.scalars(
+        select(Conversation.id)
+        .filter_by(kind=ConversationKind.GROUP, owner_id=owner_id, title=title)
+        .where(~exists().where(Message.conversation_id == Conversation.id))
+    )
+    for conversation_id in conversation_ids:
+        if set(await db_session.scalars(select_member_ids(conversation_id))) == member_ids:
+            return conversation_id
+    return None
+
+
 async def create_conversation(
     db_session: AsyncSession, request: ConversationCreateRequest, *, creator_id: UUID
 ) -> UUID:
-    """Return the id of the new conversation, or of the pair's existing direct conversation."""
+    """Return the id of the new conversation, the pair's direct one, or an identical empty group chat."""
     member_ids = {creator_id, *request.member_ids}
     is_direct = len(member_ids) == 2
     if len(member_ids) == 1:
@@ -36,6 +51,12 @@ async def create_conversation(
     if not is_direct and request.title is None:
         raise InvalidFieldError("title", f"title is required for a conversation of {len(member_ids)} members")
     await require_reachable_users(db_session, member_ids, actor_id=creator_id)
+    if not is_direct:
+        empty_chat_id = await find_empty_group_chat(
+            db_session, owner_id=creator_id, title=request.title, member_ids=member_ids
+        )
+        if empty_chat_id:
+            return empty_chat_id
 
     pair_key = uuid5(min(member_ids), str(max(member_ids))) if is_direct else None
     created_at = get_millisecond_time()

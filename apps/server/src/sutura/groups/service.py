@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sutura.database import has_row
@@ -16,13 +16,17 @@ from sutura.search.models import SearchTargetType
 
 
 async def create_group(db_session: AsyncSession, request: GroupCreateRequest, *, owner_id: UUID) -> Group:
-    group = Group(
-        name=request.name,
-        description=request.description,
-        visibility=request.visibility,
-        owner_id=owner_id,
-        member_count=1,
-    )
+    """Create the group, or return the owner's identical one, as a retry after a lost response needs."""
+    fields = {
+        "name": request.name,
+        "description": request.description,
+        "visibility": request.visibility,
+        "owner_id": owner_id,
+    }
+    if identical_group := await db_session.scalar(select(Group).filter_by(**fields, hidden=False).limit(1)):
+        return identical_group
+
+    group = Group(**fields, member_count=1)
     db_session.add(group)
     await db_session.flush()
     db_session.add(
