@@ -3,13 +3,13 @@ import { Card, Divider } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Field } from "@/components/ui/field";
 import { SwitchRow } from "@/components/ui/switch-row";
-import type { DraftSettings } from "@/features/drafts/use-draft";
+import type { PostSettings } from "@/features/drafts/use-draft";
 
 interface ClinicalFieldProps {
   consentError?: string;
   isDisabled: boolean;
-  onChange: (change: DraftSettings) => void;
-  settings: Required<DraftSettings>;
+  onChange: (change: Partial<PostSettings>) => void;
+  settings: PostSettings;
 }
 
 export function ClinicalField({

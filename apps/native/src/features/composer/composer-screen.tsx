@@ -10,6 +10,7 @@ import { ErrorNotice, OfflineNotice } from "@/components/ui/notice";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { TextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
+import type { Draft } from "@/features/drafts/use-draft";
 import { AttachmentList } from "@/features/media/attachment-list";
 import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
@@ -38,6 +39,7 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
     removeAttachment,
     replaceAttachment,
     discardDraft,
+    discardSentDraft,
   } = usePostDraft(route.params);
   const { publication, progressByPath } = usePublishPost(finishPost);
   const picker = useAttachmentPicker();
@@ -65,8 +67,8 @@ export function ComposerScreen({ route }: StaticScreenProps<ComposerParams>) {
     }
   }
 
-  function finishPost() {
-    discardDraft();
+  function finishPost(sentDraft: Draft) {
+    discardSentDraft(sentDraft);
     showToast("Posted.");
     // A slow upload can finish after the user has left the screen.
     if (navigation.isFocused()) {

@@ -27,6 +27,17 @@ describe("usePostDraft", () => {
     expect(renderDraft().current.draft.text).toBe("");
   });
 
+  it("keeps a draft that was typed while an earlier one was being sent", () => {
+    const composer = renderDraft();
+    act(() => composer.current.setText("Sent"));
+    const { draft, discardSentDraft } = composer.current;
+    act(() => composer.current.setText("Typed later"));
+
+    act(() => discardSentDraft(draft));
+
+    expect(composer.current.draft.text).toBe("Typed later");
+  });
+
   it("keeps a restored target when the text is cleared", () => {
     saveGroupDraftFromFeed();
     const composer = renderDraft();

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import {
-  type DraftSettings,
   getDraft,
+  type PostSettings,
   type PostTarget,
   updateDraft,
   useDraft,
@@ -35,7 +35,7 @@ export function usePostDraft(params: ComposerParams) {
       ? "post"
       : `post:${initialTarget.targetId}`;
   // An empty draft is not saved, so this state holds the settings while there is no content.
-  const [settings, setSettings] = useState<Required<DraftSettings>>(() => {
+  const [settings, setSettings] = useState<PostSettings>(() => {
     const {
       target = initialTarget,
       isClinical = false,
@@ -44,7 +44,7 @@ export function usePostDraft(params: ComposerParams) {
     return { target, isClinical, hasPatientConsent };
   });
 
-  function updateSettings(change: DraftSettings) {
+  function updateSettings(change: Partial<PostSettings>) {
     setSettings((previousSettings) => ({ ...previousSettings, ...change }));
     updateDraft(draftKey, change);
   }

@@ -6,7 +6,7 @@ import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checke
 import { addCachedPost } from "@/features/posts/post-cache";
 import { apiClient } from "@/lib/api/client";
 
-export function usePublishPost(onPublished: () => void) {
+export function usePublishPost(onPublished: (draft: Draft) => void) {
   const { submitWithUploads, progressByPath } = useAttachmentUpload();
 
   const publication = useMutation({
@@ -23,10 +23,10 @@ export function usePublishPost(onPublished: () => void) {
             ),
         })
       ),
-    onSuccess(post) {
+    onSuccess(post, draft) {
       if (post) {
         addCachedPost(post);
-        onPublished();
+        onPublished(draft);
       }
     },
     meta: { hasInlineError: true },

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect, useRef } from "react";
 import { type Attachment, deleteAttachment } from "@/features/media/attachment";
+import type { Ticket } from "@/features/support/ticket-queries";
 import { createUserStore } from "@/lib/storage/user-stores";
 import { useServices } from "@/services/app-services";
 
@@ -8,11 +9,15 @@ export type PostTarget =
   | { targetType: "profile" }
   | { targetType: "group" | "organization"; targetId: string };
 
-/** The choices that accompany a post's content. */
-export interface DraftSettings {
-  hasPatientConsent?: boolean;
-  isClinical?: boolean;
-  target?: PostTarget;
+export interface PostSettings {
+  hasPatientConsent: boolean;
+  isClinical: boolean;
+  target: PostTarget;
+}
+
+/** The choices that accompany the content of a post or a ticket. */
+interface DraftSettings extends Partial<PostSettings> {
+  ticketType?: Ticket["type"];
 }
 
 export interface Draft extends DraftSettings {
@@ -62,6 +67,13 @@ export function useDraft(draftKey: string, settings: DraftSettings = {}) {
     settingsRef.current = settings;
   });
 
+  function discardDraft() {
+    updateDraft(draftKey, EMPTY_DRAFT);
+    for (const attachment of draft.attachments) {
+      deleteAttachment(files, attachment);
+    }
+  }
+
   return {
     draft,
     setText: (text: string) => updateDraft(draftKey, { ...settings, text }),
@@ -86,10 +98,11 @@ export function useDraft(draftKey: string, settings: DraftSettings = {}) {
       });
       deleteAttachment(files, attachment);
     },
-    discardDraft() {
-      updateDraft(draftKey, EMPTY_DRAFT);
-      for (const attachment of draft.attachments) {
-        deleteAttachment(files, attachment);
+    discardDraft,
+    /** Keeps a draft that changed while the request ran, in this screen or in one that was opened later. */
+    discardSentDraft({ clientId }: Draft) {
+      if (getDraft(draftKey).clientId === clientId) {
+        discardDraft();
       }
     },
   };

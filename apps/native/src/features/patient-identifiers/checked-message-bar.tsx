@@ -23,7 +23,7 @@ export function CheckedMessageBar<Result extends object>({
   ...barProps
 }: CheckedMessageBarProps<Result>) {
   const isOnline = useIsOnline();
-  const { draft, setText, discardDraft } = useDraft(draftKey);
+  const { draft, setText, discardSentDraft } = useDraft(draftKey);
   const send = useMutation({
     mutationFn: ({ text, clientId }: Draft) =>
       submitCheckedTexts({
@@ -36,10 +36,7 @@ export function CheckedMessageBar<Result extends object>({
       if (!result) {
         return;
       }
-      // Text that was typed while the request ran stays in the field.
-      if (sentDraft.clientId === draft.clientId) {
-        discardDraft();
-      }
+      discardSentDraft(sentDraft);
       await onSent(result);
     },
   });

@@ -10,7 +10,12 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { TextField } from "@/components/ui/text-field";
 import { showToast } from "@/components/ui/toast";
-import { useDraft } from "@/features/drafts/use-draft";
+import {
+  type Draft,
+  getDraft,
+  updateDraft,
+  useDraft,
+} from "@/features/drafts/use-draft";
 import { SingleAttachmentField } from "@/features/media/single-attachment-field";
 import { useAttachmentPicker } from "@/features/media/use-attachment-picker";
 import { IdentifierReminder } from "@/features/patient-identifiers/identifier-reminder";
@@ -18,6 +23,7 @@ import { useIsOnline } from "@/lib/api/connectivity";
 import type { Ticket } from "./ticket-queries";
 import { useSubmitTicket } from "./use-submit-ticket";
 
+const DRAFT_KEY = "support-ticket";
 const MESSAGE_LIMITS = FIELD_LIMITS.TicketCreateRequest.message;
 const TYPE_OPTIONS = TICKET_TYPES.map((value) => ({
   value,
@@ -37,20 +43,27 @@ const messageSchema = buildTextSchema(
 export function NewTicketScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const [type, setType] = useState<Ticket["type"]>("issue");
+  const [type, setType] = useState(
+    () => getDraft(DRAFT_KEY).ticketType ?? "issue"
+  );
   const {
     draft,
     setText,
     addAttachments,
     removeAttachment,
     replaceAttachment,
-    discardDraft,
-  } = useDraft("support-ticket");
+    discardSentDraft,
+  } = useDraft(DRAFT_KEY, { ticketType: type });
   const { submission, progressByPath } = useSubmitTicket(finishTicket);
   const picker = useAttachmentPicker();
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const messageError = messageSchema.safeParse(draft.text).error?.issues[0]
     ?.message;
+
+  function changeType(ticketType: Ticket["type"]) {
+    setType(ticketType);
+    updateDraft(DRAFT_KEY, { ticketType });
+  }
 
   function submitTicket() {
     setWasSubmitted(true);
@@ -59,8 +72,8 @@ export function NewTicketScreen() {
     }
   }
 
-  function finishTicket() {
-    discardDraft();
+  function finishTicket(sentDraft: Draft) {
+    discardSentDraft(sentDraft);
     showToast("Sent. We’ll notify you when we reply.");
     // A slow upload can finish after the user has left the screen.
     if (navigation.isFocused()) {
@@ -87,7 +100,7 @@ export function NewTicketScreen() {
       <Field label="Type">
         <SegmentedControl
           label="Type"
-          onChange={setType}
+          onChange={changeType}
           options={TYPE_OPTIONS}
           value={type}
         />

@@ -6,7 +6,7 @@ import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checke
 import { apiClient } from "@/lib/api/client";
 import { cacheTicket, type Ticket } from "./ticket-queries";
 
-export function useSubmitTicket(onSubmitted: () => void) {
+export function useSubmitTicket(onSubmitted: (draft: Draft) => void) {
   const { submitWithUploads, progressByPath } = useAttachmentUpload();
 
   const submission = useMutation({
@@ -28,10 +28,10 @@ export function useSubmitTicket(onSubmitted: () => void) {
             ),
         })
       ),
-    onSuccess(ticket) {
+    onSuccess(ticket, draft) {
       if (ticket) {
         cacheTicket(ticket);
-        onSubmitted();
+        onSubmitted(draft);
       }
     },
     meta: { hasInlineError: true },
