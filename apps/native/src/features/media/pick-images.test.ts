@@ -1,21 +1,40 @@
-import { getPendingResultAsync } from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
 import { Platform } from "react-native";
 import { confirmAction } from "@/components/ui/dialog";
+import { showErrorToast } from "@/components/ui/toast";
 import { convertImage } from "./convert-image";
 import { pickImages } from "./pick-images";
 
 jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: async () => ({ assets: [{ uri: "new.jpg" }] }),
-  launchImageLibraryAsync: async () => ({ assets: [{ uri: "saved.jpg" }] }),
+  launchImageLibraryAsync: jest.fn(async () => ({
+    assets: [{ uri: "saved.jpg" }],
+  })),
   requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
 jest.mock("@/components/ui/dialog", () => ({ confirmAction: jest.fn() }));
+jest.mock("@/components/ui/toast", () => ({ showErrorToast: jest.fn() }));
 jest.mock("./convert-image", () => ({
   convertImage: jest.fn(async (uri) => ({ uri })),
 }));
 
 describe("pickImages", () => {
+  it("reports an unreadable image and keeps the others", async () => {
+    launchImageLibraryAsync.mockResolvedValueOnce({
+      assets: [{ uri: "damaged.jpg" }, { uri: "saved.jpg" }],
+    });
+    convertImage.mockRejectedValueOnce(new Error("decoding failed"));
+
+    const images = await pickImages("gallery", { maxImageCount: 4 });
+
+    expect(images).toEqual([{ uri: "saved.jpg" }]);
+    expect(showErrorToast).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     [{ width: 4000, height: 3000 }, [[{ width: 2048 }]]],
     [{ width: 1000, height: 2049 }, [[{ height: 2048 }]]],

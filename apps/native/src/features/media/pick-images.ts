@@ -6,6 +6,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { showErrorToast } from "@/components/ui/toast";
 import type { PickedFile } from "./attachment";
 import { convertImage } from "./convert-image";
 import { explainDeniedPermission } from "./explain-denied-permission";
@@ -39,7 +40,10 @@ function compressImage(
   });
 }
 
-/** The system's gallery picker needs no permission. A camera photo is not written to the gallery. */
+/**
+ * The system's gallery picker needs no permission. A camera photo is not written to the gallery.
+ * An unreadable image is reported and left out.
+ */
 export async function pickImages(
   source: "camera" | "gallery",
   { isAvatar = false, maxImageCount = 1 }: ImagePickOptions
@@ -77,9 +81,11 @@ export async function pickImages(
         )
       );
     } catch {
-      throw new ApiError(
-        "unreadable_image",
-        `decoding an image with mimeType ${asset.mimeType} failed`
+      showErrorToast(
+        new ApiError(
+          "unreadable_image",
+          `decoding an image with mimeType ${asset.mimeType} failed`
+        )
       );
     }
   }
