@@ -112,7 +112,7 @@ export function CaseCardSkeletons() {
   return (
     <SkeletonGroup repeatCount={5}>
       <Card className="flex-row items-center gap-3 p-3">
-        <Skeleton className="h-[52px] w-12" />
+        <View className="h-[52px] w-12 rounded-tile bg-muted" />
         <View className="flex-1 gap-2.5">
           <Skeleton className="h-3.5 w-2/3" />
           <Skeleton className="h-5 w-1/2" />

@@ -17,7 +17,7 @@ interface NotificationRowProps {
   notification: Schemas["NotificationResponse"];
 }
 
-function NotificationEmblem({ notification }: NotificationRowProps) {
+function NotificationIcon({ notification }: NotificationRowProps) {
   const { icon, tone, title } = NOTIFICATION_APPEARANCES[notification.kind];
   if (title) {
     return <IconTile icon={icon} isRound size={44} tone={tone} />;
@@ -45,7 +45,7 @@ export function NotificationRow({ notification }: NotificationRowProps) {
       className="flex-row items-start gap-4 py-3"
       onPress={openTarget}
     >
-      <NotificationEmblem notification={notification} />
+      <NotificationIcon notification={notification} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <View className="flex-1">

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatAge } from "@sutura/domain/time";
 import { type ReactNode, use } from "react";
 import { OrganizationLogo } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
@@ -9,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { UserRow } from "@/components/ui/user-row";
 import { GroupContext } from "@/features/groups/group-context";
 import { getRoleLabel } from "@/features/groups/role-label";
-import { useCurrentUser } from "@/lib/auth/current-user";
+import { useAge } from "@/lib/hooks/use-age";
 import type { Post } from "./post-cache";
 
 /** A row of its own, since the author's row is too low to hold two touch targets. */
@@ -45,7 +44,7 @@ export function PostByline({ post, action }: PostBylineProps) {
   const navigation = useNavigation();
   const openGroup = use(GroupContext);
   const isNews = post.targetType === "organization";
-  const age = formatAge(post.createdAt, useCurrentUser().timezone);
+  const age = useAge(post.createdAt);
   const subtitle = [
     isNews && "News",
     post.author && openGroup && getRoleLabel(openGroup, post.author.id),

@@ -5,6 +5,7 @@ import {
 } from "@sutura/domain/surgical-sessions";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import { OfflineNotice } from "@/components/ui/notice";
 import {
   getAvailableData,
@@ -53,7 +54,13 @@ function SessionDetail({ session }: { session: SurgicalSession }) {
       action={
         isHost && isActive ? <SessionMenuButton session={session} /> : null
       }
-      footer={hasFooter ? <SessionFooter session={session} /> : null}
+      footer={
+        hasFooter ? (
+          <FontScaleLimit>
+            <SessionFooter session={session} />
+          </FontScaleLimit>
+        ) : null
+      }
       title="Session"
     >
       <OfflineNotice consequence="Reconnect to join or make changes." />
