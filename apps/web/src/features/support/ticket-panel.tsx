@@ -2,6 +2,7 @@ import { TICKET_STATUS_TAGS, TICKET_TYPE_LABELS } from "@sutura/domain/support";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Tag } from "@/components/ui/tag";
 import { UserName } from "@/components/ui/user-name";
+import { QUEUE_POLLING_OPTIONS } from "@/features/review-queue/queue-query-options";
 import { api } from "@/lib/api/client";
 import type { StaffTicket } from "./ticket-queries";
 import {
@@ -24,7 +25,7 @@ export function TicketPanel({
     "get",
     "/staff/support-tickets/{ticket_id}",
     { params: { path: { ticket_id: ticketId } } },
-    { initialData: listedTicket, staleTime: 0 }
+    { ...QUEUE_POLLING_OPTIONS, initialData: listedTicket, staleTime: 0 }
   );
   const ticket = ticketQuery.data;
 

@@ -1,0 +1,44 @@
+import { expect } from "@playwright/test";
+import { readData } from "@sutura/api/client";
+import { createAccount, createStaffAccount } from "../helpers/accounts";
+import { test } from "../helpers/fixtures";
+
+async function createTicket() {
+  const member = await createAccount({ displayName: "Chikondi Banda" });
+  const ticket = await readData(
+    member.api.POST("/support-tickets", {
+      body: {
+        clientId: crypto.randomUUID(),
+        type: "help",
+        message: "How do I join a group?",
+      },
+    })
+  );
+  return { member, ticket };
+}
+
+test("the open ticket shows a reply that arrives later", async ({
+  openWeb,
+}) => {
+  const { member, ticket } = await createTicket();
+  const page = await openWeb(await createStaffAccount(), "/staff/support");
+  await expect(page.getByRole("heading", { name: "Support" })).toBeVisible();
+  await page.clock.install();
+  const ticketResponse = page.waitForResponse(
+    `**/support-tickets/${ticket.id}`
+  );
+  await page.goto(`/staff/support?id=${ticket.id}`);
+  await ticketResponse;
+  await member.api.POST("/support-tickets/{ticket_id}/replies", {
+    params: { path: { ticket_id: ticket.id } },
+    body: { clientId: crypto.randomUUID(), text: "It is a private group." },
+  });
+
+  await expect(async () => {
+    await page.clock.fastForward("01:00");
+    await expect(page.getByRole("list", { name: "Messages" })).toContainText(
+      "It is a private group.",
+      { timeout: 3000 }
+    );
+  }).toPass({ timeout: 15_000 });
+});
