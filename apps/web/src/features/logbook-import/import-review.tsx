@@ -73,10 +73,16 @@ function PreviewSections(props: PreviewSectionProps) {
 
 interface PreviewFallbackProps {
   onClose: () => void;
+  /** Set when the user has chosen the sheet, so that the workbook has another that can be previewed. */
+  onSheetReset: (() => void) | undefined;
   query: QueryStatus;
 }
 
-function PreviewFallback({ query, onClose }: PreviewFallbackProps) {
+function PreviewFallback({
+  query,
+  onClose,
+  onSheetReset,
+}: PreviewFallbackProps) {
   return (
     <Card>
       {hasErrorCode(
@@ -88,9 +94,12 @@ function PreviewFallback({ query, onClose }: PreviewFallbackProps) {
         <EmptyState
           icon={FileX}
           message={getErrorMessage(query.error)}
-          title="This file can’t be imported"
+          title={`This ${onSheetReset ? "sheet" : "file"} can’t be imported`}
           tone="destructive"
         >
+          {onSheetReset ? (
+            <Button onClick={onSheetReset}>Choose another sheet</Button>
+          ) : null}
           <Button onClick={onClose} variant="secondary">
             Try another file
           </Button>
@@ -133,6 +142,10 @@ export function ImportReview({ file, onClose }: ImportReviewProps) {
     setOptions({ ...options, confirmNoIdentifiers: false, ...changes });
   }
 
+  function resetSheet() {
+    changeOptions({ sheetName: null, columnFields: null, dateOrder: null });
+  }
+
   return (
     <>
       <PageHeader
@@ -163,7 +176,11 @@ export function ImportReview({ file, onClose }: ImportReviewProps) {
           preview={preview}
         />
       ) : (
-        <PreviewFallback onClose={onClose} query={previewQuery} />
+        <PreviewFallback
+          onClose={onClose}
+          onSheetReset={options.sheetName ? resetSheet : undefined}
+          query={previewQuery}
+        />
       )}
     </>
   );

@@ -51,18 +51,6 @@ def count_header_fields(row: SheetRow) -> int:
     return len(set(detect_fields(row.cells)) - {None})
 
 
-def select_sheet(sheets: list[Sheet], sheet_name: str | None) -> Sheet:
-    """Return the named sheet, or else the first one with the most recognized columns."""
-    return max(
-        sheets,
-        key=lambda sheet: (
-            sheet.name == sheet_name,
-            max(map(count_header_fields, sheet.rows[:MAX_LEADING_ROW_COUNT])),
-        ),
-        default=Sheet("", []),
-    )
-
-
 def find_header(rows: list[SheetRow]) -> SheetRow:
     """Return the header, or an empty row before the first when the sheet has none."""
     no_header = SheetRow(0, [])
@@ -73,6 +61,24 @@ def find_header(rows: list[SheetRow]) -> SheetRow:
     widest_row = max(leading_rows, key=lambda row: len(row.cells), default=no_header)
     has_date = any(parse_date(cell, date_order) for cell in widest_row.cells for date_order in DateOrder)
     return no_header if has_date else widest_row
+
+
+def list_case_rows(sheet: Sheet, header: SheetRow) -> list[SheetRow]:
+    # Paged reports and concatenated exports repeat their header.
+    return [row for row in sheet.rows if row.number > header.number and row.cells != header.cells]
+
+
+def select_sheet(sheets: list[Sheet], sheet_name: str | None) -> Sheet:
+    """Return the named sheet, or else the first one with case rows and the most recognized columns."""
+    return max(
+        sheets,
+        key=lambda sheet: (
+            sheet.name == sheet_name,
+            bool(list_case_rows(sheet, find_header(sheet.rows))),
+            max(map(count_header_fields, sheet.rows[:MAX_LEADING_ROW_COUNT])),
+        ),
+        default=Sheet("", []),
+    )
 
 
 def build_column(index: int, header: str, field: ImportField | None, rows: list[SheetRow]) -> ImportColumn:
@@ -90,8 +96,7 @@ def build_column(index: int, header: str, field: ImportField | None, rows: list[
 def build_table(sheets: list[Sheet], options: ImportOptions) -> LogbookTable:
     sheet = select_sheet(sheets, options.sheet_name)
     header = find_header(sheet.rows)
-    # Paged reports and concatenated exports repeat their header.
-    rows = [row for row in sheet.rows if row.number > header.number and row.cells != header.cells]
+    rows = list_case_rows(sheet, header)
     if not rows:
         raise InvalidInputError(ErrorCode.LOGBOOK_EMPTY, "file must have a row below its header")
     if len(rows) > MAX_CASE_ROW_COUNT:
