@@ -1,7 +1,7 @@
 import type { CaseFormValues, CaseLog } from "@sutura/domain/cases";
 import { useMutation } from "@tanstack/react-query";
 import { CircleAlert, Paperclip } from "lucide-react";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Dialog, DialogFooter } from "@/components/ui/dialog";
 import { presentDialog } from "@/components/ui/dialog-host";
@@ -29,7 +29,7 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
   const form = useCaseForm(caseLog);
   const attachments = useAttachments(caseLog?.media);
   const requestClose = useDiscardGuard(
-    form.formState.isDirty || attachments.isDirty,
+    form.formState.isDirty || attachments.isDirty || attachments.isUploading,
     onClose
   );
   const saveCase = useMutation({
@@ -53,12 +53,16 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
         onClose();
       }
     },
-    onError(error) {
-      setHasFailed(true);
-      showFormError(form, error, { case_date_in_future: "date" });
-    },
+    onError: () => setHasFailed(true),
     meta: { hasInlineError: true },
   });
+
+  // During onError the fields are still disabled, and cannot receive focus.
+  useEffect(() => {
+    if (saveCase.error) {
+      showFormError(form, saveCase.error, { case_date_in_future: "date" });
+    }
+  }, [form, saveCase.error]);
 
   return (
     <Dialog
@@ -76,11 +80,16 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
             This case is signed off. Saving a change clears the sign-off.
           </Notice>
         ) : null}
-        <CaseFields control={form.control} />
-        <AttachmentList
-          media={attachments.media}
-          onRemove={attachments.removeMedia}
-        />
+        <fieldset
+          className="flex min-w-0 flex-col gap-4"
+          disabled={saveCase.isPending}
+        >
+          <CaseFields control={form.control} />
+          <AttachmentList
+            media={attachments.media}
+            onRemove={attachments.removeMedia}
+          />
+        </fieldset>
         {attachments.errorMessage ? (
           <Notice icon={CircleAlert} role="alert" tone="destructive">
             {attachments.errorMessage}
@@ -90,6 +99,7 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
           <FileButton
             accept="image/*,.heic,application/pdf"
             className="mr-auto"
+            disabled={saveCase.isPending}
             icon={Paperclip}
             isLoading={attachments.isUploading}
             isMultiple
