@@ -14,19 +14,30 @@ const DECODER_URLS: Record<string, string> = {
   "openjpeg.wasm": jpeg2000DecoderUrl,
 };
 
+// Chinese, Japanese and Korean documents name these character maps. Without them, PDF.js draws no text.
+const CMAP_URLS = import.meta.glob<string>("./*.bcmap", {
+  base: "../../../../../node_modules/pdfjs-dist/cmaps",
+  eager: true,
+  exhaustive: true,
+  import: "default",
+  query: "?url",
+});
+
 /** Replaces PDF.js's loader, which expects fixed file names, whereas the bundler hashes them. */
-class DecoderLoader {
+class BinaryDataLoader {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-    const url = DECODER_URLS[filename];
+    const url = DECODER_URLS[filename] ?? CMAP_URLS[`./${filename}`];
     if (!url) {
-      throw new Error(`filename must name a bundled decoder, got ${filename}`);
+      throw new Error(
+        `filename must name a bundled decoder or CMap, got ${filename}`
+      );
     }
     return new Uint8Array(await (await fetch(url)).arrayBuffer());
   }
 }
 
 const DOCUMENT_OPTIONS = {
-  BinaryDataFactory: DecoderLoader,
+  BinaryDataFactory: BinaryDataLoader,
   // PDF.js would otherwise start a worker for each request in the queue.
   worker: new pdfjs.PDFWorker(),
 };
