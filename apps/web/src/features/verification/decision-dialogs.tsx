@@ -9,6 +9,7 @@ import { Dialog, DialogFooter } from "@/components/ui/dialog";
 import { TextareaField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { submitOnModifiedEnter } from "@/features/review-queue/use-shortcut";
+import { confirmDiscard } from "@/lib/forms/use-discard-guard";
 import type { VerificationReview } from "./review-queries";
 
 export type Decision =
@@ -94,6 +95,14 @@ export function RefusalDialog({
     form.setFocus("reason");
   }
 
+  // useDiscardGuard would also block the move to the next request after a decision.
+  async function requestClose() {
+    const isDirty = form.getValues("reason").trim() !== "";
+    if (!isDirty || (await confirmDiscard("Your reason hasn’t been sent."))) {
+      onClose();
+    }
+  }
+
   return (
     <Dialog
       description={
@@ -101,7 +110,7 @@ export function RefusalDialog({
           ? "They see your reason, and can submit again."
           : "They see your reason, and lose the badge and Provider features. Their upcoming sessions are cancelled."
       }
-      onClose={onClose}
+      onClose={requestClose}
       title={`${verb} ${review.request.legalName}’s verification?`}
     >
       <form
@@ -131,7 +140,7 @@ export function RefusalDialog({
           ))}
         </div>
         <DialogFooter className="pt-3">
-          <Button onClick={onClose} variant="secondary">
+          <Button onClick={requestClose} variant="secondary">
             Cancel
           </Button>
           <Button isLoading={isSubmitting} type="submit" variant="destructive">
