@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { readData } from "@sutura/api/client";
 import { createAccount, createStaffAccount } from "../helpers/accounts";
+import { fillField, getButton } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
 
 async function createTicket() {
@@ -41,4 +42,19 @@ test("the open ticket shows a reply that arrives later", async ({
       { timeout: 3000 }
     );
   }).toPass({ timeout: 15_000 });
+});
+
+test("signing out asks before it discards a reply", async ({ openWeb }) => {
+  const { ticket } = await createTicket();
+  const page = await openWeb(
+    await createStaffAccount(),
+    `/staff/support?id=${ticket.id}`
+  );
+  await fillField(page, "Reply", "Open the group first.");
+
+  await page.getByRole("button", { name: "Account:" }).click();
+  await page.getByRole("menuitem", { name: "Sign out" }).click();
+  await getButton(page, "Discard").click();
+
+  await expect(getButton(page, "Sign in")).toBeVisible();
 });

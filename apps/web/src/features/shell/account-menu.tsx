@@ -1,6 +1,7 @@
 import { LogOut, Monitor, Moon, Sun } from "lucide-react";
 import { Menu, MenuItem, MenuSeparator } from "@/components/ui/menu";
 import { UserRow } from "@/components/ui/user-name";
+import { confirmReplyDiscard } from "@/features/support/use-reply-drafts";
 import { api } from "@/lib/api/client";
 import { queryClient } from "@/lib/api/query-client";
 import { signOut } from "@/lib/auth/auth-session";
@@ -25,6 +26,12 @@ function getRoleLabel(user: CurrentUser): string {
     return "Verified provider";
   }
   return user.role === "provider" ? "Provider" : "Supporter";
+}
+
+async function requestSignOut() {
+  if (await confirmReplyDiscard()) {
+    await signOut("requested");
+  }
 }
 
 export function AccountMenu() {
@@ -68,7 +75,7 @@ export function AccountMenu() {
         </MenuItem>
       ))}
       <MenuSeparator />
-      <MenuItem icon={LogOut} onSelect={() => signOut("requested")}>
+      <MenuItem icon={LogOut} onSelect={requestSignOut}>
         Sign out
       </MenuItem>
     </Menu>
