@@ -17,16 +17,25 @@ const strokeMessageSchema = z.object({
   points: z.array(pointSchema).min(1).max(MAX_POINT_COUNT),
 });
 
+/** Sent on each connection. Asks every author to send their kept strokes again. */
+const syncMessageSchema = z.object({
+  type: z.literal("sync"),
+  /** The sender, whom the media server may not have announced yet. */
+  authorId: z.string().max(MAX_ID_LENGTH),
+  /** The sender's strokes that they still hold: none after leaving and rejoining. */
+  strokeIds: z.array(z.string().max(MAX_ID_LENGTH)),
+});
+
 const drawingMessageSchema = z.discriminatedUnion("type", [
   strokeMessageSchema,
   z.object({ type: z.literal("clear") }),
-  /** Asks every author to send their kept strokes again. */
-  z.object({ type: z.literal("sync") }),
+  syncMessageSchema,
 ]);
 
 /** Fractions of the video frame's width and height, from its top left corner. */
 export type Point = z.infer<typeof pointSchema>;
 export type StrokeMessage = z.infer<typeof strokeMessageSchema>;
+export type SyncMessage = z.infer<typeof syncMessageSchema>;
 export type DrawingMessage = z.infer<typeof drawingMessageSchema>;
 
 /** Messages come from other clients, past our server. Returns null for an invalid one. */

@@ -1,5 +1,5 @@
 import type { Participant } from "../types";
-import type { Point, StrokeMessage } from "./messages";
+import type { Point, StrokeMessage, SyncMessage } from "./messages";
 
 export const STROKE_LIFETIME_MS = 5000;
 export const MAX_STROKE_COUNT = 200;
@@ -54,6 +54,16 @@ export function applyClearMessage(
   return sender.isHost
     ? []
     : strokes.filter(({ authorId }) => authorId !== sender.id);
+}
+
+/** Removes the strokes that their author no longer holds, and therefore could not clear. */
+export function applySyncMessage(
+  strokes: Stroke[],
+  { authorId, strokeIds }: SyncMessage
+): Stroke[] {
+  return strokes.filter(
+    (stroke) => stroke.authorId !== authorId || strokeIds.includes(stroke.id)
+  );
 }
 
 function getRemainingMs(stroke: Stroke, nowMs: number): number {

@@ -6,10 +6,12 @@ import {
   MAX_POINT_COUNT,
   type Point,
   type StrokeMessage,
+  type SyncMessage,
 } from "./messages";
 import {
   applyClearMessage,
   applyStrokeMessage,
+  applySyncMessage,
   isRecentStroke,
   removeFadedStrokes,
   type Stroke,
@@ -54,6 +56,19 @@ export function useStrokes(session: LiveSession) {
     }
   }
 
+  function receiveSyncMessage(message: SyncMessage, senderId: string | null) {
+    // An unannounced sender cannot be someone who is already in the call.
+    const isFromAuthor = senderId
+      ? senderId === message.authorId
+      : ![localParticipant, ...remoteParticipants].some(
+          ({ id }) => id === message.authorId
+        );
+    if (isFromAuthor) {
+      setStrokes((current) => applySyncMessage(current, message));
+    }
+    resendKeptStrokes();
+  }
+
   function startStroke({ tileId, isKept }: StrokeOptions, ...points: Point[]) {
     const id = Math.random().toString(36).slice(2);
     publishMessage({
@@ -83,11 +98,21 @@ export function useStrokes(session: LiveSession) {
     (message, senderId) => {
       const sender = remoteParticipants.find(({ id }) => id === senderId);
       if (message.type === "sync") {
-        resendKeptStrokes();
+        receiveSyncMessage(message, senderId);
       } else if (sender) {
         applyMessage(message, sender);
       }
     }
+  );
+
+  const sendSyncMessage = useEffectEvent(() =>
+    drawingChannel.sendMessage({
+      type: "sync",
+      authorId: localParticipant.id,
+      strokeIds: strokes
+        .filter(({ authorId }) => authorId === localParticipant.id)
+        .map(({ id }) => id),
+    })
   );
 
   useEffect(() => drawingChannel.subscribe(receiveMessage), [drawingChannel]);
@@ -98,9 +123,9 @@ export function useStrokes(session: LiveSession) {
       setStrokes((current) =>
         current.filter(({ authorId }) => authorId === localParticipant.id)
       );
-      drawingChannel.sendMessage({ type: "sync" });
+      sendSyncMessage();
     }
-  }, [canSend, drawingChannel, localParticipant.id]);
+  }, [canSend, localParticipant.id]);
 
   useEffect(() => {
     if (hasChangingStrokes) {
