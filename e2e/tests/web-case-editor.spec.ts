@@ -1,7 +1,8 @@
+import assert from "node:assert/strict";
 import { expect, type Page } from "@playwright/test";
 import { type Account, createVerifiedProvider } from "../helpers/accounts";
 import { chooseFiles, getButton } from "../helpers/actions";
-import { PROCEDURE } from "../helpers/cases";
+import { editCaseNotes, listCases, PROCEDURE } from "../helpers/cases";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
 import { getCombobox } from "../helpers/logbook";
@@ -15,6 +16,24 @@ test.beforeEach(async ({ openWeb }) => {
   page = await openWeb(owner, "/cases");
   await getButton(page, "New case").click();
 });
+
+/** Returns the case that the server saved. */
+async function saveCaseWithLostResponse() {
+  await getCombobox(page, "Procedure").fill(PROCEDURE);
+  await page.route(
+    "**/api/v1/cases",
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 }
+  );
+  await getButton(page, "Save case").click();
+  await expect(page.getByText("We can’t reach Sutura")).toBeVisible();
+  const [caseLog] = await listCases(owner);
+  assert(caseLog);
+  return caseLog;
+}
 
 test("the fields are disabled while a case is being saved", async () => {
   await getCombobox(page, "Procedure").fill(PROCEDURE);
@@ -46,4 +65,30 @@ test("closing the editor during the first upload asks first", async () => {
   await page.keyboard.press("Escape");
 
   await expect(getButton(page, "Keep editing")).toBeVisible();
+});
+
+test("a retry after a lost response shows an edit made elsewhere as a conflict", async () => {
+  const caseLog = await saveCaseWithLostResponse();
+  await editCaseNotes(owner, caseLog, "Written on the phone");
+
+  await getButton(page, "Save case").click();
+
+  await expect(
+    page.getByRole("dialog", { name: "This case was changed elsewhere" })
+  ).toContainText("Written on the phone");
+});
+
+test("keeping the retried version omits an attachment that was removed elsewhere", async () => {
+  await chooseFiles(page, "Attach photos or PDFs", await createPhoto());
+  await expect(getButton(page, "Remove Photo 1")).toBeVisible();
+  const caseLog = await saveCaseWithLostResponse();
+  await owner.api.PUT("/cases/{case_id}", {
+    params: { path: { case_id: caseLog.id } },
+    body: { ...caseLog, notes: "Written on the phone", mediaKeys: [] },
+  });
+
+  await getButton(page, "Save case").click();
+  await getButton(page, "Keep my version").click();
+
+  await expect(page.getByText("Case saved.")).toBeVisible();
 });

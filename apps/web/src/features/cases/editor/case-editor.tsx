@@ -1,4 +1,4 @@
-import type { CaseFormValues, CaseLog } from "@sutura/domain/cases";
+import type { CaseLog } from "@sutura/domain/cases";
 import { useMutation } from "@tanstack/react-query";
 import { CircleAlert, Paperclip } from "lucide-react";
 import { useEffect, useState } from "react";
@@ -14,7 +14,7 @@ import { useDiscardGuard } from "@/lib/forms/use-discard-guard";
 import { AttachmentList } from "../attachment-list";
 import { getCaseQuery, invalidateCases } from "../case-queries";
 import { CaseFields } from "./case-fields";
-import { createCase, updateCase } from "./save-case";
+import { type CaseContent, createCase, updateCase } from "./save-case";
 import { useAttachments } from "./use-attachments";
 import { useCaseForm } from "./use-case-form";
 
@@ -25,7 +25,7 @@ interface CaseEditorProps {
 
 function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
   const [clientId] = useState(() => crypto.randomUUID());
-  const [hasFailed, setHasFailed] = useState(false);
+  const [firstFailedContent, setFirstFailedContent] = useState<CaseContent>();
   const form = useCaseForm(caseLog);
   const attachments = useAttachments(caseLog?.media);
   const requestClose = useDiscardGuard(
@@ -33,15 +33,10 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
     onClose
   );
   const saveCase = useMutation({
-    mutationFn(values: CaseFormValues) {
-      const content = {
-        ...values,
-        mediaKeys: attachments.media.map(({ key }) => key),
-      };
-      return caseLog
+    mutationFn: (content: CaseContent) =>
+      caseLog
         ? updateCase(caseLog, content)
-        : createCase(clientId, content, hasFailed);
-    },
+        : createCase(clientId, content, firstFailedContent),
     async onSuccess(savedCase) {
       if (savedCase) {
         queryClient.setQueryData(
@@ -53,7 +48,8 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
         onClose();
       }
     },
-    onError: () => setHasFailed(true),
+    onError: (_error, content) =>
+      setFirstFailedContent((current) => current ?? content),
     meta: { hasInlineError: true },
   });
 
@@ -73,7 +69,12 @@ function CaseEditor({ caseLog, onClose }: CaseEditorProps) {
       <form
         className="flex flex-col gap-4"
         noValidate
-        onSubmit={form.handleSubmit((values) => saveCase.mutate(values))}
+        onSubmit={form.handleSubmit((values) =>
+          saveCase.mutate({
+            ...values,
+            mediaKeys: attachments.media.map(({ key }) => key),
+          })
+        )}
       >
         {caseLog?.review?.status === "signed_off" ? (
           <Notice>

@@ -5,41 +5,24 @@ import { submitCheckedTexts } from "@/features/patient-identifiers/submit-checke
 import { apiClient } from "@/lib/api/client";
 import { chooseVersion } from "./version-conflict";
 
-type CaseContent = CaseFormValues & { mediaKeys: string[] };
+const INITIAL_VERSION = 1;
+
+export type CaseContent = CaseFormValues & { mediaKeys: string[] };
+
+/** The state of a case on which an edit is based. */
+type BaseCase = Pick<CaseLog, "id" | "version"> & { mediaKeys: string[] };
 
 /** Like every function here, resolves with null when the user goes back to edit. */
 function submitCase(
   content: CaseContent,
-  sendRequest: (body: CaseContent) => Promise<{ data?: CaseLog }>
+  sendRequest: (body: CaseContent) => Promise<CaseLog | null>
 ) {
   const { procedure, supervisor, hospital, notes } = content;
   return submitCheckedTexts({
     texts: { procedure, supervisor, hospital, notes },
-    submit: (checkedTexts) =>
-      readData(sendRequest({ ...content, ...checkedTexts })),
+    submit: (checkedTexts) => sendRequest({ ...content, ...checkedTexts }),
     submitVerb: "save",
     isCase: true,
-  });
-}
-
-function putCase({ id, version }: CaseLog, body: CaseContent) {
-  return apiClient.PUT("/cases/{case_id}", {
-    params: { path: { case_id: id } },
-    body: { ...body, version },
-  });
-}
-
-/** A failed attempt may have been saved with older values, so a retry also sends content as an edit. */
-export function createCase(
-  clientId: string,
-  content: CaseContent,
-  isRetry: boolean
-) {
-  return submitCase(content, async (body) => {
-    const response = await apiClient.POST("/cases", {
-      body: { ...body, clientId },
-    });
-    return isRetry && response.data ? putCase(response.data, body) : response;
   });
 }
 
@@ -47,19 +30,24 @@ function listMediaKeys(caseLog: CaseLog): string[] {
   return caseLog.media.map(({ key }) => key);
 }
 
-export async function updateCase(
-  baseCase: CaseLog,
-  content: CaseContent
+async function putCase(
+  baseCase: BaseCase,
+  body: CaseContent
 ): Promise<CaseLog | null> {
+  const params = { path: { case_id: baseCase.id } };
   try {
-    return await submitCase(content, (body) => putCase(baseCase, body));
+    return await readData(
+      apiClient.PUT("/cases/{case_id}", {
+        params,
+        body: { ...body, version: baseCase.version },
+      })
+    );
   } catch (error) {
     if (!hasErrorCode(error, "case_version_conflict")) {
       throw error;
     }
   }
 
-  const params = { path: { case_id: baseCase.id } };
   const savedCase = await readData(
     apiClient.GET("/cases/{case_id}", { params })
   );
@@ -68,10 +56,36 @@ export async function updateCase(
     return keptVersion ? savedCase : null;
   }
   // A file that the other edit removed is gone, and cannot be attached again.
-  const mediaKeys = content.mediaKeys.filter(
+  const mediaKeys = body.mediaKeys.filter(
     (key) =>
       listMediaKeys(savedCase).includes(key) ||
-      !listMediaKeys(baseCase).includes(key)
+      !baseCase.mediaKeys.includes(key)
   );
-  return updateCase(savedCase, { ...content, mediaKeys });
+  return updateCase(savedCase, { ...body, mediaKeys });
+}
+
+/** A failed attempt may have been saved with older values, so a retry also sends content as an edit of it. */
+export function createCase(
+  clientId: string,
+  content: CaseContent,
+  failedContent: CaseContent | undefined
+) {
+  return submitCase(content, async (body) => {
+    const caseLog = await readData(
+      apiClient.POST("/cases", { body: { ...body, clientId } })
+    );
+    if (!failedContent) {
+      return caseLog;
+    }
+    const { mediaKeys } = failedContent;
+    return putCase(
+      { id: caseLog.id, version: INITIAL_VERSION, mediaKeys },
+      body
+    );
+  });
+}
+
+export function updateCase(caseLog: CaseLog, content: CaseContent) {
+  const baseCase = { ...caseLog, mediaKeys: listMediaKeys(caseLog) };
+  return submitCase(content, (body) => putCase(baseCase, body));
 }
