@@ -92,3 +92,20 @@ test("keeping the retried version omits an attachment that was removed elsewhere
 
   await expect(page.getByText("Case saved.")).toBeVisible();
 });
+
+test("a photo over the size limit is downscaled in its orientation", async () => {
+  const photo = await createPhoto({
+    width: 4000,
+    height: 3000,
+    orientation: 6,
+  });
+  // Decoders ignore the bytes after a JPEG's end marker.
+  const buffer = Buffer.concat([photo.buffer], 12 * 1024 * 1024);
+
+  await chooseFiles(page, "Attach photos or PDFs", { ...photo, buffer });
+  await getButton(page, "Open Photo 1").click();
+
+  const image = page.getByRole("img", { name: "Photo 1" });
+  await expect(image).toHaveJSProperty("naturalWidth", 1536);
+  await expect(image).toHaveJSProperty("naturalHeight", 2048);
+});

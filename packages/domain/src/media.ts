@@ -4,7 +4,7 @@ import type { Schemas } from "@sutura/api/types";
 
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * BYTES_PER_KB;
-const MAX_SIZE_BYTES: Record<Schemas["MediaKind"], number> = {
+export const MAX_SIZE_BYTES: Record<Schemas["MediaKind"], number> = {
   image: 10 * BYTES_PER_MB,
   pdf: 20 * BYTES_PER_MB,
 };

@@ -1,8 +1,9 @@
 import { buildAuthHeaders } from "@sutura/api/authorizer";
 import { readData, sendRequest } from "@sutura/api/client";
-import { validateFileSize } from "@sutura/domain/media";
+import { MAX_SIZE_BYTES, validateFileSize } from "@sutura/domain/media";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
+import { downscalePhoto } from "@/lib/downscale-photo";
 import { authorize, TRANSFER_TIMEOUT_MS, transferClient } from "./client";
 
 /** url is relative to the origin, like a user's photoUrl or the result of getMediaUrl. */
@@ -57,11 +58,13 @@ export function buildFormData(body: Record<string, string | Blob>): FormData {
   return formData;
 }
 
-export async function uploadMedia(file: File) {
-  validateFileSize(
-    file.type === "application/pdf" ? "pdf" : "image",
-    file.size
-  );
+export async function uploadMedia(selectedFile: File) {
+  const kind = selectedFile.type === "application/pdf" ? "pdf" : "image";
+  const file =
+    kind === "image" && selectedFile.size > MAX_SIZE_BYTES.image
+      ? await downscalePhoto(selectedFile)
+      : selectedFile;
+  validateFileSize(kind, file.size);
   return await readData(
     transferClient.POST("/media", {
       body: { file },
