@@ -27,6 +27,7 @@ export const REVIEW_COLUMNS = columnHelper.columns([
         from="/reviews"
         resetScroll={false}
         search={(search) => ({ ...search, caseId: row.id })}
+        state
       >
         {row.original.procedure}
       </Link>
