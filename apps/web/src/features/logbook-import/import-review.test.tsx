@@ -51,3 +51,19 @@ it("returns to the sheet picker after the chosen sheet is refused", async () => 
 
   expect(await screen.findByLabelText("Sheet")).toHaveValue("Cases");
 });
+
+it("skips the rows of an outcome that was matched before", async () => {
+  fetchPreview.mockResolvedValue({
+    ...PREVIEW,
+    outcomes: [
+      { text: "Guéri", rowCount: 1, outcome: null, isRecognized: false },
+    ],
+  });
+  renderReview();
+  const outcomeSelect = await screen.findByLabelText("Guéri");
+  await userEvent.selectOptions(outcomeSelect, "Uncomplicated");
+
+  await userEvent.selectOptions(outcomeSelect, "Skip these rows");
+
+  expect(fetchPreview.mock.lastCall?.[1].outcomes).toEqual({});
+});

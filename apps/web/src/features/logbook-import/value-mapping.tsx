@@ -42,6 +42,21 @@ export function OutcomeMapping({
   onChange,
 }: PreviewSectionProps) {
   const corrections = new Map(Object.entries(options.outcomes ?? {}));
+
+  /** Without a value, text is unmatched again, which skips its rows. */
+  function changeOutcome(
+    text: string,
+    value: (typeof OUTCOME_OPTIONS)[number]["value"] | undefined
+  ) {
+    const outcomes = new Map(corrections);
+    if (value) {
+      outcomes.set(text, value === "not_recorded" ? null : value);
+    } else {
+      outcomes.delete(text);
+    }
+    onChange({ outcomes: Object.fromEntries(outcomes) });
+  }
+
   if (preview.outcomes.length === 0) {
     return null;
   }
@@ -55,17 +70,10 @@ export function OutcomeMapping({
           <MappingRow
             aria-invalid={!isMatched}
             caption={formatCount(rowCount, "row")}
-            emptyLabel={isMatched ? undefined : "Skip these rows"}
+            emptyLabel={isRecognized ? undefined : "Skip these rows"}
             key={text}
             label={text}
-            onChange={(newValue = "not_recorded") =>
-              onChange({
-                outcomes: {
-                  ...options.outcomes,
-                  [text]: newValue === "not_recorded" ? null : newValue,
-                },
-              })
-            }
+            onChange={(newValue) => changeOutcome(text, newValue)}
             options={OUTCOME_OPTIONS}
             value={isMatched ? (value ?? "not_recorded") : undefined}
           />

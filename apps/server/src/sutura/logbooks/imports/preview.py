@@ -9,7 +9,7 @@ from sutura.logbooks.imports.schemas import (
     OutcomeMapping,
     RoleMapping,
 )
-from sutura.logbooks.imports.vocabulary import MAX_TERM_LENGTH, normalize_term
+from sutura.logbooks.imports.vocabulary import MAX_TERM_LENGTH, OUTCOMES_BY_TERM, normalize_term
 
 EXAMPLE_COUNT = 5
 MAX_MAPPED_VALUE_COUNT = 50
@@ -51,7 +51,7 @@ def build_preview(parser: LogbookParser, duplicate_index: DuplicateIndex) -> Imp
                 text=text,
                 row_count=row_count,
                 outcome=parser.outcomes_by_term.get(term),
-                is_recognized=term in parser.outcomes_by_term,
+                is_recognized=term in OUTCOMES_BY_TERM,
             )
             for term, text, row_count in count_terms(table.list_cells(ImportField.OUTCOME))
             if term
