@@ -11,7 +11,7 @@ export function LogoField({ logo }: { logo: LogoState }) {
     <Field
       error={logo.errorMessage}
       hint="A square image works best."
-      label="Logo"
+      label="Logo (optional)"
     >
       {(attributes) => (
         <div className="flex items-center gap-3">

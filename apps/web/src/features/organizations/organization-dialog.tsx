@@ -98,7 +98,7 @@ function OrganizationDialog({
         />
         <TextareaField
           control={form.control}
-          label="Description"
+          label="Description (optional)"
           maxLength={LIMITS.description.maxLength}
           name="description"
         />
