@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { expect, type Page } from "@playwright/test";
 import { type Account, createVerifiedProvider } from "../helpers/accounts";
-import { chooseFiles, getButton } from "../helpers/actions";
+import { chooseFiles, fillField, getButton } from "../helpers/actions";
 import { editCaseNotes, listCases, PROCEDURE } from "../helpers/cases";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
-import { getCombobox } from "../helpers/logbook";
+import { getCombobox, saveWebCase } from "../helpers/logbook";
 import { stallRequests } from "../helpers/network";
 
 let owner: Account;
@@ -108,4 +108,27 @@ test("a photo over the size limit is downscaled in its orientation", async () =>
   const image = page.getByRole("img", { name: "Photo 1" });
   await expect(image).toHaveJSProperty("naturalWidth", 1536);
   await expect(image).toHaveJSProperty("naturalHeight", 2048);
+});
+
+test("keeping the edited version omits an attachment that was removed elsewhere", async () => {
+  await getCombobox(page, "Procedure").fill(PROCEDURE);
+  await chooseFiles(page, "Attach photos or PDFs", await createPhoto());
+  await expect(getButton(page, "Remove Photo 1")).toBeVisible();
+  await saveWebCase(page);
+  await page.getByRole("link", { name: PROCEDURE }).click();
+  await getButton(page, "Edit").click();
+  await fillField(page, "Notes (optional)", "Written on the web");
+  const [caseLog] = await listCases(owner);
+  assert(caseLog);
+  await owner.api.PUT("/cases/{case_id}", {
+    params: { path: { case_id: caseLog.id } },
+    body: { ...caseLog, mediaKeys: [] },
+  });
+
+  await getButton(page, "Save case").click();
+  await getButton(page, "Keep my version").click();
+
+  await expect(page.getByRole("dialog", { name: PROCEDURE })).toContainText(
+    "Written on the web"
+  );
 });
