@@ -60,3 +60,29 @@ test("crash", async ({ openPhone }) => {
   await getButton(page, "Restart").click();
   await expect(getVisibleText(page, "Your feed starts here")).toBeVisible();
 });
+
+test("unreadable secure storage", async ({ openPhone }) => {
+  const page = await openPhone(null);
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith("secure/")) {
+        throw new Error(`decrypting ${key} failed`);
+      }
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await captureLoadedScreen(
+    page,
+    "account-storage-error",
+    "Nothing has been lost"
+  );
+
+  await getButton(page, "Try again").click();
+  await captureLoadedScreen(
+    page,
+    "account-storage-reset",
+    "Reset secure storage"
+  );
+});

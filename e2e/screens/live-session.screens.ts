@@ -13,6 +13,7 @@ import {
   refuseNextJoin,
   reloadWithDeniedMicrophone,
 } from "../helpers/live-session";
+import { getTimeAfter } from "../helpers/sessions";
 
 test.use({ launchOptions: FAKE_DEVICE_OPTIONS });
 
@@ -69,6 +70,14 @@ test("live session without a microphone", async ({ openPhone }) => {
   await expect(getButton(page, "Leave")).toBeVisible();
   await changeScript(page, { remoteParticipantCount: 0 });
   await captureScreen(page, "live-alone");
+});
+
+test("live session near its end", async ({ openPhone }) => {
+  const { host, livePath } = await createOpenSession();
+  const page = await openPhone(host, livePath);
+  await page.clock.setFixedTime(getTimeAfter(55));
+  await joinCall(page);
+  await captureLoadedScreen(page, "live-ending", "Nobody new can join");
 });
 
 test("pre-join check with a blocked invitee", async ({

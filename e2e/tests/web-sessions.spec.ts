@@ -30,6 +30,8 @@ test("a participant draws on a shared screen", async ({ openWeb }) => {
   const { invitee, livePath } = await createOpenSession();
   const page = await joinCall(await openWeb(invitee, livePath));
   await getButton(page, "Share screen").click();
+  // The scripted mentor's strokes would hold the stage for another 15 s.
+  await getButton(page, "Pin Your screen").click();
   await expect(getStage(page, "Your screen")).toBeVisible();
 
   await drawKeptStroke(page);

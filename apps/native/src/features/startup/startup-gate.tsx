@@ -10,6 +10,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { FontScaleLimit } from "@/components/ui/font-scale";
 import { useConnectivityMonitor } from "@/lib/api/connectivity";
 import {
   deleteUnreadableSecrets,
@@ -60,25 +61,27 @@ export function StartupGate({ children }: { children: ReactNode }) {
     const offersReset = failureCount > 1;
     return (
       <View className="flex-1 justify-center p-4">
-        <EmptyState
-          icon="lock"
-          message={
-            offersReset
-              ? "Sutura still can’t open this phone’s secure storage. If you reset it, you may have to sign in again, and unsent messages and cases may be lost."
-              : "Sutura couldn’t open this phone’s secure storage. Nothing has been lost."
-          }
-          title="Unlock and try again"
-          tone="warning"
-        >
-          <Button label="Try again" onPress={() => startUp(secureStorage)} />
-          {offersReset ? (
-            <Button
-              label="Reset secure storage"
-              onPress={resetStorage}
-              variant="destructive"
-            />
-          ) : null}
-        </EmptyState>
+        <FontScaleLimit>
+          <EmptyState
+            icon="lock"
+            message={
+              offersReset
+                ? "Sutura still can’t open this phone’s secure storage. If you reset it, you may have to sign in again, and unsent messages and cases may be lost."
+                : "Sutura couldn’t open this phone’s secure storage. Nothing has been lost."
+            }
+            title="Unlock and try again"
+            tone="warning"
+          >
+            <Button label="Try again" onPress={() => startUp(secureStorage)} />
+            {offersReset ? (
+              <Button
+                label="Reset secure storage"
+                onPress={resetStorage}
+                variant="destructive"
+              />
+            ) : null}
+          </EmptyState>
+        </FontScaleLimit>
       </View>
     );
   }
