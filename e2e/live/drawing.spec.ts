@@ -56,3 +56,23 @@ test("a kept stroke reaches a later participant, until the host clears it", asyn
   await getButton(hostPage, "Clear drawings").click();
   await expect(getStrokes(inviteePage)).toHaveCount(0);
 });
+
+test("kept strokes do not return when their author rejoins", async ({
+  openPhone,
+}) => {
+  const { host, invitee, livePath } = await createOpenSession();
+  const hostPage = await joinCall(await openPhone(host, livePath));
+  const inviteePage = await joinCall(await openPhone(invitee, livePath));
+  await expect(getStage(inviteePage, HOST_NAME)).toBeVisible();
+  await drawKeptStroke(inviteePage);
+  await expect(getStrokes(hostPage)).toHaveCount(1);
+  await getButton(hostPage, "Draw").click();
+
+  await inviteePage.reload();
+  await expect(getButton(hostPage, "Participants: 1")).toBeVisible();
+  await joinCall(inviteePage);
+
+  await expect(getButton(hostPage, "Participants: 2")).toBeVisible();
+  await expect(getStage(hostPage, "You")).toBeVisible();
+  await expect(getStrokes(hostPage)).toHaveCount(0);
+});
