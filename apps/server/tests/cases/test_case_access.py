@@ -118,3 +118,25 @@ async def test_case_without_owner_is_hidden_from_its_reviewer(client, context, o
     await delete_user(context, owner)
 
     assert await collect_status_codes(client, reviewer, case) == {404}
+
+
+async def test_own_case_does_not_open_the_file_of_another_case(client, factory, case):
+    provider = await factory.create_verified_provider()
+    await create_case(client, provider)
+
+    assert get_error(await download_case_file(client, provider, case)) == (404, "not_found")
+
+
+async def test_own_case_does_not_allow_deleting_another_case(client, factory, case):
+    provider = await factory.create_verified_provider()
+    await create_case(client, provider)
+
+    assert get_error(await delete_case(client, provider, case)) == (404, "not_found")
+
+
+async def test_review_request_of_another_provider_does_not_reveal_a_sign_off(client, factory, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    response = await request_review(client, await factory.create_verified_provider(), case, reviewer)
+
+    assert get_error(response) == (404, "not_found")

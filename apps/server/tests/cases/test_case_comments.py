@@ -2,7 +2,13 @@ from uuid import uuid4
 
 from sutura.case_reviews.models import CaseComment
 from sutura.notifications.models import Notification
-from tests.helpers.cases import list_case_comments, post_case_comment, request_review, withdraw_access
+from tests.helpers.cases import (
+    create_case,
+    list_case_comments,
+    post_case_comment,
+    request_review,
+    withdraw_access,
+)
 from tests.helpers.http import get_error, get_item_values
 from tests.helpers.queries import record_queries
 
@@ -70,3 +76,45 @@ async def test_comment_list_runs_3_queries(client, owner, case, reviewer):
         await list_case_comments(client, owner, case)
 
     assert len(statements) == 3
+
+
+async def test_list_omits_the_comments_of_another_case(client, owner, case, reviewer):
+    await post_case_comment(client, reviewer, case)
+
+    response = await list_case_comments(client, owner, await create_case(client, owner))
+
+    assert get_item_values(response, "id") == []
+
+
+async def test_blocked_commenter_is_a_former_member(client, factory, owner, case, reviewer):
+    await post_case_comment(client, reviewer, case)
+    await factory.create_block(owner, reviewer)
+
+    assert get_item_values(await list_case_comments(client, owner, case), "author") == [None]
+
+
+async def test_comment_is_a_repeat_only_with_the_same_author_case_and_client_id(
+    client, factory, owner, case, reviewer
+):
+    other_case = await create_case(client, owner)
+    await request_review(client, owner, other_case, reviewer)
+    client_id = str(uuid4())
+    await post_case_comment(client, owner, case, clientId=client_id)
+
+    await post_case_comment(client, reviewer, case, clientId=client_id)
+    await post_case_comment(client, owner, other_case, clientId=client_id)
+    await post_case_comment(client, owner, case)
+
+    assert len(await factory.list_rows(CaseComment)) == 4
+
+
+async def test_reviewer_of_another_case_does_not_allow_a_comment(client, owner, reviewer):
+    response = await post_case_comment(client, owner, await create_case(client, owner))
+
+    assert get_error(response) == (409, "user_unavailable")
+
+
+async def test_comment_to_a_blocked_reviewer_is_refused(client, factory, owner, case, reviewer):
+    await factory.create_block(reviewer, owner)
+
+    assert get_error(await post_case_comment(client, owner, case)) == (409, "user_unavailable")

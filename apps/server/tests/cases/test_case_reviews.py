@@ -1,7 +1,9 @@
 import pytest
 
 from sutura.users.models import User
+from tests.helpers.audit import list_audit_actions
 from tests.helpers.cases import (
+    create_case,
     decide_review,
     delete_case,
     get_case,
@@ -141,3 +143,63 @@ async def test_staff_cannot_be_the_reviewer(client, factory, owner, case):
     staff_user = await factory.create_staff_user(role="provider", verification="verified")
 
     assert get_error(await request_review(client, owner, case, staff_user)) == (422, "user_unavailable")
+
+
+async def test_blocked_reviewer_is_a_former_member(client, factory, owner, case, reviewer):
+    await factory.create_block(reviewer, owner)
+
+    assert (await get_case(client, owner, case)).json()["review"]["reviewer"] is None
+
+
+async def test_each_change_of_access_is_audited_once(client, factory, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    await withdraw_access(client, owner, case)
+    await withdraw_access(client, owner, case)
+
+    assert await list_audit_actions(factory, owner) == [
+        "case_created",
+        "case_review_requested",
+        "case_review_withdrawn",
+    ]
+
+
+@pytest.mark.parametrize("status", ["signed_off", "returned"])
+async def test_repeated_decision_is_audited_once(client, factory, case, reviewer, status):
+    await decide_review(client, reviewer, case, status)
+
+    (await decide_review(client, reviewer, case, status)).raise_for_status()
+
+    assert await list_audit_actions(factory, reviewer) == [f"case_{status}"]
+
+
+async def test_withdrawal_keeps_the_notifications_of_the_owner(client, factory, owner, case, reviewer):
+    await decide_review(client, reviewer, case)
+
+    await withdraw_access(client, owner, case)
+
+    assert await list_notification_kinds(factory, owner) == ["case_signed_off"]
+
+
+async def test_withdrawal_keeps_the_notifications_of_other_cases(client, factory, owner, case, reviewer):
+    await request_review(client, owner, await create_case(client, owner), reviewer)
+
+    await withdraw_access(client, owner, case)
+
+    assert await list_notification_kinds(factory, reviewer) == ["case_review_requested"]
+
+
+async def test_new_request_deletes_notifications_of_the_previous_reviewer(
+    client, factory, owner, case, reviewer
+):
+    await request_review(client, owner, case, await factory.create_verified_provider())
+
+    assert await list_notification_kinds(factory, reviewer) == []
+
+
+async def test_edit_keeps_a_returned_case_returned(client, owner, case, reviewer):
+    await decide_review(client, reviewer, case, "returned")
+
+    response = await put_case(client, owner, case, notes="Drain left.")
+
+    assert response.json()["review"]["status"] == "returned"

@@ -8,6 +8,8 @@ import time_machine
 
 from sutura.audit.models import AuditEvent
 from sutura.cases.models import CaseLog
+from sutura.media.models import MediaFile
+from sutura.media.tasks import purge_media_files
 from tests.helpers.cases import (
     create_case,
     delete_case,
@@ -17,7 +19,8 @@ from tests.helpers.cases import (
     post_case,
     put_case,
 )
-from tests.helpers.http import get_error
+from tests.helpers.http import get_error, get_item_values
+from tests.helpers.notifications import list_notification_kinds
 
 # 00:30 on 8 January in Blantyre.
 AFTER_MIDNIGHT_IN_BLANTYRE = datetime(2027, 1, 7, 22, 30, tzinfo=UTC)
@@ -189,3 +192,42 @@ async def test_case_has_at_most_8_files(client, factory, owner, file_count, expe
     keys = [await factory.upload_media(owner) for _ in range(file_count)]
 
     assert (await post_case(client, owner, mediaKeys=keys)).status_code == expected_status_code
+
+
+async def test_deletion_keeps_the_other_cases(client, owner, case):
+    await delete_case(client, owner, await create_case(client, owner))
+
+    assert get_item_values(await list_cases(client, owner), "id") == [case["id"]]
+
+
+async def test_deletion_keeps_the_notifications_of_other_cases(client, factory, owner, reviewer):
+    await delete_case(client, owner, await create_case(client, owner))
+
+    assert await list_notification_kinds(factory, reviewer) == ["case_review_requested"]
+
+
+async def test_purge_removes_the_files_of_a_deleted_case(client, context, factory, owner, case):
+    await delete_case(client, owner, case)
+
+    await purge_media_files(context)
+
+    assert await factory.list_rows(MediaFile) == []
+
+
+async def test_retry_returns_the_case_with_its_owner_and_client_id(client, factory, owner, case):
+    client_id = str(uuid4())
+    await create_case(client, await factory.create_verified_provider(), clientId=client_id)
+    first_attempt = await create_case(client, owner, clientId=client_id)
+
+    retry = await create_case(client, owner, clientId=client_id)
+
+    assert retry["id"] == first_attempt["id"]
+
+
+async def test_removing_a_file_keeps_the_other_file(client, factory, owner):
+    keys = [await factory.upload_media(owner) for _ in range(2)]
+    case = await create_case(client, owner, mediaKeys=keys)
+
+    await put_case(client, owner, case, mediaKeys=keys[:1])
+
+    assert (await download_case_file(client, owner, case)).status_code == 200

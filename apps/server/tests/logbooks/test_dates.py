@@ -57,3 +57,7 @@ def test_order_is_detected_only_when_the_dates_prove_it(texts, expected_order):
 
 def test_dates_that_read_the_same_in_both_orders_are_not_ambiguous():
     assert detect_date_order(["03/03/2026", "2026-01-02"]).ambiguous_date is None
+
+
+def test_date_over_60_characters_is_not_parsed():
+    assert parse_date("2026-01-08".ljust(61, "."), DateOrder.DAY_FIRST) is None

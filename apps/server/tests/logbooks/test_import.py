@@ -4,8 +4,10 @@ import pytest
 
 from sutura.audit.models import AuditEvent
 from sutura.cases.models import CaseLog
+from sutura.logbooks.imports.service import lock_logbook
 from tests.helpers.cases import create_case, list_cases, put_case
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.locks import run_during_transaction
 from tests.helpers.logbooks import create_csv, get_logbook, insert_review, post_logbook
 
 HEADER = "Date,Procedure,Role,Notes"
@@ -169,3 +171,34 @@ async def test_cases_of_another_provider_are_not_duplicates(client, reviewer, im
     response = await post_logbook(client, reviewer, LOGBOOK)
 
     assert response.json()["newCount"] == 3
+
+
+async def test_undo_keeps_the_cases_of_another_import_undoable(client, owner, import_id):
+    await post_logbook(client, owner, create_csv(HEADER, "2026-01-10,Tracheostomy,Primary,"))
+    later_import_id, _ = get_item_values(await get_logbook(client, owner, "imports"), "id")
+    await undo_import(client, owner, import_id)
+
+    response = await undo_import(client, owner, later_import_id)
+
+    assert response.json() == {"removedCount": 1, "keptCount": 0}
+
+
+async def test_import_needs_no_options(client, owner):
+    response = await client.post(
+        "/logbook/imports", files={"file": LOGBOOK}, headers=build_auth_headers(owner)
+    )
+
+    assert response.json()["newCount"] == 3
+
+
+@pytest.mark.parametrize("action", ["import", "undo"])
+async def test_change_waits_for_the_logbook_lock(client, context, owner, import_id, action):
+    request = (
+        post_logbook(client, owner, LOGBOOK) if action == "import" else undo_import(client, owner, import_id)
+    )
+
+    response = await run_during_transaction(
+        context, request, lambda db_session: lock_logbook(db_session, owner.id)
+    )
+
+    assert response.status_code == 200

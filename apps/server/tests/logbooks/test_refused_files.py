@@ -94,3 +94,7 @@ def test_workbook_with_too_many_parts_is_refused():
 
     with pytest.raises(SizeLimitError):
         read_workbook(workbook.getvalue())
+
+
+def test_hidden_worksheet_is_not_read():
+    assert read_workbook(create_modified_workbook(b'state="visible"', b'state="hidden"')) == []

@@ -114,3 +114,9 @@ async def test_query_count_is_constant(client, factory, owner, resource, expecte
         await get_logbook(client, owner, resource)
 
     assert len(statements) == expected_count
+
+
+async def test_assisted_case_has_no_unrecorded_supervision(client, owner):
+    await create_case(client, owner, role="assistant")
+
+    assert (await get_logbook(client, owner, "report")).json()["totals"]["unrecordedSupervisionCount"] == 0
