@@ -1,15 +1,18 @@
 from sqlalchemy import select
 
+from sutura.audit.models import AuditEvent
 from sutura.chat.models import ConversationMember
 from sutura.clock import get_current_time
 from sutura.groups.models import Group
 from sutura.push.models import DeviceToken
 from sutura.surgical_sessions.models import SessionInvite, SurgicalSession
-from tests.helpers.deletion import request_deletion
+from tests.helpers.chat import create_conversation, get_conversation
+from tests.helpers.deletion import delete_and_purge, request_deletion
 from tests.helpers.factory import PASSWORD
 from tests.helpers.http import build_auth_headers, get_error
 from tests.helpers.locks import run_between_locks
 from tests.helpers.sockets import open_socket, receive_close_frame
+from tests.helpers.surgical_sessions import create_session, get_session
 
 
 async def test_wrong_password_is_refused(client, factory):
@@ -93,3 +96,30 @@ async def test_request_locks_groups_before_sessions(client, context, filled_user
     )
 
     assert response.status_code == 204
+
+
+async def test_request_keeps_direct_chats(client, factory, colleague):
+    user = await factory.create_user()
+    direct_chat = await create_conversation(client, colleague, user)
+
+    (await request_deletion(client, user)).raise_for_status()
+
+    assert str(user.id) in (await get_conversation(client, colleague, direct_chat))["memberIds"]
+
+
+async def test_each_step_of_a_deletion_is_audited(factory):
+    await delete_and_purge(factory, await factory.create_user())
+
+    assert {event.action for event in await factory.list_rows(AuditEvent)} == {
+        "deletion_requested",
+        "account_purged",
+    }
+
+
+async def test_request_keeps_the_responses_of_other_invitees(client, factory, colleague):
+    user, other_invitee = await factory.create_user(), await factory.create_user()
+    session = await create_session(factory, colleague, [user, other_invitee])
+
+    await request_deletion(client, user)
+
+    assert (await get_session(client, other_invitee, session)).json()["ownResponse"] == "pending"

@@ -1,12 +1,17 @@
 import json
 from io import BytesIO
+from pathlib import Path
+from uuid import uuid4
 from zipfile import ZipFile
 
 import pytest
 
 from sutura.account.export_archive import BATCH_SIZE
+from sutura.support.models import SupportTicket, TicketReply
 from sutura.users.models import User
 from tests.helpers.account_data import MARKER
+from tests.helpers.audit import list_audit_actions
+from tests.helpers.chat import create_conversation, delete_message, send_message
 from tests.helpers.http import build_auth_headers
 from tests.helpers.logbooks import create_csv, post_logbook
 
@@ -72,3 +77,39 @@ async def test_archive_omits_files_of_other_users(client, factory):
     archive = await download_archive(client, await factory.create_user())
 
     assert [name for name in archive.namelist() if name.startswith("files/")] == []
+
+
+async def test_archive_of_a_new_user_holds_only_their_account(client, factory, filled_user):
+    [ticket] = await factory.list_rows(SupportTicket)
+    await factory.insert_rows(
+        TicketReply(client_id=uuid4(), ticket_id=ticket.id, author_role="staff", text=MARKER)
+    )
+
+    archive = await download_archive(client, await factory.create_user())
+
+    records_by_table = {Path(name).stem: json.loads(archive.read(name)) for name in archive.namelist()}
+    record_counts = {table_name: len(records) for table_name, records in records_by_table.items() if records}
+    assert record_counts == {"accounts": 1, "users": 1, "auth_sessions": 1}
+
+
+async def test_archive_omits_unattached_uploads(client, factory, colleague):
+    await factory.upload_media(colleague)
+
+    archive = await download_archive(client, colleague)
+
+    assert [name for name in archive.namelist() if name.startswith("files/")] == []
+
+
+async def test_export_is_audited(client, factory, colleague):
+    await download_archive(client, colleague)
+
+    assert await list_audit_actions(factory, colleague) == ["data_exported"]
+
+
+async def test_archive_holds_a_deleted_message_without_its_text(client, factory, colleague):
+    conversation = await create_conversation(client, colleague, await factory.create_user())
+    await delete_message(client, colleague, await send_message(client, colleague, conversation))
+
+    [message] = read_records(await download_archive(client, colleague), "messages")
+
+    assert message["text"] is None

@@ -9,6 +9,8 @@ from sutura.legal_holds.models import HeldCase
 from sutura.legal_holds.service import release_legal_hold
 from sutura.media.models import MediaFile
 from tests.helpers.account_data import MARKER
+from tests.helpers.audit import list_audit_actions
+from tests.helpers.cases import create_case
 from tests.helpers.deletion import delete_and_purge
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.locks import run_during_transaction
@@ -21,7 +23,11 @@ async def staff_headers(factory):
 
 @pytest.fixture
 async def legal_hold(client, staff_headers, filled_user):
-    body = {"email": filled_user.account.email, "reason": "Inquest 12/2027"}
+    return await set_legal_hold(client, staff_headers, filled_user)
+
+
+async def set_legal_hold(client, staff_headers, user):
+    body = {"email": user.account.email, "reason": "Inquest"}
     return (await client.post("/staff/legal-holds", json=body, headers=staff_headers)).json()
 
 
@@ -92,3 +98,34 @@ async def test_release_that_waits_for_another_returns_404(
         await release_legal_hold(db_session, legal_hold_id=UUID(legal_hold["id"]), staff_id=colleague.id)
 
     assert get_error(await run_during_transaction(context, request, release_hold)) == (404, "not_found")
+
+
+async def test_each_change_of_a_hold_is_audited(client, factory, colleague):
+    staff = await factory.create_staff_user()
+    legal_hold = await set_legal_hold(client, build_auth_headers(staff), colleague)
+
+    await client.delete(f"/staff/legal-holds/{legal_hold['id']}", headers=build_auth_headers(staff))
+
+    assert await list_audit_actions(factory, staff) == ["legal_hold_set", "legal_hold_released"]
+
+
+async def test_release_keeps_the_cases_of_another_hold(client, factory, staff_headers, colleague):
+    owner = await factory.create_verified_provider()
+    await create_case(client, owner)
+    await set_legal_hold(client, staff_headers, owner)
+    await delete_and_purge(factory, owner)
+    legal_hold = await set_legal_hold(client, staff_headers, colleague)
+
+    (await client.delete(f"/staff/legal-holds/{legal_hold['id']}", headers=staff_headers)).raise_for_status()
+
+    assert len(await factory.list_rows(CaseLog)) == 1
+
+
+async def test_hold_of_another_account_keeps_no_case(client, factory, staff_headers, colleague):
+    owner = await factory.create_verified_provider()
+    await create_case(client, owner)
+    await set_legal_hold(client, staff_headers, colleague)
+
+    await delete_and_purge(factory, owner)
+
+    assert await factory.list_rows(CaseLog) == []

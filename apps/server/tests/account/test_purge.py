@@ -1,16 +1,20 @@
 from pathlib import Path
 from urllib.parse import unquote
+from uuid import uuid4
 
 from sqlalchemy import exists, select, text
 
+from sutura.account.tasks import purge_deleted_accounts
 from sutura.chat.models import Message
+from sutura.context import open_transaction
 from sutura.media.models import MediaFile
 from sutura.metadata import load_metadata
 from sutura.moderation.models import Report
-from sutura.posts.models import Post
+from sutura.posts.models import Comment, Post
 from sutura.users.models import User
 from tests.helpers.account_data import MARKER
-from tests.helpers.deletion import delete_and_purge
+from tests.helpers.clock import advance_clock
+from tests.helpers.deletion import delete_and_purge, request_deletion
 from tests.helpers.http import build_auth_headers
 from tests.helpers.reports import create_report
 
@@ -34,6 +38,18 @@ async def list_tables_containing(context, *search_terms):
 
 def list_stored_paths(storage_directory, keys):
     return [path for path in storage_directory.rglob("*") if path.name in keys]
+
+
+async def read_all_rows(context):
+    """Return the rows of every table but the audit log, as text."""
+    async with context.engine.connect() as connection:
+        return {
+            table.name: sorted(
+                await connection.scalars(text(f'SELECT entry::text FROM "{table.name}" AS entry'))
+            )
+            for table in TABLES
+            if table.name != "audit_events"
+        }
 
 
 async def test_filled_user_has_a_row_for_every_reference_to_users(context, filled_user):
@@ -107,3 +123,47 @@ async def test_purge_keeps_only_the_reports_of_retained_content(client, factory,
 
     reports = await factory.list_rows(Report)
     assert {str(report.target_id) for report in reports} == {news["id"], str(group.id)}
+
+
+async def test_purge_changes_no_row_of_other_users(context, factory, filled_user, colleague):
+    await factory.create_post(colleague, organization=await factory.create_organization([colleague]))
+    expected_rows = await read_all_rows(context)
+
+    await delete_and_purge(factory, await factory.create_user())
+
+    assert await read_all_rows(context) == expected_rows
+
+
+async def test_purge_subtracts_only_the_counted_comments_of_each_post(client, factory, colleague):
+    user = await factory.create_user()
+    posts = [await factory.create_post(colleague) for _ in range(2)]
+    await factory.create_comment(user, posts[0])
+    await factory.insert_rows(
+        Comment(client_id=uuid4(), post_id=posts[1]["id"], author_id=user.id, text="Spam", hidden=True)
+    )
+
+    await delete_and_purge(factory, user)
+
+    assert [post.comment_count for post in await factory.list_rows(Post)] == [0, 0]
+
+
+async def test_purge_skips_an_account_that_another_sweep_has_locked(client, context, factory):
+    user = await factory.create_user()
+    await request_deletion(client, user)
+
+    async with open_transaction(context) as db_session:
+        await db_session.get(User, user.id, with_for_update=True)
+        with advance_clock(days=7):
+            await purge_deleted_accounts(context)
+
+    assert len(await factory.list_rows(User)) == 1
+
+
+async def test_news_of_a_purged_admin_accepts_comments(factory, colleague):
+    admin = await factory.create_verified_provider()
+    news = await factory.create_post(admin, organization=await factory.create_organization([admin]))
+    await delete_and_purge(factory, admin)
+
+    comment = await factory.create_comment(colleague, news)
+
+    assert comment["postId"] == news["id"]

@@ -1,6 +1,7 @@
 import pytest
 
 from sutura.auth.models import AuthSession
+from sutura.clock import get_current_time
 from tests.helpers.factory import PASSWORD
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.queries import record_queries
@@ -65,3 +66,24 @@ async def test_remote_sign_out_revokes_only_an_own_sign_in(client, factory, user
     await client.delete(f"/me/auth-sessions/{auth_session.id}", headers=build_auth_headers(user))
 
     assert len(await factory.list_rows(AuthSession, AuthSession.id == auth_session.id)) == expected_count
+
+
+async def test_device_list_omits_an_expired_sign_in(client, factory, user):
+    auth_session = await factory.create_auth_session(user)
+    await factory.update_row(AuthSession, auth_session.id, expires_at=get_current_time())
+
+    assert get_item_values(await list_auth_sessions(client, user), "id") == [str(user.auth_session.id)]
+
+
+async def test_password_change_keeps_other_users_signed_in(client, user, colleague):
+    await change_password(client, user)
+
+    assert (await list_auth_sessions(client, colleague)).status_code == 200
+
+
+async def test_password_change_keeps_the_passwords_of_other_users(client, user, colleague):
+    await change_password(client, user)
+
+    response = await client.post("/auth/login", json={"email": colleague.account.email, "password": PASSWORD})
+
+    assert response.status_code == 200

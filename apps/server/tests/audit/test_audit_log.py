@@ -65,3 +65,16 @@ async def test_list_runs_2_queries(client, factory, staff):
         await list_events(client, staff)
 
     assert len(statements) == 2
+
+
+async def test_event_has_the_name_of_its_target(client, factory, staff):
+    group = await factory.create_group(await factory.create_verified_provider())
+    organization = await factory.create_organization()
+    for target_id in (group.id, organization.id, uuid4()):
+        await factory.insert_rows(AuditEvent(action="content_hidden", target_id=target_id))
+
+    assert get_item_values(await list_events(client, staff), "targetName") == [
+        None,
+        organization.name,
+        group.name,
+    ]

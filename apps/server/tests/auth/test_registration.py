@@ -116,3 +116,9 @@ async def test_invalid_field_is_named_in_the_error(client, field, value):
     response = await client.post("/auth/register", json={**REGISTRATION, field: value})
 
     assert [error["field"] for error in response.json()["details"]["fieldErrors"]] == [field]
+
+
+async def test_correct_code_is_refused_once_the_address_is_registered(client, factory, code):
+    await factory.create_user(email=EMAIL)
+
+    assert get_error(await confirm_registration(client, code)) == (422, "code_expired")

@@ -105,3 +105,19 @@ async def test_suspended_user_cannot_refresh(client, factory, user):
     response = await refresh_tokens(client, create_tokens(user).refresh_token)
 
     assert get_error(response) == (403, "account_suspended")
+
+
+async def test_reuse_keeps_the_other_sign_ins(client, factory, user):
+    reused_token = create_tokens(user).refresh_token
+    await factory.update_row(AuthSession, user.auth_session.id, refresh_generation=2)
+    user.auth_session = await factory.create_auth_session(user)
+
+    await refresh_tokens(client, reused_token)
+
+    assert (await client.get("/me", headers=build_auth_headers(user))).status_code == 200
+
+
+async def test_sign_in_of_an_account_that_awaits_deletion_is_refused(client, factory, user):
+    await factory.update_row(User, user.id, deletion_requested_at=get_current_time())
+
+    assert get_error(await client.get("/me", headers=build_auth_headers(user))) == (401, "invalid_token")
