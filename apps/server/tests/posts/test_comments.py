@@ -101,3 +101,53 @@ async def test_deleting_a_post_locks_it_before_its_notifications(client, context
     response = await run_between_locks(context, deletion, select(Post), select(Notification))
 
     assert response.status_code == 204
+
+
+async def test_commenter_is_offered_the_deletion_of_only_their_own_comment(client, factory, author, post):
+    commenter = await factory.create_user()
+    await factory.create_comment(author, post)
+    await factory.create_comment(commenter, post)
+
+    assert get_item_values(await list_comments(client, commenter, post), "canDelete") == [False, True]
+
+
+async def test_list_omits_the_comments_of_another_post(client, factory, author, post):
+    await factory.create_comment(author, await factory.create_post(author))
+
+    assert get_item_values(await list_comments(client, author, post), "id") == []
+
+
+async def test_retry_returns_the_comment_with_its_author_and_client_id(factory, author, post):
+    client_id = str(uuid4())
+    await factory.create_comment(author, post)
+    await factory.create_comment(await factory.create_user(), post, clientId=client_id)
+    first_attempt = await factory.create_comment(author, post, clientId=client_id)
+
+    retry = await factory.create_comment(author, post, clientId=client_id)
+
+    assert retry["id"] == first_attempt["id"]
+
+
+async def test_own_comment_does_not_allow_deleting_another_comment(client, factory, author, post):
+    commenter = await factory.create_user()
+    await factory.create_comment(commenter, post)
+    comment = await factory.create_comment(author, post)
+
+    response = await client.delete(f"/comments/{comment['id']}", headers=build_auth_headers(commenter))
+
+    assert get_error(response) == (403, "forbidden")
+
+
+async def test_deleting_a_comment_keeps_the_others(client, factory, author, post):
+    kept_comment = await factory.create_comment(author, post)
+    comment = await factory.create_comment(author, post)
+
+    await client.delete(f"/comments/{comment['id']}", headers=build_auth_headers(author))
+
+    assert get_item_values(await list_comments(client, author, post), "id") == [kept_comment["id"]]
+
+
+async def test_post_author_is_offered_the_deletion_of_any_comment(client, factory, author, post):
+    await factory.create_comment(await factory.create_user(), post)
+
+    assert get_item_values(await list_comments(client, author, post), "canDelete") == [True]

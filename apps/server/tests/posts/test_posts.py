@@ -5,7 +5,8 @@ import pytest
 
 from sutura.posts.models import Comment, Like, Post
 from tests.helpers.files import create_pdf
-from tests.helpers.http import build_auth_headers, get_error
+from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.notifications import list_notification_kinds
 
 
 @pytest.fixture
@@ -149,3 +150,76 @@ async def test_is_liked_is_true_only_for_the_user_who_liked(client, factory, aut
     await client.put(f"/posts/{post['id']}/like", headers=build_auth_headers(reader))
 
     assert [(await get_post(client, user, post))["isLiked"] for user in (reader, author)] == [True, False]
+
+
+async def test_unlike_removes_only_that_like(client, factory, author):
+    reader = await factory.create_user()
+    posts = [await factory.create_post(author) for _ in range(2)]
+    likes = [(reader, posts[0]), (reader, posts[1]), (author, posts[0])]
+    for user, post in likes:
+        await client.put(f"/posts/{post['id']}/like", headers=build_auth_headers(user))
+
+    await client.delete(f"/posts/{posts[0]['id']}/like", headers=build_auth_headers(reader))
+
+    assert [(await get_post(client, user, post))["isLiked"] for user, post in likes] == [False, True, True]
+
+
+async def test_retry_returns_the_post_with_its_author_and_client_id(factory, author):
+    client_id = str(uuid4())
+    await factory.create_post(author)
+    await factory.create_post(await factory.create_user(), clientId=client_id)
+    first_attempt = await factory.create_post(author, clientId=client_id)
+
+    retry = await factory.create_post(author, clientId=client_id)
+
+    assert retry["id"] == first_attempt["id"]
+
+
+async def test_edit_keeps_the_text_of_other_posts(client, factory, author):
+    other_post = await factory.create_post(author)
+
+    await edit_post(client, author, await factory.create_post(author), "Corrected")
+
+    assert (await get_post(client, author, other_post))["text"] == other_post["text"]
+
+
+async def test_own_post_does_not_allow_deleting_another_post(client, factory, author):
+    await factory.create_post(author)
+    post = await factory.create_post(await factory.create_user())
+
+    response = await client.delete(f"/posts/{post['id']}", headers=build_auth_headers(author))
+
+    assert get_error(response) == (403, "forbidden")
+
+
+async def test_deletion_keeps_unrelated_notifications(client, factory, author):
+    await factory.create_user(following=[author])
+    post = await factory.create_post(author)
+    await factory.create_comment(await factory.create_user(), post)
+
+    await client.delete(f"/posts/{post['id']}", headers=build_auth_headers(author))
+
+    assert await list_notification_kinds(factory, author) == ["user_followed"]
+
+
+async def test_member_of_another_group_cannot_post(client, factory, author):
+    owner = await factory.create_verified_provider()
+    await factory.create_group(owner, [author])
+    group = await factory.create_group(owner)
+
+    response = await send_post(client, author, targetType="group", targetId=str(group.id))
+
+    assert get_error(response) == (403, "membership_required")
+
+
+async def test_group_post_without_a_target_id_returns_422(client, author):
+    assert get_error(await send_post(client, author, targetType="group")) == (422, "invalid_request")
+
+
+async def test_profile_lists_only_its_own_posts(client, factory, author):
+    post = await factory.create_post(author)
+    await factory.create_post(await factory.create_user())
+
+    response = await client.get(f"/users/{author.id}/posts", headers=build_auth_headers(author))
+
+    assert get_item_values(response, "id") == [post["id"]]

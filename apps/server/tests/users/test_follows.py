@@ -93,3 +93,13 @@ async def test_profile_list_runs_3_queries(client, factory, mentor, list_name):
         response = await client.get(f"/users/{mentor.id}/{list_name}", headers=build_auth_headers(mentor))
 
     assert (len(response.json()["items"]), len(statements)) == (3, 3)
+
+
+async def test_unfollow_keeps_the_other_followers(client, factory):
+    user = await factory.create_user()
+    followers = [await factory.create_user(following=[user]) for _ in range(2)]
+
+    await client.delete(f"/users/{user.id}/follow", headers=build_auth_headers(followers[0]))
+
+    response = await client.get(f"/users/{user.id}/followers", headers=build_auth_headers(user))
+    assert get_item_values(response, "id") == [str(followers[1].id)]

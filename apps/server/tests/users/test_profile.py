@@ -1,5 +1,7 @@
 import pytest
 
+from sutura.clock import get_current_time
+from sutura.users.models import User
 from tests.helpers.files import create_pdf
 from tests.helpers.http import build_auth_headers, get_error
 
@@ -92,3 +94,36 @@ async def test_pdf_cannot_be_a_photo(client, factory, user):
     response = await update_profile(client, user, photoKey=await factory.upload_media(user, create_pdf()))
 
     assert get_error(response) == (422, "media_not_attachable")
+
+
+async def test_staff_can_load_the_photo_of_a_suspended_user(client, factory, user):
+    key = await factory.upload_media(user)
+    await update_profile(client, user, photoKey=key)
+    await factory.update_row(User, user.id, suspended_at=get_current_time())
+
+    response = await client.get(
+        f"/media/{key}", headers=build_auth_headers(await factory.create_staff_user())
+    )
+
+    assert response.status_code == 200
+
+
+async def test_update_without_a_photo_key_keeps_the_photo(client, factory, user):
+    profile = (await update_profile(client, user, photoKey=await factory.upload_media(user))).json()
+
+    response = await update_profile(client, user, bio="Zomba Central Hospital")
+
+    assert response.json()["photoUrl"] == profile["photoUrl"]
+
+
+async def test_provider_without_a_request_can_become_a_supporter(client, factory):
+    provider = await factory.create_user(role="provider")
+
+    assert (await update_profile(client, provider, role="supporter")).json()["role"] == "supporter"
+
+
+async def test_update_can_repeat_the_current_photo_key(client, factory, user):
+    key = await factory.upload_media(user)
+    await update_profile(client, user, photoKey=key)
+
+    assert (await update_profile(client, user, photoKey=key)).status_code == 200
