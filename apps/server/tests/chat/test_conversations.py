@@ -6,12 +6,14 @@ import pytest
 from sutura.clock import get_current_time
 from tests.helpers.chat import (
     create_conversation,
+    delete_message,
     get_conversation,
     request_conversation,
     send_message,
 )
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.queries import record_queries
+from tests.helpers.sockets import open_socket, receive_event
 
 
 def list_conversations(client, viewer, **params):
@@ -110,3 +112,75 @@ async def test_conversation_is_not_found_for_non_member(client, factory, group_c
     )
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_new_group_chat_is_announced_to_its_members(client, api_url, sender, recipient, third_member):
+    async with open_socket(api_url, recipient) as socket:
+        conversation = await create_conversation(client, sender, recipient, third_member)
+        event = await receive_event(socket, "conversation.updated")
+
+    assert event["conversationId"] == conversation["id"]
+
+
+async def test_reopening_returns_the_direct_chat_of_that_pair(
+    client, sender, recipient, third_member, direct_chat
+):
+    await create_conversation(client, sender, third_member)
+
+    assert (await create_conversation(client, recipient, sender))["id"] == direct_chat["id"]
+
+
+async def test_conversation_with_user_without_a_profile_is_refused(client, factory, sender):
+    response = await request_conversation(client, sender, await factory.create_user(display_name=""))
+
+    assert get_error(response) == (403, "user_unavailable")
+
+
+async def test_empty_group_chat_is_listed_for_its_members(client, recipient, group_chat):
+    assert get_item_values(await list_conversations(client, recipient), "id") == [group_chat["id"]]
+
+
+async def test_mute_applies_to_one_member_of_one_conversation(
+    client, sender, recipient, direct_chat, group_chat
+):
+    await client.put(f"/conversations/{direct_chat['id']}/mute", headers=build_auth_headers(recipient))
+
+    memberships = [(recipient, direct_chat), (recipient, group_chat), (sender, direct_chat)]
+    mute_states = [(await get_conversation(client, *membership))["isMuted"] for membership in memberships]
+    assert mute_states == [True, False, False]
+
+
+async def test_mute_reaches_the_members_other_devices(client, api_url, recipient, direct_chat):
+    async with open_socket(api_url, recipient) as socket:
+        await client.put(f"/conversations/{direct_chat['id']}/mute", headers=build_auth_headers(recipient))
+        event = await receive_event(socket, "conversation.updated")
+
+    assert event["conversationId"] == direct_chat["id"]
+
+
+async def test_titled_conversation_needs_another_user(client, sender):
+    response = await request_conversation(client, sender, sender, title="Notes")
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+async def test_direct_chat_is_listed_for_the_recipient_of_its_first_message(
+    client, sender, recipient, direct_chat
+):
+    await send_message(client, sender, direct_chat)
+
+    assert get_item_values(await list_conversations(client, recipient), "id") == [direct_chat["id"]]
+
+
+async def test_member_ids_omit_the_members_of_other_chats(client, sender, recipient, direct_chat, group_chat):
+    conversation = await get_conversation(client, sender, direct_chat)
+
+    assert set(conversation["memberIds"]) == {str(sender.id), str(recipient.id)}
+
+
+async def test_deleting_an_earlier_message_keeps_the_last_message(client, sender, recipient, direct_chat):
+    messages = [await send_message(client, sender, direct_chat) for _ in range(2)]
+
+    await delete_message(client, sender, messages[0])
+
+    assert (await get_conversation(client, recipient, direct_chat))["lastMessage"] == messages[1]

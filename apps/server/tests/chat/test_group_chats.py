@@ -7,6 +7,7 @@ from tests.helpers.chat import (
     create_conversation,
     get_conversation,
     remove_member,
+    submit_message,
 )
 from tests.helpers.http import build_auth_headers, get_error
 from tests.helpers.queries import record_queries
@@ -136,3 +137,18 @@ async def test_removed_member_is_notified(client, api_url, sender, recipient, gr
         event = await receive_event(socket, "conversation.updated")
 
     assert event["conversationId"] == group_chat["id"]
+
+
+async def test_member_list_omits_the_members_of_other_chats(
+    client, sender, recipient, direct_chat, group_chat
+):
+    members = (await list_members(client, sender, direct_chat)).json()
+
+    assert [member["userId"] for member in members] == [str(recipient.id), str(sender.id)]
+
+
+async def test_last_member_can_still_send(client, sender, recipient, third_member, group_chat):
+    for member in (recipient, third_member):
+        await remove_member(client, sender, group_chat, member)
+
+    assert (await submit_message(client, sender, group_chat))["status"] == "sent"

@@ -144,3 +144,45 @@ async def test_removed_message_outlives_its_senders_account(client, context, sen
         await db_session.execute(delete(User).where(User.id == sender.id))
 
     assert get_item_values(await request_messages(client, recipient, direct_chat), "isRemoved") == [True]
+
+
+async def test_member_of_another_chat_cannot_download_an_attachment(
+    client, factory, sender, third_member, direct_chat, group_chat
+):
+    await send_message(client, sender, group_chat)
+    key = await factory.upload_media(sender)
+    await send_message(client, sender, direct_chat, mediaKey=key)
+
+    response = await client.get(f"/media/{key}", headers=build_auth_headers(third_member))
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_blocked_sender_is_listed_as_a_former_member(client, factory, sender, recipient, group_chat):
+    await send_message(client, sender, group_chat)
+    await factory.create_block(recipient, sender)
+
+    assert get_item_values(await request_messages(client, recipient, group_chat), "sender") == [None]
+
+
+async def test_list_omits_the_messages_of_another_chat(client, sender, direct_chat, group_chat):
+    await send_message(client, sender, group_chat)
+
+    assert get_item_values(await request_messages(client, sender, direct_chat), "id") == []
+
+
+async def test_repeated_deletion_changes_nothing(client, sender, direct_chat):
+    message = await send_message(client, sender, direct_chat)
+    await delete_message(client, sender, message)
+    expected_page = (await request_messages(client, sender, direct_chat)).json()
+
+    (await delete_message(client, sender, message)).raise_for_status()
+
+    assert (await request_messages(client, sender, direct_chat)).json() == expected_page
+
+
+async def test_own_message_does_not_allow_deleting_another_message(client, sender, recipient, direct_chat):
+    await send_message(client, recipient, direct_chat)
+    message = await send_message(client, sender, direct_chat)
+
+    assert get_error(await delete_message(client, recipient, message)) == (403, "forbidden")

@@ -79,3 +79,10 @@ async def test_idle_subscription_is_verified_by_ping(context, monkeypatch):
         await pubsub.get_message(timeout=None)
 
         assert (await hub.read_reply(pubsub))["type"] == "pong"
+
+
+async def test_unanswered_ping_fails_the_subscription():
+    silent_pubsub = AsyncMock(**{"get_message.return_value": None})
+
+    with pytest.raises(RedisError, match="PING"):
+        await hub.read_reply(silent_pubsub)

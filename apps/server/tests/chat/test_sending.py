@@ -2,8 +2,9 @@ import asyncio
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import delete, text
 
+from sutura.auth.models import AuthSession
 from sutura.chat import members
 from sutura.chat.models import Message
 from sutura.clock import get_current_time
@@ -205,3 +206,36 @@ async def test_message_is_sent_after_the_database_dropped_its_connections(
     status = await submit_message(client, sender, direct_chat)
 
     assert status["status"] == "sent"
+
+
+async def test_client_id_is_a_repeat_only_for_the_same_sender_and_conversation(
+    client, sender, recipient, direct_chat, group_chat
+):
+    client_id = str(uuid4())
+    senders_and_chats = [(sender, direct_chat), (recipient, direct_chat), (sender, group_chat)]
+    messages = [await send_message(client, *pair, clientId=client_id) for pair in senders_and_chats]
+
+    repeats = [await send_message(client, *pair, clientId=client_id) for pair in senders_and_chats]
+
+    assert repeats == messages
+
+
+async def test_sign_in_is_read_for_each_message(api_url, context, sender, direct_chat):
+    async with open_socket(api_url, sender) as socket:
+        await socket.send(build_send_frame(direct_chat))
+        await receive_event(socket, "message.status")
+        async with open_transaction(context) as db_session:
+            await db_session.execute(delete(AuthSession).where(AuthSession.user_id == sender.id))
+
+        await socket.send(build_send_frame(direct_chat))
+        status = await receive_event(socket, "message.status")
+
+    assert status["error"]["code"] == "invalid_token"
+
+
+async def test_recipient_gets_one_event_per_message(client, api_url, sender, recipient, direct_chat):
+    async with open_socket(api_url, recipient) as socket:
+        messages = [await send_message(client, sender, direct_chat) for _ in range(2)]
+        events = [await receive_event(socket, "message.new") for _ in messages]
+
+    assert [event["message"] for event in events] == messages

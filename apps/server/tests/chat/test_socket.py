@@ -154,3 +154,15 @@ async def test_message_is_delivered_between_two_server_processes(settings, sende
             event = await receive_event(recipient_socket, "message.new")
 
     assert event["message"]["text"] == "Across workers"
+
+
+async def test_token_needs_the_bearer_subprotocol(api_url, sender):
+    async with connect_socket(api_url, ["basic", create_tokens(sender).access_token]) as socket:
+        assert await receive_close_frame(socket) == INVALID_TOKEN_CLOSE_FRAME
+
+
+async def test_binary_frame_is_answered(api_url, sender):
+    async with open_socket(api_url, sender) as socket:
+        await socket.send(b'{"type": "ping"}')
+
+        assert await receive_event(socket, "pong") == {"type": "pong"}

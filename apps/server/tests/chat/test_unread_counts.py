@@ -90,3 +90,12 @@ async def test_read_marker_reaches_the_readers_other_devices(
         await mark_read(client, recipient, direct_chat, messages[0]["sentAt"])
 
         assert (await receive_event(socket, "conversation.read"))["lastReadAt"] == messages[0]["sentAt"]
+
+
+async def test_reading_leaves_other_conversations_unread(client, sender, recipient, direct_chat, group_chat):
+    await send_message(client, sender, group_chat)
+    message = await send_message(client, sender, direct_chat)
+
+    await mark_read(client, recipient, direct_chat, message["sentAt"])
+
+    assert await get_unread_counts(client, recipient, group_chat) == (1, 1)
