@@ -6,6 +6,7 @@ from sutura.posts.models import Post
 from sutura.search.models import SearchToken
 from tests.helpers.groups import join_group, send_group_request
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
+from tests.helpers.notifications import list_notification_kinds
 from tests.helpers.queries import record_queries
 
 
@@ -161,3 +162,40 @@ async def test_private_group_with_posts_cannot_become_public(client, factory, ow
     )
 
     assert get_error(response) == (409, "private_group_has_posts")
+
+
+async def test_public_group_with_posts_can_become_private(client, factory, owner, public_group):
+    await factory.create_post(owner, public_group)
+
+    response = await send_group_request(client, owner, public_group, "PATCH", json={"visibility": "private"})
+
+    assert response.json()["visibility"] == "private"
+
+
+async def test_private_group_without_a_visible_post_can_become_public(client, factory, owner, private_group):
+    await factory.create_post(owner)
+    await factory.update_row(Post, (await factory.create_post(owner, private_group))["id"], hidden=True)
+
+    response = await send_group_request(client, owner, private_group, "PATCH", json={"visibility": "public"})
+
+    assert response.json()["visibility"] == "public"
+
+
+async def test_edit_of_a_private_group_with_posts_can_repeat_its_visibility(
+    client, factory, owner, private_group
+):
+    await factory.create_post(owner, private_group)
+
+    response = await send_group_request(client, owner, private_group, "PATCH", json={"visibility": "private"})
+
+    assert response.status_code == 200
+
+
+async def test_deletion_keeps_the_comment_notifications_of_another_group(
+    client, factory, owner, member, public_group, private_group
+):
+    await factory.create_comment(member, await factory.create_post(owner, private_group))
+
+    (await send_group_request(client, owner, public_group, "DELETE")).raise_for_status()
+
+    assert await list_notification_kinds(factory, owner) == ["post_commented"]

@@ -183,3 +183,14 @@ async def test_manager_sees_a_blocked_user_as_a_former_member(client, factory, o
 
     last_member = response.json()["items"][-1]
     assert (last_member["id"], last_member["user"]) == (str(member.id), None)
+
+
+async def test_member_list_has_only_the_active_members_of_its_group(
+    client, factory, owner, member, non_member, private_group
+):
+    await factory.create_group(await factory.create_verified_provider())
+    await join_group(client, non_member, private_group)
+
+    response = await send_group_request(client, owner, private_group, "GET /members")
+
+    assert get_item_values(response, "id") == [str(owner.id), str(member.id)]

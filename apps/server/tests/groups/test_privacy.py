@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from sutura.groups.models import Group
 from tests.helpers.groups import get_group, join_group, leave_group, remove_member
 from tests.helpers.http import build_auth_headers, get_error
 
@@ -112,3 +113,24 @@ async def test_requester_cannot_post(client, non_member, private_group):
     response = await client.post("/posts", json=body, headers=build_auth_headers(non_member))
 
     assert get_error(response) == (403, "membership_required")
+
+
+async def test_visible_post_elsewhere_does_not_open_a_private_photo(
+    client, factory, owner, non_member, public_group, private_group
+):
+    await factory.create_post(owner, public_group)
+    key = await factory.upload_media(owner)
+    await factory.create_post(owner, private_group, mediaKeys=[key])
+
+    response = await client.get(f"/media/{key}", headers=build_auth_headers(non_member))
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_hidden_public_group_hides_its_posts(client, factory, owner, non_member, public_group):
+    post = await factory.create_post(owner, public_group)
+    await factory.update_row(Group, public_group.id, hidden=True)
+
+    response = await client.get(f"/posts/{post['id']}", headers=build_auth_headers(non_member))
+
+    assert get_error(response) == (404, "not_found")

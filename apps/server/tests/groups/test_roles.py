@@ -138,3 +138,9 @@ async def test_owner_whose_verification_was_revoked_can_transfer(
     response = await transfer_ownership(client, owner, public_group, member)
 
     assert response.json()["ownerId"] == str(member.id)
+
+
+async def test_manager_ids_are_those_of_the_groups_managers(client, factory, owner, member, public_group):
+    await factory.create_group(member)
+
+    assert (await get_group(client, member, public_group))["managerIds"] == [str(owner.id)]

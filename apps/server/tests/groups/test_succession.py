@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from sutura.audit.models import AuditEvent
@@ -146,5 +148,26 @@ async def test_verified_staff_cannot_assign_a_group_to_themselves(client, factor
     verified_staff_user = await factory.create_verified_provider(is_staff=True)
 
     response = await assign_owner(client, verified_staff_user, ownerless_group, verified_staff_user)
+
+    assert get_error(response) == (422, "user_not_verified")
+
+
+async def test_group_does_not_pass_to_a_member_of_another_group(client, context, factory, owner, member):
+    await factory.create_group(member)
+    group = await factory.create_group(owner)
+
+    await remove_user_memberships(context, owner)
+
+    assert (await get_group(client, member, group))["ownerId"] is None
+
+
+async def test_hidden_group_is_not_listed_as_ownerless(client, factory, staff_user, ownerless_group):
+    await factory.update_row(Group, ownerless_group.id, hidden=True)
+
+    assert await list_ownerless_ids(client, staff_user) == []
+
+
+async def test_staff_cannot_assign_an_unknown_user(client, staff_user, ownerless_group):
+    response = await assign_owner(client, staff_user, ownerless_group, User(id=uuid4()))
 
     assert get_error(response) == (422, "user_not_verified")

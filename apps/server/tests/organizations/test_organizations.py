@@ -136,3 +136,37 @@ async def test_list_runs_a_constant_number_of_queries(
         response = await client.get(path.format(id=organization.id), headers=build_auth_headers(admin))
 
     assert (len(response.json()["items"]), len(statements)) == (2, expected_query_count)
+
+
+async def test_admin_of_another_organization_cannot_publish(client, factory, admin, organization):
+    other_organization = await factory.create_organization()
+    body = {
+        "clientId": str(uuid4()),
+        "text": "News",
+        "targetType": "organization",
+        "targetId": str(other_organization.id),
+    }
+
+    response = await client.post("/posts", json=body, headers=build_auth_headers(admin))
+
+    assert get_error(response) == (403, "forbidden")
+
+
+async def test_blocking_an_admin_keeps_the_news_visible(client, factory, admin, supporter, organization):
+    news = await factory.create_post(admin, organization=organization)
+    await factory.create_block(supporter, admin)
+
+    response = await client.get(f"/posts/{news['id']}", headers=build_auth_headers(supporter))
+
+    assert response.status_code == 200
+
+
+async def test_admin_ids_are_those_of_the_organizations_admins(
+    client, factory, admin, supporter, organization
+):
+    other_admin = await factory.create_verified_provider()
+    other_organization = await factory.create_organization([other_admin], [supporter])
+
+    assert (await get_organization(client, supporter, other_organization))["adminIds"] == [
+        str(other_admin.id)
+    ]

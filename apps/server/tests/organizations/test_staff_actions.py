@@ -124,3 +124,26 @@ async def test_list_runs_2_queries(client, factory):
         response = await client.get("/staff/organizations")
 
     assert (len(response.json()["items"]), len(statements)) == (2, 2)
+
+
+async def test_new_organization_is_found_by_its_name(client, factory, organization_path):
+    await factory.create_organization(name="Royal College")
+
+    response = await client.get("/staff/organizations", params={"q": "lakes"})
+
+    assert get_item_values(response, "name") == ["Lakeside Hospital"]
+
+
+async def test_admin_list_omits_members(client, factory, organization_path, admin):
+    member_headers = build_auth_headers(await factory.create_user())
+    await client.put(f"{organization_path}/membership", headers=member_headers)
+
+    response = await client.get(f"/staff{organization_path}/admins")
+
+    assert [user["id"] for user in response.json()] == [str(admin.id)]
+
+
+async def test_removing_an_admin_who_has_left_succeeds(client, organization_path, admin):
+    await client.delete(f"{organization_path}/membership", headers=build_auth_headers(admin))
+
+    assert (await client.delete(f"/staff{organization_path}/admins/{admin.id}")).status_code == 204
