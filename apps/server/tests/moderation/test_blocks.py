@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from sutura.clock import get_current_time
 from sutura.users.models import Follow, User
 from tests.helpers.follows import follow_user
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
@@ -138,3 +139,20 @@ async def test_list_runs_2_queries(client, factory, blocker):
         await client.get("/me/blocked-users", headers=build_auth_headers(blocker))
 
     assert len(statements) == 2
+
+
+async def test_unblock_keeps_the_blockers_other_blocks(client, factory, blocker, blocked):
+    await factory.create_block(blocker, blocked)
+
+    await send_block_request(client, blocker, (await factory.create_user()).id, "DELETE")
+
+    assert await get_profile_status(client, blocked, blocker) == 404
+
+
+async def test_list_omits_an_account_that_awaits_deletion(client, factory, blocker, blocked):
+    await factory.create_block(blocker, blocked)
+    await factory.update_row(User, blocked.id, deletion_requested_at=get_current_time())
+
+    response = await client.get("/me/blocked-users", headers=build_auth_headers(blocker))
+
+    assert get_item_values(response, "id") == []

@@ -5,11 +5,14 @@ from sqlalchemy import select
 
 from sutura.audit.models import AuditEvent
 from sutura.groups.models import Group
+from sutura.moderation.models import Report
+from sutura.posts.models import Comment, Post
 from sutura.users.models import User
 from tests.helpers.chat import request_messages
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.locks import run_between_locks
 from tests.helpers.reports import create_private_content, create_report, decide_report
+from tests.helpers.sockets import open_socket, receive_event
 
 
 @pytest.fixture
@@ -153,3 +156,56 @@ async def test_suspension_locks_the_author_before_the_content(
     )
 
     assert response.status_code == 204
+
+
+@pytest.mark.parametrize(("target_type", "model"), [("post", Post), ("comment", Comment), ("group", Group)])
+async def test_decision_hides_only_its_target(client, factory, author, reporter, staff, target_type, model):
+    for _ in range(2):
+        await factory.create_comment(
+            author, await factory.create_post(author, await factory.create_group(author))
+        )
+    target, *_ = await factory.list_rows(model)
+
+    await decide_report(client, staff, await create_report(client, reporter, target_type, target.id), "hide")
+
+    assert [row.id for row in await factory.list_rows(model, model.hidden)] == [target.id]
+
+
+async def test_report_of_a_deleted_post_can_be_decided(client, author, staff, post, post_report):
+    await client.delete(f"/posts/{post['id']}", headers=build_auth_headers(author))
+
+    assert (await decide_report(client, staff, post_report, "hide")).status_code == 204
+
+
+async def test_comment_that_is_hidden_twice_is_subtracted_once(
+    client, factory, reporter, staff, post, comment_report
+):
+    await decide_report(client, staff, comment_report, "hide")
+    await factory.update_row(Report, comment_report["id"], decision=None, decided_at=None)
+
+    await decide_report(client, staff, comment_report, "hide")
+
+    response = await client.get(f"/posts/{post['id']}", headers=build_auth_headers(reporter))
+    assert response.json()["commentCount"] == 0
+
+
+async def test_removal_event_shows_a_suspended_sender_as_a_former_member(
+    api_url, client, factory, author, reporter, staff
+):
+    message = await create_private_content(factory, "message", author, reporter)
+    report = await create_report(client, reporter, "message", message["id"])
+
+    async with open_socket(api_url, reporter) as socket:
+        await decide_report(client, staff, report, "suspend")
+        event = await receive_event(socket, "message.updated")
+
+    assert event["message"]["sender"] is None
+
+
+async def test_reported_user_can_be_suspended(client, author, reporter, staff):
+    await decide_report(client, staff, await create_report(client, reporter, "user", author.id), "suspend")
+
+    assert get_error(await client.get("/me", headers=build_auth_headers(author))) == (
+        403,
+        "account_suspended",
+    )

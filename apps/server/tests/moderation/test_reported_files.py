@@ -54,3 +54,11 @@ async def test_staff_lose_access_to_the_file_after_the_decision(client, staff, r
     await decide_report(client, staff, report, "dismiss")
 
     assert await get_download_status(client, staff, media_key) == 404
+
+
+async def test_report_of_another_target_does_not_open_the_file(
+    client, author, reporter, staff, content, media_key
+):
+    await create_report(client, reporter, "user", author.id)
+
+    assert await get_download_status(client, staff, media_key) == 404

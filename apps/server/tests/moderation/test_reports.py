@@ -4,7 +4,10 @@ from uuid import uuid4
 import pytest
 
 from sutura.audit.models import AuditEvent
+from sutura.groups.models import Group
 from sutura.moderation.models import Report, ReportTargetType
+from sutura.posts.models import Comment
+from tests.helpers.chat import delete_message
 from tests.helpers.http import build_auth_headers, get_error, get_item_values
 from tests.helpers.queries import record_queries
 from tests.helpers.reports import (
@@ -144,3 +147,48 @@ async def test_note_with_an_identifier_needs_confirmation(
     )
 
     assert response.status_code == expected_status
+
+
+async def test_detail_omits_the_notes_on_other_targets(client, factory, author, reporter, staff):
+    await create_report(client, reporter, "user", (await factory.create_user()).id, note="Other target")
+    report = await create_report(client, reporter, "user", author.id, note="This target")
+
+    detail = await get_report_detail(client, staff, report)
+
+    assert [statement["note"] for statement in detail["statements"]] == ["This target"]
+
+
+async def test_deleted_message_cannot_be_reported(client, factory, author, reporter):
+    message = await create_private_content(factory, "message", author, reporter)
+    await delete_message(client, author, message)
+
+    assert get_error(await submit_report(client, reporter, "message", message["id"])) == (404, "not_found")
+
+
+@pytest.mark.parametrize(("target_type", "model"), [("comment", Comment), ("group", Group)])
+async def test_hidden_target_cannot_be_reported(client, factory, author, reporter, target_type, model):
+    group = await factory.create_group(author)
+    comment = await factory.create_comment(author, await factory.create_post(author, group))
+    target_id = {"comment": comment["id"], "group": group.id}[target_type]
+    await factory.update_row(model, target_id, hidden=True)
+
+    assert get_error(await submit_report(client, reporter, target_type, target_id)) == (404, "not_found")
+
+
+async def test_each_detail_names_the_author_of_its_target(client, factory, author, reporter, staff):
+    users = [author, await factory.create_user()]
+    reports = [await create_report(client, reporter, "user", user.id) for user in users]
+
+    details = [await get_report_detail(client, staff, report) for report in reports]
+
+    assert [detail["report"]["author"]["id"] for detail in details] == [str(user.id) for user in users]
+
+
+async def test_detail_omits_the_notes_of_decided_reports(client, author, reporter, staff):
+    decided_report = await create_report(client, reporter, "user", author.id, note="Decided")
+    await decide_report(client, staff, decided_report, "dismiss")
+    report = await create_report(client, reporter, "user", author.id, note="Open")
+
+    detail = await get_report_detail(client, staff, report)
+
+    assert [statement["note"] for statement in detail["statements"]] == ["Open"]

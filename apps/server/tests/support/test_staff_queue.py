@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sutura.audit.models import AuditEvent
 from sutura.notifications.models import Notification
 from tests.helpers.deletion import request_deletion
@@ -88,3 +90,14 @@ async def test_queue_runs_3_queries(member, other_member, staff):
         await staff.read_tickets()
 
     assert len(statements) == 3
+
+
+async def test_retried_staff_reply_keeps_a_reopened_ticket_open(member, staff):
+    ticket = await member.create_ticket()
+    client_id = str(uuid4())
+    await staff.send_reply(ticket, clientId=client_id)
+    await member.send_reply(ticket)
+
+    response = await staff.send_reply(ticket, clientId=client_id)
+
+    assert response.json()["status"] == "open"

@@ -113,3 +113,34 @@ async def test_ticket_list_runs_3_queries(member):
         await member.read_tickets()
 
     assert len(statements) == 3
+
+
+async def test_own_ticket_does_not_open_the_screenshot_of_another(client, factory, member, other_member):
+    key = await factory.upload_media(member.user)
+    await member.create_ticket(screenshotKey=key)
+    await other_member.create_ticket()
+
+    assert get_error(await client.get(f"/media/{key}", headers=other_member.headers)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("reader_role", ["member", "staff"])
+async def test_ticket_is_read_by_its_id(member, staff, reader_role):
+    reader = {"member": member, "staff": staff}[reader_role]
+    await member.create_ticket()
+    await member.create_ticket()
+    ticket_ids = get_item_values(await member.read_tickets(), "id")
+
+    responses = [await reader.read_tickets(f"/{ticket_id}") for ticket_id in ticket_ids]
+
+    assert [response.json()["id"] for response in responses] == ticket_ids
+
+
+async def test_retry_returns_the_ticket_with_its_author_and_client_id(member, other_member):
+    client_id = str(uuid4())
+    await member.create_ticket()
+    await other_member.create_ticket(clientId=client_id)
+    first_attempt = await member.create_ticket(clientId=client_id)
+
+    retry = await member.create_ticket(clientId=client_id)
+
+    assert retry["id"] == first_attempt["id"]

@@ -154,3 +154,22 @@ async def test_licence_download_is_audited(api, client, factory):
 
     [audit_event] = await factory.list_rows(AuditEvent, AuditEvent.action == "licence_viewed")
     assert (audit_event.actor_id, audit_event.target_id) == (api.reviewer.id, UUID(request["id"]))
+
+
+async def test_revocation_keeps_the_mentoring_offers_of_others(api, factory, applicant):
+    mentor = await factory.create_verified_provider(is_open_to_mentoring=True)
+
+    await create_decided_request(api, applicant, "revoke")
+
+    assert (await api.get_user(mentor))["isOpenToMentoring"] is True
+
+
+async def test_applicant_cannot_download_the_licence_of_another(api, client, factory, applicant):
+    await api.create_request(applicant)
+    other_applicant = await factory.create_user()
+    key = await factory.upload_media(other_applicant)
+    await api.create_request(other_applicant, documentKey=key)
+
+    response = await client.get(f"/media/{key}", headers=build_auth_headers(applicant))
+
+    assert get_error(response) == (404, "not_found")

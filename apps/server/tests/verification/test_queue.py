@@ -135,3 +135,17 @@ async def test_queue_runs_2_queries(api):
         await api.read_queue()
 
     assert len(statements) == 2
+
+
+async def test_rejection_of_another_user_is_not_a_previous_reason(api):
+    await api.decide_request(await api.create_request(), "reject")
+
+    assert (await api.get_review(await api.create_request()))["previousReason"] is None
+
+
+@pytest.mark.parametrize("status", ["pending", "verified"])
+async def test_queue_is_filtered_by_status(api, status):
+    requests = {"pending": await api.create_request(), "verified": await api.create_request()}
+    await api.decide_request(requests["verified"], "approve")
+
+    assert get_item_values(await api.read_queue(status=status), "id") == [requests[status]["id"]]

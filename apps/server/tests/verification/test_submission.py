@@ -78,3 +78,17 @@ async def test_resubmission_becomes_the_latest_request(api, applicant):
     request = await api.create_request(applicant)
 
     assert await api.get_verification(applicant) == {"status": "pending", "latestRequest": request}
+
+
+async def test_status_omits_the_request_of_another_user(api, applicant):
+    await api.create_request()
+
+    assert (await api.get_verification(applicant))["latestRequest"] is None
+
+
+async def test_submission_keeps_the_specialty_of_the_profile(api, factory):
+    applicant = await factory.create_user(specialty="Urology")
+
+    await api.create_request(applicant)
+
+    assert (await api.get_user(applicant))["specialty"] == "Urology"
