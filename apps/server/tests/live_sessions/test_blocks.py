@@ -54,3 +54,9 @@ async def test_host_is_not_warned_of_an_invitee_whom_their_block_excludes(client
     await factory.create_block(users["host"], users["other"])
 
     assert await has_blocked_participant(client, users["host"], session) is False
+
+
+async def test_blocker_is_not_warned_of_an_invitee_of_another_session(client, factory, users, session):
+    other_session = await create_session(factory, users["host"], [users["blocker"]])
+
+    assert await has_blocked_participant(client, users["blocker"], other_session) is False

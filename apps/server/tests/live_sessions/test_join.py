@@ -6,7 +6,13 @@ import pytest
 from tests.helpers.clock import advance_clock
 from tests.helpers.http import get_error
 from tests.helpers.live_sessions import end_session, join_session
-from tests.helpers.surgical_sessions import cancel_session, create_session, get_session, reply_to_session
+from tests.helpers.surgical_sessions import (
+    cancel_session,
+    create_session,
+    get_session,
+    reply_to_session,
+    update_session,
+)
 
 
 async def get_status(client, meeting):
@@ -136,3 +142,38 @@ async def test_end_returns_403_for_invitee(client, call):
 
 async def test_end_returns_409_before_the_host_has_joined(client, meeting):
     assert get_error(await end_session(client, meeting.host, meeting.session)) == (409, "conflict")
+
+
+async def test_participant_who_declined_is_not_offered_a_rejoin(client, call):
+    response = await reply_to_session(client, call.invitee, call.session, "declined")
+
+    assert response.json()["canRejoin"] is False
+
+
+async def test_ended_call_cannot_be_rejoined_while_its_room_awaits_deletion(client, media_server, call):
+    media_server.is_available = False
+    await end_session(client, call.host, call.session)
+    media_server.is_available = True
+
+    assert get_error(await join_session(client, call.invitee, call.session)) == (409, "session_closed")
+
+
+async def test_invitee_who_never_joined_is_not_offered_a_rejoin(client, meeting):
+    assert (await get_session(client, meeting.invitee, meeting.session)).json()["canRejoin"] is False
+
+
+async def test_invitee_who_declined_cannot_join_beside_an_attending_one(client, factory, meeting):
+    other_invitee = await factory.create_user()
+    await update_session(
+        client, meeting.host, meeting.session, inviteeIds=[str(meeting.invitee.id), str(other_invitee.id)]
+    )
+    await reply_to_session(client, meeting.invitee, meeting.session, "declined")
+
+    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (403, "forbidden")
+
+
+async def test_invitation_to_another_session_does_not_admit_after_declining(client, factory, meeting):
+    await create_session(factory, meeting.host, [meeting.invitee])
+    await reply_to_session(client, meeting.invitee, meeting.session, "declined")
+
+    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (403, "forbidden")

@@ -12,6 +12,7 @@ from tests.helpers.deletion import request_deletion
 from tests.helpers.http import build_auth_headers, get_error
 from tests.helpers.live_sessions import end_session, join_session, post_room_event
 from tests.helpers.locks import run_during_transaction
+from tests.helpers.sockets import open_socket, receive_event
 from tests.helpers.surgical_sessions import cancel_session, get_future_time, reply_to_session, update_session
 
 
@@ -156,3 +157,14 @@ async def test_finished_overrun_cannot_be_rejoined(client, media_server, call):
         response = await join_session(client, call.invitee, call.session)
 
     assert get_error(response) == (409, "session_closed")
+
+
+async def test_closing_an_empty_overrun_reaches_its_participants(api_url, context, media_server, call):
+    media_server.rooms[call.channel_name].clear()
+
+    with advance_clock(minutes=70):
+        async with open_socket(api_url, call.invitee) as socket:
+            await synchronize_rooms(context)
+            event = await receive_event(socket, "session.updated")
+
+    assert event["sessionId"] == call.session["id"]

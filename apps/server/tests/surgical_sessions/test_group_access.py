@@ -1,5 +1,6 @@
 import pytest
 
+from sutura.groups.models import Group
 from tests.helpers.groups import leave_group, remove_member
 from tests.helpers.http import get_error
 from tests.helpers.surgical_sessions import create_session, get_session, reply_to_session, update_session
@@ -84,3 +85,22 @@ async def test_uninviting_a_member_keeps_the_access_of_other_members(client, fac
     await update_session(client, host, session, inviteeIds=[])
 
     assert (await get_session(client, other_member, session)).status_code == 200
+
+
+async def test_hidden_group_is_not_named_in_its_session(client, factory, host):
+    group = await factory.create_group(host)
+    session = await create_session(factory, host, group=group)
+    await factory.update_row(Group, group.id, hidden=True)
+
+    assert (await get_session(client, host, session)).json()["groupName"] is None
+
+
+async def test_removed_member_keeps_an_invitation_beside_a_self_added_member(client, factory, host):
+    invited_member, self_added_member = [await factory.create_verified_provider() for _ in range(2)]
+    group = await factory.create_group(host, [invited_member, self_added_member])
+    session = await create_session(factory, host, [invited_member], group=group)
+    await reply_to_session(client, self_added_member, session, "accepted")
+
+    await remove_member(client, host, group, invited_member)
+
+    assert (await get_session(client, invited_member, session)).status_code == 200

@@ -7,8 +7,10 @@ import pytest
 from sutura.clock import get_current_time
 from sutura.surgical_sessions.invites import withdraw_invitations
 from sutura.surgical_sessions.service import lock_hosted_session
+from sutura.users.models import User
 from tests.helpers.http import get_error
 from tests.helpers.locks import run_during_transaction
+from tests.helpers.notifications import list_notification_kinds
 from tests.helpers.surgical_sessions import (
     cancel_session,
     create_session,
@@ -163,3 +165,33 @@ async def test_blocked_invitee_is_listed_as_a_former_member(client, factory, hos
     response = await get_session(client, host, session)
 
     assert [invite["user"] for invite in response.json()["invites"]] == [None]
+
+
+async def test_uninviting_keeps_the_notification_of_another_invitee(client, factory, host, invitee):
+    session = await create_session(factory, host, [invitee, await factory.create_user()])
+
+    await update_session(client, host, session, inviteeIds=[str(invitee.id)])
+
+    assert await list_notification_kinds(factory, invitee) == ["session_invited"]
+
+
+async def test_group_member_without_an_invitation_cannot_decline(client, factory, host):
+    member = await factory.create_verified_provider()
+    session = await create_session(factory, host, group=await factory.create_group(host, [member]))
+
+    assert get_error(await reply_to_session(client, member, session, "declined")) == (403, "forbidden")
+
+
+async def test_suspended_host_is_a_former_member(client, factory, host, invitee, session):
+    await factory.update_row(User, host.id, suspended_at=get_current_time())
+
+    assert (await get_session(client, invitee, session)).json()["host"] is None
+
+
+async def test_uninviting_keeps_the_response_of_another_invitee(client, factory, host, invitee):
+    session = await create_session(factory, host, [invitee, await factory.create_user()])
+    await reply_to_session(client, invitee, session, "accepted")
+
+    await update_session(client, host, session, inviteeIds=[str(invitee.id)])
+
+    assert (await get_session(client, invitee, session)).json()["ownResponse"] == "accepted"

@@ -1,9 +1,17 @@
+from datetime import timedelta
+
 import pytest
 
 from sutura.surgical_sessions.tasks import record_session_reminders
 from tests.helpers.clock import advance_clock
 from tests.helpers.push import deliver_pushes, register_device
-from tests.helpers.surgical_sessions import cancel_session, get_future_time, reply_to_session, update_session
+from tests.helpers.surgical_sessions import (
+    cancel_session,
+    create_session,
+    get_future_time,
+    reply_to_session,
+    update_session,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -80,3 +88,22 @@ async def test_reminder_omits_clinical_text(context, session, field):
     [push] = await deliver_reminders(context, days=3, minutes=-14)
 
     assert session[field] not in repr(push)
+
+
+async def test_cancellation_keeps_the_reminder_of_another_session(client, context, factory, host, session):
+    later_session = await create_session(factory, host, starts_in=timedelta(days=5))
+    with advance_clock(days=3, minutes=-15):
+        await record_session_reminders(context)
+
+    await cancel_session(client, host, later_session)
+
+    assert len(await deliver_reminders(context, days=3, minutes=-14)) == 1
+
+
+async def test_new_start_discards_an_undelivered_reminder(client, context, host, session):
+    with advance_clock(days=3, minutes=-15):
+        await record_session_reminders(context)
+
+    await update_session(client, host, session, startAt=get_future_time(days=5).isoformat())
+
+    assert await deliver_reminders(context, days=3, minutes=-14) == []

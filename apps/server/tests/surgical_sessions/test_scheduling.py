@@ -167,3 +167,12 @@ async def test_cancel_hosted_sessions_keeps_ended_ones(client, context, factory,
         ]
 
     assert statuses == ["ended", "cancelled"]
+
+
+async def test_cancelled_session_stays_cancelled_after_its_end(client, host, session):
+    await cancel_session(client, host, session)
+
+    with advance_clock(days=4):
+        response = await get_session(client, host, session)
+
+    assert response.json()["status"] == "cancelled"
