@@ -21,3 +21,10 @@ def test_ciphertext_does_not_decrypt_for_another_record():
 
     with pytest.raises(InvalidTag):
         cipher.decrypt_text(cipher.encrypt_text("notes", RECORD_ID), uuid4())
+
+
+def test_ciphertext_of_a_removed_key_names_the_setting():
+    ciphertext = Cipher([OLD_KEY]).encrypt_text("notes", RECORD_ID)
+
+    with pytest.raises(LookupError, match="ENCRYPTION_KEYS"):
+        Cipher([NEW_KEY]).decrypt_text(ciphertext, RECORD_ID)

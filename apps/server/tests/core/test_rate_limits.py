@@ -9,11 +9,13 @@ from sutura.logbooks.imports.router import UPLOAD_LIMIT as LOGBOOK_UPLOAD_LIMIT
 from sutura.logbooks.router import EXPORT_LIMIT as LOGBOOK_EXPORT_LIMIT
 from sutura.media.router import UPLOAD_LIMIT
 from sutura.moderation.router import REPORT_LIMIT
+from sutura.realtime.connection import HANDSHAKE_LIMIT
 from sutura.support.router import MESSAGE_LIMIT
 from sutura.surgical_sessions.router import SCHEDULING_LIMIT
 from tests.helpers.factory import PASSWORD
 from tests.helpers.files import create_jpeg
 from tests.helpers.http import build_auth_headers, get_error
+from tests.helpers.sockets import open_socket, receive_close_frame
 
 RATE_LIMITED = (429, "rate_limited")
 RECORD_ID = str(uuid4())
@@ -98,3 +100,10 @@ async def test_credential_routes_share_the_ip_address_limit(client, context):
     errors = {path: get_error(await client.post(path, json={})) for path in paths}
 
     assert errors == dict.fromkeys(paths, RATE_LIMITED)
+
+
+async def test_handshake_past_its_limit_is_closed(api_url, context, user):
+    await exhaust_limit(context, HANDSHAKE_LIMIT, user.id)
+
+    async with open_socket(api_url, user) as socket:
+        assert await receive_close_frame(socket) == (1008, "rate_limited")

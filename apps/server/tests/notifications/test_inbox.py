@@ -1,12 +1,17 @@
+from uuid import uuid4
+
 import pytest
 
 from sutura.clock import get_current_time
+from sutura.groups.models import Group
 from sutura.notifications.models import Notification
 from sutura.posts.models import Post
 from sutura.users.models import User
 from tests.helpers.follows import follow_user
+from tests.helpers.groups import join_group
 from tests.helpers.http import build_auth_headers, get_item_values
 from tests.helpers.queries import record_queries
+from tests.helpers.sockets import open_socket, receive_event
 from tests.helpers.surgical_sessions import create_session
 
 
@@ -125,3 +130,63 @@ async def test_list_runs_2_queries(client, factory, user):
         await list_notifications(client, user)
 
     assert len(statements) == 2
+
+
+async def test_each_join_request_has_the_name_of_its_group_unless_hidden(client, factory, user):
+    owner = await factory.create_verified_provider()
+    groups = [
+        await factory.create_group(owner, name=name, visibility="private") for name in ("Hernia", "Burns")
+    ]
+    for group in groups:
+        await join_group(client, user, group)
+    await factory.update_row(Group, groups[0].id, hidden=True)
+
+    assert get_item_values(await list_notifications(client, owner), "targetTitle") == ["Burns", None]
+
+
+async def test_each_comment_notification_quotes_its_own_post(client, factory, user):
+    commenter = await factory.create_user()
+    for text in ("First", "Second"):
+        await factory.create_comment(commenter, await factory.create_post(user, text=text))
+
+    assert get_item_values(await list_notifications(client, user), "targetTitle") == ["Second", "First"]
+
+
+async def test_notification_reaches_an_open_socket(api_url, factory, user):
+    async with open_socket(api_url, user) as socket:
+        await factory.create_user(following=[user])
+
+        assert await receive_event(socket, "notification.new") == {"type": "notification.new"}
+
+
+async def test_same_action_of_another_user_adds_a_notification(client, factory, user):
+    post = await factory.create_post(user)
+
+    for _ in range(2):
+        await factory.create_comment(await factory.create_user(), post)
+
+    assert await get_unread_count(client, user) == 2
+
+
+async def test_notifying_another_user_keeps_an_earlier_notification(client, factory, user):
+    follower = await factory.create_user(following=[user])
+
+    await follow_user(client, follower, await factory.create_user())
+
+    assert await get_unread_count(client, user) == 1
+
+
+async def test_notification_from_staff_is_listed_for_a_user_with_a_block(client, factory, user):
+    await factory.create_block(user, await factory.create_user())
+    await factory.insert_rows(Notification(user_id=user.id, kind="ticket_answered", target_id=uuid4()))
+
+    assert get_item_values(await list_notifications(client, user), "kind") == ["ticket_answered"]
+
+
+async def test_read_notification_is_not_counted(client, factory, user):
+    await factory.create_user(following=[user])
+    [notification_id] = get_item_values(await list_notifications(client, user), "id")
+
+    await mark_read(client, user, notification_id)
+
+    assert await get_unread_count(client, user) == 0

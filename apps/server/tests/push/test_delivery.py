@@ -5,6 +5,8 @@ from uuid import uuid4
 
 import pytest
 
+from sutura.auth.models import AuthSession
+from sutura.auth.sessions import revoke_auth_sessions
 from sutura.clock import get_current_time
 from sutura.context import open_transaction
 from sutura.integrations.push import PushOutcome
@@ -13,6 +15,7 @@ from sutura.push.service import build_message_push_insert, record_reminder_pushe
 from sutura.users.models import User
 from tests.helpers.clock import advance_clock
 from tests.helpers.http import build_auth_headers, create_tokens, get_error
+from tests.helpers.locks import run_during_transaction
 from tests.helpers.push import deliver_pushes, register_device
 
 
@@ -199,3 +202,21 @@ async def test_malformed_token_is_refused(client, sender, token):
     )
 
     assert get_error(response) == (422, "invalid_request")
+
+
+async def test_push_that_awaits_a_retry_is_not_sent_with_a_new_one(context, sender, recipient):
+    await record_message_push(context, sender, recipient)
+    await attempt_delivery(context, PushOutcome.FAILED)
+    await record_reminder_push(context, recipient)
+
+    assert [push.kind for push in await deliver_pushes(context)] == ["session_reminder"]
+
+
+async def test_registration_that_waits_for_a_sign_out_is_refused(client, context, sender):
+    body = {"token": "phone-token", "platform": "android"}
+    request = client.put("/me/device-token", json=body, headers=build_auth_headers(sender))
+
+    async def revoke_sign_in(db_session):
+        await revoke_auth_sessions(db_session, AuthSession.user_id == sender.id)
+
+    assert get_error(await run_during_transaction(context, request, revoke_sign_in)) == (401, "invalid_token")
