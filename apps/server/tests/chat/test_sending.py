@@ -198,7 +198,7 @@ async def test_message_is_sent_after_the_database_dropped_its_connections(
     async with open_transaction(context) as db_session:
         await db_session.execute(
             text(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
                 " WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()"
             )
         )

@@ -6,7 +6,7 @@ from tests.helpers.http import build_auth_headers
 
 
 @dataclass
-class Meeting:
+class OpenSession:
     session: dict
     host: User
     invitee: User

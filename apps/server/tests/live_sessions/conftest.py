@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.helpers.live_sessions import Meeting, join_session
+from tests.helpers.live_sessions import OpenSession, join_session
 from tests.helpers.surgical_sessions import create_session
 
 
@@ -13,18 +13,18 @@ def media_server(integrations):
 
 
 @pytest.fixture
-async def meeting(factory):
+async def open_session(factory):
     """A session of 60 minutes that starts in 5, so that its join window is open."""
     host = await factory.create_verified_provider()
     invitee = await factory.create_user()
     session = await create_session(factory, host, [invitee], starts_in=timedelta(minutes=5))
-    return Meeting(session, host, invitee)
+    return OpenSession(session, host, invitee)
 
 
 @pytest.fixture
-async def call(client, media_server, meeting):
-    """A meeting whose host and invitee are connected."""
-    for user in (meeting.host, meeting.invitee):
-        (await join_session(client, user, meeting.session)).raise_for_status()
-        media_server.rooms[meeting.channel_name].add(user.id)
-    return meeting
+async def call(client, media_server, open_session):
+    """A open_session whose host and invitee are connected."""
+    for user in (open_session.host, open_session.invitee):
+        (await join_session(client, user, open_session.session)).raise_for_status()
+        media_server.rooms[open_session.channel_name].add(user.id)
+    return open_session

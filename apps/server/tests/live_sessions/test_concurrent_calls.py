@@ -5,19 +5,19 @@ import pytest
 from sutura.live_sessions.tasks import synchronize_rooms
 from tests.helpers.clock import advance_clock
 from tests.helpers.http import get_error
-from tests.helpers.live_sessions import Meeting, end_session, join_session, post_room_event
+from tests.helpers.live_sessions import OpenSession, end_session, join_session, post_room_event
 from tests.helpers.surgical_sessions import create_session, update_session
 
 
 @pytest.fixture
 async def other_call(client, factory, media_server, call):
-    """A second meeting of other users, who are connected too."""
+    """A second open_session of other users, who are connected too."""
     host, invitee = await factory.create_verified_provider(), await factory.create_user()
     session = await create_session(factory, host, [invitee], starts_in=timedelta(minutes=5))
     for user in (host, invitee):
         (await join_session(client, user, session)).raise_for_status()
         media_server.rooms[session["channelName"]].add(user.id)
-    return Meeting(session, host, invitee)
+    return OpenSession(session, host, invitee)
 
 
 async def test_ending_a_call_keeps_the_other_room_open(client, context, media_server, call, other_call):

@@ -15,21 +15,21 @@ from tests.helpers.surgical_sessions import (
 )
 
 
-async def get_status(client, meeting):
-    return (await get_session(client, meeting.host, meeting.session)).json()["status"]
+async def get_status(client, open_session):
+    return (await get_session(client, open_session.host, open_session.session)).json()["status"]
 
 
-async def test_join_creates_the_room(client, media_server, meeting):
-    response = await join_session(client, meeting.invitee, meeting.session)
+async def test_join_creates_the_room(client, media_server, open_session):
+    response = await join_session(client, open_session.invitee, open_session.session)
 
     assert response.json()["channelName"] in media_server.rooms
 
 
 @pytest.mark.parametrize(("role", "expected_status"), [("host", "live"), ("invitee", "scheduled")])
-async def test_only_the_host_makes_a_session_live(client, meeting, role, expected_status):
-    await join_session(client, getattr(meeting, role), meeting.session)
+async def test_only_the_host_makes_a_session_live(client, open_session, role, expected_status):
+    await join_session(client, getattr(open_session, role), open_session.session)
 
-    assert await get_status(client, meeting) == expected_status
+    assert await get_status(client, open_session) == expected_status
 
 
 async def test_join_is_refused_11_minutes_before_the_start(client, factory):
@@ -45,16 +45,19 @@ async def test_call_in_progress_does_not_open_another_session(client, factory, c
     assert get_error(await join_session(client, call.host, later_session)) == (409, "session_not_open")
 
 
-async def test_join_returns_404_for_uninvited_user(client, factory, meeting):
-    response = await join_session(client, await factory.create_verified_provider(), meeting.session)
+async def test_join_returns_404_for_uninvited_user(client, factory, open_session):
+    response = await join_session(client, await factory.create_verified_provider(), open_session.session)
 
     assert get_error(response) == (404, "not_found")
 
 
-async def test_join_returns_403_after_declining(client, meeting):
-    await reply_to_session(client, meeting.invitee, meeting.session, "declined")
+async def test_join_returns_403_after_declining(client, open_session):
+    await reply_to_session(client, open_session.invitee, open_session.session, "declined")
 
-    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (403, "forbidden")
+    assert get_error(await join_session(client, open_session.invitee, open_session.session)) == (
+        403,
+        "forbidden",
+    )
 
 
 async def test_join_returns_403_for_group_member_who_is_not_a_participant(client, factory):
@@ -82,29 +85,34 @@ async def test_rejoin_keeps_the_join_index(client, call):
     assert response.json()["participant"]["joinIndex"] == 0
 
 
-async def test_join_returns_503_without_the_media_server(client, media_server, meeting):
+async def test_join_returns_503_without_the_media_server(client, media_server, open_session):
     media_server.is_available = False
 
-    response = await join_session(client, meeting.host, meeting.session)
+    response = await join_session(client, open_session.host, open_session.session)
 
     assert get_error(response) == (503, "media_server_unavailable")
 
 
-async def test_failed_join_leaves_the_session_scheduled(client, media_server, meeting):
+async def test_failed_join_leaves_the_session_scheduled(client, media_server, open_session):
     media_server.is_available = False
 
-    await join_session(client, meeting.host, meeting.session)
+    await join_session(client, open_session.host, open_session.session)
 
-    assert await get_status(client, meeting) == "scheduled"
+    assert await get_status(client, open_session) == "scheduled"
 
 
-async def test_cancellation_during_room_creation_refuses_the_join(client, media_server, meeting, monkeypatch):
-    async def cancel_meeting(*_args, **_kwargs):
-        await cancel_session(client, meeting.host, meeting.session)
+async def test_cancellation_during_room_creation_refuses_the_join(
+    client, media_server, open_session, monkeypatch
+):
+    async def cancel_open_session(*_args, **_kwargs):
+        await cancel_session(client, open_session.host, open_session.session)
 
-    monkeypatch.setattr(media_server, "create_room", cancel_meeting)
+    monkeypatch.setattr(media_server, "create_room", cancel_open_session)
 
-    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (409, "session_closed")
+    assert get_error(await join_session(client, open_session.invitee, open_session.session)) == (
+        409,
+        "session_closed",
+    )
 
 
 @pytest.mark.parametrize("close_session", [cancel_session, end_session])
@@ -121,11 +129,11 @@ async def test_participant_can_rejoin_an_overrun(client, call):
     assert response.status_code == 200
 
 
-async def test_overrun_refuses_a_new_participant(client, meeting):
-    await join_session(client, meeting.host, meeting.session)
+async def test_overrun_refuses_a_new_participant(client, open_session):
+    await join_session(client, open_session.host, open_session.session)
 
     with advance_clock(minutes=70):
-        response = await join_session(client, meeting.invitee, meeting.session)
+        response = await join_session(client, open_session.invitee, open_session.session)
 
     assert get_error(response) == (409, "session_closed")
 
@@ -140,8 +148,8 @@ async def test_end_returns_403_for_invitee(client, call):
     assert get_error(await end_session(client, call.invitee, call.session)) == (403, "forbidden")
 
 
-async def test_end_returns_409_before_the_host_has_joined(client, meeting):
-    assert get_error(await end_session(client, meeting.host, meeting.session)) == (409, "conflict")
+async def test_end_returns_409_before_the_host_has_joined(client, open_session):
+    assert get_error(await end_session(client, open_session.host, open_session.session)) == (409, "conflict")
 
 
 async def test_participant_who_declined_is_not_offered_a_rejoin(client, call):
@@ -158,22 +166,33 @@ async def test_ended_call_cannot_be_rejoined_while_its_room_awaits_deletion(clie
     assert get_error(await join_session(client, call.invitee, call.session)) == (409, "session_closed")
 
 
-async def test_invitee_who_never_joined_is_not_offered_a_rejoin(client, meeting):
-    assert (await get_session(client, meeting.invitee, meeting.session)).json()["canRejoin"] is False
+async def test_invitee_who_never_joined_is_not_offered_a_rejoin(client, open_session):
+    assert (await get_session(client, open_session.invitee, open_session.session)).json()[
+        "canRejoin"
+    ] is False
 
 
-async def test_invitee_who_declined_cannot_join_beside_an_attending_one(client, factory, meeting):
+async def test_invitee_who_declined_cannot_join_beside_an_attending_one(client, factory, open_session):
     other_invitee = await factory.create_user()
     await update_session(
-        client, meeting.host, meeting.session, inviteeIds=[str(meeting.invitee.id), str(other_invitee.id)]
+        client,
+        open_session.host,
+        open_session.session,
+        inviteeIds=[str(open_session.invitee.id), str(other_invitee.id)],
     )
-    await reply_to_session(client, meeting.invitee, meeting.session, "declined")
+    await reply_to_session(client, open_session.invitee, open_session.session, "declined")
 
-    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (403, "forbidden")
+    assert get_error(await join_session(client, open_session.invitee, open_session.session)) == (
+        403,
+        "forbidden",
+    )
 
 
-async def test_invitation_to_another_session_does_not_admit_after_declining(client, factory, meeting):
-    await create_session(factory, meeting.host, [meeting.invitee])
-    await reply_to_session(client, meeting.invitee, meeting.session, "declined")
+async def test_invitation_to_another_session_does_not_admit_after_declining(client, factory, open_session):
+    await create_session(factory, open_session.host, [open_session.invitee])
+    await reply_to_session(client, open_session.invitee, open_session.session, "declined")
 
-    assert get_error(await join_session(client, meeting.invitee, meeting.session)) == (403, "forbidden")
+    assert get_error(await join_session(client, open_session.invitee, open_session.session)) == (
+        403,
+        "forbidden",
+    )

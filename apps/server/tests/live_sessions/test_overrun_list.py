@@ -13,10 +13,10 @@ async def test_overrun_stays_listed_for_a_participant(client, call):
     assert await list_statuses_after_end(client, call.invitee) == ["ended"]
 
 
-async def test_overrun_is_not_listed_for_an_invitee_who_never_joined(client, meeting):
-    await join_session(client, meeting.host, meeting.session)
+async def test_overrun_is_not_listed_for_an_invitee_who_never_joined(client, open_session):
+    await join_session(client, open_session.host, open_session.session)
 
-    assert await list_statuses_after_end(client, meeting.invitee) == []
+    assert await list_statuses_after_end(client, open_session.invitee) == []
 
 
 async def test_overrun_leaves_the_list_when_the_host_ends_it(client, call):

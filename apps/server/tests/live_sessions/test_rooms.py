@@ -23,12 +23,14 @@ async def test_closing_a_session_deletes_its_room(client, media_server, call, cl
     assert call.channel_name not in media_server.rooms
 
 
-async def test_rescheduling_deletes_the_room(client, media_server, meeting):
-    await join_session(client, meeting.invitee, meeting.session)
+async def test_rescheduling_deletes_the_room(client, media_server, open_session):
+    await join_session(client, open_session.invitee, open_session.session)
 
-    await update_session(client, meeting.host, meeting.session, startAt=get_future_time(days=1).isoformat())
+    await update_session(
+        client, open_session.host, open_session.session, startAt=get_future_time(days=1).isoformat()
+    )
 
-    assert meeting.channel_name not in media_server.rooms
+    assert open_session.channel_name not in media_server.rooms
 
 
 async def test_host_ends_an_overrun(client, media_server, call):
@@ -129,11 +131,11 @@ async def test_sweep_closes_an_empty_room_only_after_the_end(
 async def test_sweep_that_waits_for_a_rejoin_keeps_the_room(context, media_server, call):
     media_server.rooms[call.channel_name].clear()
 
-    async def rejoin(db_session):
+    async def record_rejoin(db_session):
         await record_join(db_session, session_id=UUID(call.session["id"]), user_id=call.invitee.id)
 
     with advance_clock(minutes=70):
-        await run_during_transaction(context, synchronize_rooms(context), rejoin)
+        await run_during_transaction(context, synchronize_rooms(context), record_rejoin)
 
     assert call.channel_name in media_server.rooms
 

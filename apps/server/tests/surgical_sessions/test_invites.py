@@ -124,12 +124,12 @@ async def test_removed_invitee_loses_access(client, host, invitee, session):
 
 
 async def test_reply_that_waits_for_the_invitees_removal_is_refused(client, context, host, invitee, session):
-    async def uninvite(db_session):
+    async def withdraw_invitation(db_session):
         row = await lock_hosted_session(db_session, session_id=UUID(session["id"]), host_id=host.id)
         await withdraw_invitations(db_session, row, [invitee.id])
 
     response = await run_during_transaction(
-        context, reply_to_session(client, invitee, session, "accepted"), uninvite
+        context, reply_to_session(client, invitee, session, "accepted"), withdraw_invitation
     )
 
     assert get_error(response) == (404, "not_found")
