@@ -23,7 +23,7 @@ async def open_session(factory):
 
 @pytest.fixture
 async def call(client, media_server, open_session):
-    """A open_session whose host and invitee are connected."""
+    """An open session whose host and invitee are connected."""
     for user in (open_session.host, open_session.invitee):
         (await join_session(client, user, open_session.session)).raise_for_status()
         media_server.rooms[open_session.channel_name].add(user.id)

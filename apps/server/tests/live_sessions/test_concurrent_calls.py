@@ -11,7 +11,7 @@ from tests.helpers.surgical_sessions import create_session, update_session
 
 @pytest.fixture
 async def other_call(client, factory, media_server, call):
-    """A second open_session of other users, who are connected too."""
+    """A second open session of other users, who are connected too."""
     host, invitee = await factory.create_verified_provider(), await factory.create_user()
     session = await create_session(factory, host, [invitee], starts_in=timedelta(minutes=5))
     for user in (host, invitee):
