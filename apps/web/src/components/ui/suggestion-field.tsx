@@ -47,7 +47,7 @@ export function SuggestionField<Values extends FieldValues, Output>({
     } else if (event.key === "Enter" && activeSuggestion) {
       event.preventDefault();
       changeValue(activeSuggestion.value, false);
-    } else if (event.key === "Escape") {
+    } else if (event.key === "Escape" || event.key === "Enter") {
       setIsOpen(false);
     }
   }
