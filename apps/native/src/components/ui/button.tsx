@@ -50,7 +50,7 @@ export function Button({
 }: ButtonProps) {
   const palette = usePalette();
   // A label that wraps takes the full width, which would push the icon to the edge.
-  const hasRoomForIcon = !(useIsLargeText() || isLoading);
+  const isIconVisible = !(useIsLargeText() || isLoading);
   const appearance = BUTTON_APPEARANCES[isDisabled ? "disabled" : variant];
 
   return (
@@ -69,7 +69,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={palette[appearance.color]} />
       ) : null}
-      {icon && hasRoomForIcon ? (
+      {icon && isIconVisible ? (
         <Icon color={appearance.color} name={icon} size={18} />
       ) : null}
       <Text
