@@ -13,17 +13,19 @@ export function AppLockSwitch() {
   const isEnabled = useAppLockStore((state) => state.isEnabled);
   const change = useMutation({
     async mutationFn(shouldEnable: boolean) {
-      if (!(await biometrics.isAvailable())) {
+      if (await biometrics.isAvailable()) {
+        const prompt = `Turn app lock ${shouldEnable ? "on" : "off"}`;
+        if (await biometrics.authenticateOwner(prompt)) {
+          useAppLockStore.setState({ isEnabled: shouldEnable });
+        }
+      } else if (shouldEnable) {
         showToast(
           "Set up a screen lock in your phone’s settings first.",
           "destructive"
         );
-      } else if (
-        await biometrics.authenticateOwner(
-          `Turn app lock ${shouldEnable ? "on" : "off"}`
-        )
-      ) {
-        useAppLockStore.setState({ isEnabled: shouldEnable });
+      } else {
+        // The phone's screen lock was removed, so no authentication could succeed.
+        useAppLockStore.setState({ isEnabled: false });
       }
     },
   });

@@ -125,6 +125,17 @@ describe("AppLock", () => {
     expect(await screen.findByText("Case notes")).toBeOnTheScreen();
   });
 
+  it("starts locked when it mounts again after a sign-in", async () => {
+    const services = await signInWithLock();
+    renderScreen(LockedContent, { services });
+    screen.unmount();
+
+    renderScreen(LockedContent, { services });
+
+    await screen.findByRole("button", { name: "Unlock", busy: false });
+    expect(screen.queryByText("Case notes")).toBeNull();
+  });
+
   it.each([
     [30_000, false],
     [60_000, true],

@@ -25,6 +25,13 @@ export function AppLock({ children }: { children: ReactNode }) {
   );
   const [isActive, setIsActive] = useState(true);
 
+  // The store outlives this component when Android recreates the activity, and that start must be locked.
+  useEffect(() => {
+    if (isSignedIn) {
+      useAuthStore.setState({ isFreshSignIn: false });
+    }
+  }, [isSignedIn]);
+
   useEffect(() => {
     let inactiveSinceMs: number | undefined;
     const subscription = AppState.addEventListener("change", (state) => {
@@ -36,7 +43,6 @@ export function AppLock({ children }: { children: ReactNode }) {
           Math.abs(Date.now() - inactiveSinceMs) >= LOCK_DELAY_MS
         ) {
           Keyboard.dismiss();
-          useAuthStore.setState({ isFreshSignIn: false });
           setIsLocked(true);
         }
         inactiveSinceMs = undefined;

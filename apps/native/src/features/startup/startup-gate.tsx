@@ -13,8 +13,8 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { FontScaleLimit } from "@/components/ui/font-scale";
 import { useConnectivityMonitor } from "@/lib/api/connectivity";
 import {
-  deleteUnreadableSecrets,
   persistSessionChanges,
+  resetSecureStorage,
   restoreSession,
 } from "@/lib/auth/auth-session";
 import { loadEncryptionKey } from "@/lib/storage/encrypted-storage";
@@ -47,14 +47,15 @@ export function StartupGate({ children }: { children: ReactNode }) {
     meta: { hasInlineError: true },
   });
 
+  const { mutate: resetStorage } = useMutation({
+    mutationFn: resetSecureStorage,
+    onSettled: () => startUp(secureStorage),
+    meta: { hasInlineError: true },
+  });
+
   useConnectivityMonitor();
   useEffect(() => persistSessionChanges(secureStorage), [secureStorage]);
   useEffect(() => startUp(secureStorage), [startUp, secureStorage]);
-
-  async function resetStorage() {
-    await deleteUnreadableSecrets(secureStorage);
-    startUp(secureStorage);
-  }
 
   if (status === "error") {
     // A reset can lose unsent items, so it is offered only after a retry has failed too.
@@ -66,7 +67,7 @@ export function StartupGate({ children }: { children: ReactNode }) {
             icon="lock"
             message={
               offersReset
-                ? "Sutura still can’t open this phone’s secure storage. If you reset it, you may have to sign in again, and unsent messages and cases may be lost."
+                ? "Sutura still can’t open this phone’s secure storage. Restart the phone, or reset the storage. A reset signs you out, and may lose unsent messages and cases."
                 : "Sutura couldn’t open this phone’s secure storage. Nothing has been lost."
             }
             title="Unlock and try again"
@@ -76,7 +77,7 @@ export function StartupGate({ children }: { children: ReactNode }) {
             {offersReset ? (
               <Button
                 label="Reset secure storage"
-                onPress={resetStorage}
+                onPress={() => resetStorage(secureStorage)}
                 variant="destructive"
               />
             ) : null}

@@ -41,15 +41,16 @@ export async function restoreSession(
   }
 }
 
-/** Deletes the secrets that cannot be read. Android keeps a damaged keystore entry, and throws on each read of it. */
-export async function deleteUnreadableSecrets(
+/** Deletes the sign-in, and the encryption key if it is unreadable. Android throws on each read of a damaged value. */
+export async function resetSecureStorage(
   secureStorage: SecureStorage
 ): Promise<void> {
-  for (const name of [SESSION_STORAGE_KEY, ENCRYPTION_KEY_NAME]) {
-    await secureStorage
-      .getItem(name)
-      .catch(() => secureStorage.deleteItem(name));
-  }
+  // If the keystore itself is failing, this write rejects before anything is lost.
+  await secureStorage.setItem(SESSION_STORAGE_KEY, "");
+  await secureStorage
+    .getItem(ENCRYPTION_KEY_NAME)
+    .catch(() => secureStorage.deleteItem(ENCRYPTION_KEY_NAME));
+  await secureStorage.deleteItem(SESSION_STORAGE_KEY);
 }
 
 /** Mirrors each sign-in, token refresh and sign-out to secure storage. Returns the function that stops it. */

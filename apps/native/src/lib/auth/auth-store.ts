@@ -5,7 +5,7 @@ import { create } from "zustand";
 export type AuthSession = Schemas["TokenPairResponse"] & { userId: string };
 
 interface AuthState {
-  /** True from a sign-in until the app next locks, since a password or a code has just identified the user. */
+  /** True from a sign-in until the app lock has mounted, which then starts unlocked. */
   isFreshSignIn: boolean;
   /** Set when the server refuses the session for good, until the forced sign-out has run. */
   refusal: ApiError | null;
