@@ -12,6 +12,7 @@ from sutura.users.models import User
 
 MAX_PROCEDURE_COUNT = 200
 MAX_NAME_COUNT = 30
+RECENT_CASE_COUNT = 200
 
 IS_OWN_CASE = CaseLog.owner_id == bindparam("owner_id")
 SUGGESTED_COLUMNS = (CaseLog.procedure, CaseLog.supervisor, CaseLog.hospital)
@@ -21,6 +22,14 @@ VALUE_COUNTS = (
     .where(IS_OWN_CASE)
     .group_by(func.grouping_sets(*SUGGESTED_COLUMNS))
     .cte()
+)
+# No covering index has import_key, so reading it for a whole logbook would fetch each case from the table.
+RECENT_CASES = (
+    select(CaseLog.role, CaseLog.import_key, CaseLog.created_at, CaseLog.date)
+    .where(IS_OWN_CASE)
+    .order_by(CaseLog.date.desc(), CaseLog.created_at.desc())
+    .limit(RECENT_CASE_COUNT)
+    .subquery()
 )
 
 
@@ -38,10 +47,11 @@ SELECT_SUGGESTIONS = select(
     select_frequent_values(VALUE_COUNTS.c.procedure, MAX_PROCEDURE_COUNT).label("procedures"),
     select_frequent_values(VALUE_COUNTS.c.supervisor, MAX_NAME_COUNT).label("supervisors"),
     select_frequent_values(VALUE_COUNTS.c.hospital, MAX_NAME_COUNT).label("hospitals"),
-    select(CaseLog.role)
-    .where(IS_OWN_CASE)
-    # An import creates old cases, so they count only when the owner has logged none.
-    .order_by(CaseLog.import_key.is_not(None), CaseLog.created_at.desc(), CaseLog.date.desc())
+    select(RECENT_CASES.c.role)
+    # An import creates old cases last, so typed cases come first.
+    .order_by(
+        RECENT_CASES.c.import_key.is_not(None), RECENT_CASES.c.created_at.desc(), RECENT_CASES.c.date.desc()
+    )
     .limit(1)
     .label("last_role"),
 )
