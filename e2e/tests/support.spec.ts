@@ -1,5 +1,4 @@
 import { expect } from "@playwright/test";
-import { readData } from "@sutura/api/client";
 import { createAccount, createStaffAccount } from "../helpers/accounts";
 import {
   chooseFiles,
@@ -9,20 +8,7 @@ import {
 } from "../helpers/actions";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
-
-async function createTicket() {
-  const member = await createAccount({ displayName: "Chikondi Banda" });
-  const ticket = await readData(
-    member.api.POST("/support-tickets", {
-      body: {
-        clientId: crypto.randomUUID(),
-        type: "help",
-        message: "How do I join a group?",
-      },
-    })
-  );
-  return { member, ticket };
-}
+import { createTicket } from "../helpers/support";
 
 test("acceptance 11: a submitted ticket is listed as open, and as answered after a staff reply", async ({
   openPhone,

@@ -5,7 +5,7 @@ import { chooseFiles, fillField, getButton } from "../helpers/actions";
 import { editCaseNotes, listCases, PROCEDURE } from "../helpers/cases";
 import { createPhoto } from "../helpers/files";
 import { test } from "../helpers/fixtures";
-import { getCombobox, saveWebCase } from "../helpers/logbook";
+import { getCombobox, getTableRows, saveWebCase } from "../helpers/logbook";
 import { stallRequests } from "../helpers/network";
 
 let owner: Account;
@@ -65,6 +65,17 @@ test("closing the editor during the first upload asks first", async () => {
   await page.keyboard.press("Escape");
 
   await expect(getButton(page, "Keep editing")).toBeVisible();
+});
+
+test("a retry after a lost response saves one case with the latest values", async () => {
+  await saveCaseWithLostResponse();
+
+  await getCombobox(page, "Procedure").fill("Thyroidectomy");
+  await saveWebCase(page);
+
+  await expect(getTableRows(page, "Cases").getByRole("link")).toHaveText([
+    "Thyroidectomy",
+  ]);
 });
 
 test("a retry after a lost response shows an edit made elsewhere as a conflict", async () => {

@@ -37,31 +37,6 @@ test("a case created on the web shows its photo", async ({ openWeb }) => {
   );
 });
 
-test("a retry after a lost response saves one case with the latest values", async ({
-  openWeb,
-}) => {
-  const page = await openWeb(owner, "/cases");
-  await getButton(page, "New case").click();
-  await getCombobox(page, "Procedure").fill("Laparotomy");
-  await page.route(
-    "**/api/v1/cases",
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 }
-  );
-  await getButton(page, "Save case").click();
-  await expect(page.getByText("We can’t reach Sutura")).toBeVisible();
-
-  await getCombobox(page, "Procedure").fill("Thyroidectomy");
-  await saveWebCase(page);
-
-  await expect(getTableRows(page, "Cases").getByRole("link")).toHaveText([
-    "Thyroidectomy",
-  ]);
-});
-
 test("the case table restores its state from the URL", async ({ openWeb }) => {
   const procedures = Array.from(
     { length: 21 },

@@ -1,22 +1,8 @@
 import { expect } from "@playwright/test";
-import { readData } from "@sutura/api/client";
-import { createAccount, createStaffAccount } from "../helpers/accounts";
+import { createStaffAccount } from "../helpers/accounts";
 import { fillField, getButton } from "../helpers/actions";
 import { test } from "../helpers/fixtures";
-
-async function createTicket() {
-  const member = await createAccount({ displayName: "Chikondi Banda" });
-  const ticket = await readData(
-    member.api.POST("/support-tickets", {
-      body: {
-        clientId: crypto.randomUUID(),
-        type: "help",
-        message: "How do I join a group?",
-      },
-    })
-  );
-  return { member, ticket };
-}
+import { createTicket } from "../helpers/support";
 
 test("the open ticket shows a reply that arrives later", async ({
   openWeb,
