@@ -40,6 +40,13 @@ function openThread(profileResponse) {
   });
 }
 
+// FlatList renders on timers, which then fire only inside act.
+beforeAll(() => {
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
+});
+
 describe("a sender who has left a group chat", () => {
   it("shows as a former member once the account is deleted", async () => {
     openThread(createErrorResponse(404, "not_found"));
