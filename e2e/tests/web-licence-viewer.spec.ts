@@ -57,11 +57,12 @@ async function createChinesePdf(text: string): Promise<Buffer> {
   return Buffer.from(await document.save());
 }
 
-function hasDarkPixel(canvas: HTMLCanvasElement): boolean {
+function hasDarkPixelOnWhite(canvas: HTMLCanvasElement): boolean {
   const image = canvas
     .getContext("2d")
     ?.getImageData(0, 0, canvas.width, canvas.height);
-  return image?.data.includes(0) ?? false;
+  // An unpainted canvas is all zeros, so the page's corner must be white.
+  return image?.data[0] === 255 && image.data.includes(0);
 }
 
 test("a licence that uses a predefined CMap shows its text", async ({
@@ -79,7 +80,5 @@ test("a licence that uses a predefined CMap shows its text", async ({
   await page.goto(`/staff/verifications?id=${applicant.requestId}`);
 
   const canvas = page.getByLabel("Licence document").locator("canvas");
-  // React-PDF hides the canvas until the page is painted.
-  await expect(canvas).toBeVisible();
-  expect(await canvas.evaluate(hasDarkPixel)).toBe(true);
+  await expect.poll(() => canvas.evaluate(hasDarkPixelOnWhite)).toBe(true);
 });
